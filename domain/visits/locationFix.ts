@@ -1,0 +1,7 @@
+import type {Coordinates} from 'domain/sites/types';
+import type {EpochMs} from 'domain/time';
+
+export interface LocationFix extends Coordinates {
+  ts: EpochMs;
+  accuracyM: number;
+}
