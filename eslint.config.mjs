@@ -53,7 +53,12 @@ export default [
   {
     files: ['**/*.{ts,tsx}'],
     ignores: ['__tests__/**'],
-    rules: {'@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}]},
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        {allowExpressions: true, allowHigherOrderFunctions: true},
+      ],
+    },
   },
   {
     files: ['**/*.js'],

@@ -1,0 +1,11 @@
+import type {InputOf, ResultOf} from './definition';
+import {siteCommands} from './sites';
+
+/** Every change to what an organisation shares. Forms and the server validate with the same schemas. */
+export const commandDefinitions = {
+  ...siteCommands,
+};
+
+export type CommandName = keyof typeof commandDefinitions;
+export type CommandInput<Name extends CommandName> = InputOf<(typeof commandDefinitions)[Name]>;
+export type CommandResult<Name extends CommandName> = ResultOf<(typeof commandDefinitions)[Name]>;

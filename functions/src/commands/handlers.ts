@@ -1,0 +1,8 @@
+import type {commandDefinitions} from 'domain/commands';
+import {siteCommandHandlers} from 'functions/src/sites/commands';
+
+import type {CommandHandlers} from './handler';
+
+export const commandHandlers: CommandHandlers<typeof commandDefinitions> = {
+  ...siteCommandHandlers,
+};

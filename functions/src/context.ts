@@ -1,0 +1,20 @@
+import type {Auth} from 'firebase-admin/auth';
+import type {Firestore} from 'firebase-admin/firestore';
+
+import type {EpochMs} from 'domain/time';
+
+import type {Mailer} from './mail/mailer';
+
+export interface ServerClock {
+  now(): EpochMs;
+}
+
+/** Everything outside the process that server code uses. The entry point hands it in. */
+export interface ServerContext {
+  auth: Auth;
+  clock: ServerClock;
+  firestore: Firestore;
+  /** The address under which each HTTP function is reached by its name, with no trailing slash. */
+  functionsUrl: string;
+  mailer: Mailer;
+}

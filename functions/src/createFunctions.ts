@@ -1,0 +1,29 @@
+import {onDocumentCreated} from 'firebase-functions/firestore';
+import {onCall} from 'firebase-functions/https';
+import {onSchedule} from 'firebase-functions/scheduler';
+
+import {handleCommandCall} from './commands/handleCommandCall';
+import type {ServerContext} from './context';
+import {runJobById} from './jobs/runJob';
+import {processDueTasks} from './processDueTasks';
+
+const JOB_RUNTIME = {memory: '512MiB', timeoutSeconds: 540} as const;
+
+/**
+ * Returns the deployed functions by name. `createContext` is called once, at the first invocation,
+ * because parameters and secrets have no value while the CLI discovers the functions.
+ */
+export function createFunctions(createContext: () => ServerContext): Record<string, unknown> {
+  let context: ServerContext | undefined;
+  const getContext = (): ServerContext => (context ??= createContext());
+
+  return {
+    runCommand: onCall({memory: '512MiB'}, request => handleCommandCall(getContext(), request)),
+    runJob: onDocumentCreated({...JOB_RUNTIME, document: 'jobs/{jobId}', concurrency: 8}, event =>
+      runJobById(getContext(), event.params.jobId),
+    ),
+    processDueTasks: onSchedule({...JOB_RUNTIME, schedule: 'every 1 minutes'}, () =>
+      processDueTasks(getContext()),
+    ),
+  };
+}

@@ -1,0 +1,39 @@
+import {initializeApp} from 'firebase-admin/app';
+import {getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
+import {setGlobalOptions} from 'firebase-functions/options';
+import {defineSecret, defineString} from 'firebase-functions/params';
+
+import type {ServerContext} from './context';
+import {createFunctions} from './createFunctions';
+import {createSmtpMailer} from './mail/mailer';
+
+const region = defineString('REGION', {description: 'The region of the functions, such as europe-west1'});
+const functionsUrl = defineString('FUNCTIONS_URL', {
+  description: 'https://<region>-<project>.cloudfunctions.net',
+});
+const mailSender = defineString('MAIL_SENDER', {description: 'The address that e-mail is sent from'});
+const smtpUrl = defineSecret('SMTP_URL');
+
+function requireValue(parameter: {name: string; value(): string}): string {
+  const value = parameter.value();
+  if (value === '') {
+    throw new Error(`Parameter ${parameter.name} is not set`);
+  }
+  return value;
+}
+
+function createContext(): ServerContext {
+  const app = initializeApp();
+  return {
+    auth: getAuth(app),
+    clock: {now: Date.now},
+    firestore: getFirestore(app),
+    functionsUrl: requireValue(functionsUrl),
+    mailer: createSmtpMailer(requireValue(smtpUrl), requireValue(mailSender)),
+  };
+}
+
+setGlobalOptions({region, secrets: [smtpUrl]});
+
+module.exports = createFunctions(createContext);

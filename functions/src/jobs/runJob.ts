@@ -1,0 +1,88 @@
+import type {DocumentSnapshot} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import {HOUR_MS, MINUTE_MS} from 'domain/time';
+import type {ServerContext} from 'functions/src/context';
+import {isWriteConflict} from 'functions/src/writeConflict';
+
+import {jobDefinitions} from './definitions';
+import {getJobCollection, JOB_LEASE_MS, type Job} from './job';
+
+const MAX_RETRY_DELAY_MS = HOUR_MS;
+const DUE_JOB_PAGE_SIZE = 20;
+/** No further page of jobs starts after this much of a run. */
+const DUE_JOB_TIME_LIMIT_MS = 45_000;
+
+function getRetryDelayMs(attemptCount: number): number {
+  return Math.min(MAX_RETRY_DELAY_MS, MINUTE_MS * 2 ** (attemptCount - 1));
+}
+
+/** Returns false when another invocation changed the job since `snapshot` was read. */
+async function acquireLease(
+  context: ServerContext,
+  snapshot: DocumentSnapshot<Job>,
+  attemptCount: number,
+): Promise<boolean> {
+  try {
+    await snapshot.ref.update(
+      {runAt: context.clock.now() + JOB_LEASE_MS, attemptCount},
+      {lastUpdateTime: snapshot.updateTime},
+    );
+    return true;
+  } catch (error) {
+    if (isWriteConflict(error)) {
+      return false;
+    }
+    throw error;
+  }
+}
+
+async function executeAttempt(context: ServerContext, job: Job, attemptCount: number): Promise<void> {
+  const definition = jobDefinitions.find(({type}) => type === job.type);
+  if (definition === undefined) {
+    throw new Error(`No job definition has type "${job.type}"`);
+  }
+  if (attemptCount <= definition.maxAttemptCount) {
+    await definition.run(context, job.payload);
+  } else {
+    logger.error(`Job of type "${job.type}" failed ${definition.maxAttemptCount} times and is discarded`);
+    await definition.handleFailure?.(context, job.payload);
+  }
+}
+
+async function runJobIfDue(context: ServerContext, snapshot: DocumentSnapshot<Job>): Promise<void> {
+  const job = snapshot.data();
+  if (job === undefined || job.runAt > context.clock.now()) {
+    return;
+  }
+  const attemptCount = job.attemptCount + 1;
+  if (!(await acquireLease(context, snapshot, attemptCount))) {
+    return;
+  }
+  try {
+    await executeAttempt(context, job, attemptCount);
+    await snapshot.ref.delete();
+  } catch (error) {
+    logger.warn(`Attempt ${attemptCount} of job ${snapshot.id} (${job.type}) failed`, error);
+    await snapshot.ref.update({runAt: context.clock.now() + getRetryDelayMs(attemptCount)});
+  }
+}
+
+export async function runJobById(context: ServerContext, jobId: string): Promise<void> {
+  await runJobIfDue(context, await getJobCollection(context.firestore).doc(jobId).get());
+}
+
+/** Runs the jobs that the trigger did not finish: delayed ones, retries, and those whose lease expired. */
+export async function runDueJobs(context: ServerContext): Promise<void> {
+  const deadline = performance.now() + DUE_JOB_TIME_LIMIT_MS;
+  while (performance.now() < deadline) {
+    const dueJobs = await getJobCollection(context.firestore)
+      .where('runAt', '<=', context.clock.now())
+      .limit(DUE_JOB_PAGE_SIZE)
+      .get();
+    if (dueJobs.empty) {
+      return;
+    }
+    await Promise.all(dueJobs.docs.map(snapshot => runJobIfDue(context, snapshot)));
+  }
+}

@@ -1,0 +1,16 @@
+import type {ServerContext} from './context';
+import {runDueJobs} from './jobs/runJob';
+
+/** In running order. Each reads only what is due, and may be repeated without a second effect. */
+const DUE_TASKS: ((context: ServerContext) => Promise<void>)[] = [runDueJobs];
+
+/** The scheduled function's work. A failed task does not stop the others. */
+export async function processDueTasks(context: ServerContext): Promise<void> {
+  const errors: unknown[] = [];
+  for (const runTask of DUE_TASKS) {
+    await runTask(context).catch(error => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `${errors.length} of ${DUE_TASKS.length} due tasks failed`);
+  }
+}
