@@ -1,8 +1,10 @@
+import {assetCommands} from './assets';
 import type {InputOf, ResultOf} from './definition';
 import {siteCommands} from './sites';
 
 /** Every change to what an organisation shares. Forms and the server validate with the same schemas. */
 export const commandDefinitions = {
+  ...assetCommands,
   ...siteCommands,
 };
 

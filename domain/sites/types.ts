@@ -15,6 +15,12 @@ export interface Tariff {
   exportPricePerKwh: number;
 }
 
+export interface TimezoneOption {
+  timezone: string;
+  /** The zone's current offset from UTC. */
+  offsetMin: number;
+}
+
 /** What a manager enters in Site Edit. */
 export interface SiteSettings extends Coordinates {
   name: string;
@@ -77,6 +83,8 @@ export interface Site extends SiteSettings {
   orgId: string;
   qrCode: string;
   utcOffsets: UtcOffsets;
+  /** When the server next derives `utcOffsets` from the zone. */
+  utcOffsetsRenewAt: EpochMs;
   summary: SiteSummary;
   createdAt: EpochMs;
 }

@@ -1,8 +1,9 @@
 import type {ServerContext} from './context';
 import {runDueJobs} from './jobs/runJob';
+import {renewDueSiteOffsets} from './sites/siteOffsets';
 
 /** In running order. Each reads only what is due, and may be repeated without a second effect. */
-const DUE_TASKS: ((context: ServerContext) => Promise<void>)[] = [runDueJobs];
+const DUE_TASKS: ((context: ServerContext) => Promise<void>)[] = [renewDueSiteOffsets, runDueJobs];
 
 /** The scheduled function's work. A failed task does not stop the others. */
 export async function processDueTasks(context: ServerContext): Promise<void> {

@@ -1,3 +1,6 @@
+import {purgeAssetsJob} from 'functions/src/deletion/purgeAssets';
+import {purgeSiteJob} from 'functions/src/deletion/purgeSite';
+
 import type {JobDefinition} from './job';
 
-export const jobDefinitions: JobDefinition<unknown>[] = [];
+export const jobDefinitions: JobDefinition<unknown>[] = [purgeAssetsJob, purgeSiteJob];

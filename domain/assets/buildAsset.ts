@@ -1,0 +1,17 @@
+import type {Asset, AssetSettings} from './types';
+
+/** Returns the document of a new asset, which is offline until its first reading. */
+export function buildAsset(
+  identity: Pick<Asset, 'id' | 'orgId' | 'siteId' | 'createdAt'>,
+  settings: AssetSettings,
+): Asset {
+  return {
+    ...settings,
+    ...identity,
+    status: 'offline',
+    lastSeenAt: null,
+    latestSamples: {},
+    expected: null,
+    energyToday: null,
+  };
+}

@@ -1,0 +1,55 @@
+import {buildAsset} from 'domain/assets/buildAsset';
+import type {assetCommands} from 'domain/commands/assets';
+import {CommandError} from 'domain/commands/commandError';
+import {getAssetCollection} from 'functions/src/collections';
+import type {CommandHandlers} from 'functions/src/commands/handler';
+import {deleteAssets} from 'functions/src/deletion/purgeAssets';
+import {readSite} from 'functions/src/sites/readSite';
+
+import {assertUnusedSourceId, assertValidParent, readSubtreeLevels} from './assetTree';
+import {readAsset} from './readAsset';
+
+export const assetCommandHandlers: CommandHandlers<typeof assetCommands> = {
+  createAsset: (context, {assetId, siteId, ...settings}) =>
+    context.runOnce(async transaction => {
+      const {firestore, clock, orgId} = context;
+      const assets = getAssetCollection(firestore, orgId);
+      const asset = buildAsset({id: assetId, orgId, siteId, createdAt: clock.now()}, settings);
+      await readSite(context, transaction, siteId);
+      if ((await transaction.get(assets.doc(assetId))).exists) {
+        throw new CommandError('already-exists', 'This asset is already saved. Open it to change it.');
+      }
+      await assertValidParent({assets, transaction}, asset, 1);
+      await assertUnusedSourceId({assets, transaction}, asset);
+      transaction.create(assets.doc(assetId), asset);
+      return null;
+    }),
+
+  updateAsset: (context, {assetId, ...settings}) =>
+    context.runOnce(async transaction => {
+      const assets = getAssetCollection(context.firestore, context.orgId);
+      const previousAsset = await readAsset(context, transaction, assetId);
+      const asset = {...previousAsset, ...settings};
+      if (asset.parentId !== previousAsset.parentId) {
+        const levels = await readSubtreeLevels({assets, transaction}, assetId);
+        await assertValidParent({assets, transaction}, asset, levels.length);
+      }
+      if (asset.sourceId !== previousAsset.sourceId) {
+        await assertUnusedSourceId({assets, transaction}, asset);
+      }
+      transaction.update(assets.doc(assetId), settings);
+      return null;
+    }),
+
+  deleteAsset: (context, {assetId}) =>
+    context.runOnce(async transaction => {
+      const {firestore, orgId} = context;
+      const {siteId} = await readAsset(context, transaction, assetId);
+      const levels = await readSubtreeLevels(
+        {assets: getAssetCollection(firestore, orgId), transaction},
+        assetId,
+      );
+      deleteAssets(context, transaction, {orgId, siteId, assetIds: levels.flat()});
+      return null;
+    }),
+};

@@ -1,0 +1,16 @@
+import type {Query} from 'firebase-admin/firestore';
+
+/** With the jobs' backoff, this outlasts an outage of two days. */
+export const MAX_PURGE_ATTEMPT_COUNT = 50;
+
+const DELETE_PAGE_SIZE = 400;
+
+/** Deletes every document that `query` matches, a page at a time. Subcollections are not deleted. */
+export async function deleteMatches(query: Query): Promise<void> {
+  const pageQuery = query.select().limit(DELETE_PAGE_SIZE);
+  for (let page = await pageQuery.get(); !page.empty; page = await pageQuery.get()) {
+    const batch = query.firestore.batch();
+    page.docs.forEach(({ref}) => batch.delete(ref));
+    await batch.commit();
+  }
+}
