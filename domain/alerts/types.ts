@@ -3,7 +3,8 @@ import type {Metric} from 'domain/readings/metrics';
 export const SEVERITIES = ['info', 'warning', 'critical'] as const;
 export type Severity = (typeof SEVERITIES)[number];
 
-export const RULE_OPERATORS = ['gt', 'lt', 'deviation_pct'] as const;
+/** `no_output` is the built-in outage rule; it ignores the threshold. */
+export const RULE_OPERATORS = ['gt', 'lt', 'deviation_pct', 'no_output'] as const;
 export type RuleOperator = (typeof RULE_OPERATORS)[number];
 
 /** What a manager enters in the rule editor. */

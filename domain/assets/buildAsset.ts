@@ -13,5 +13,6 @@ export function buildAsset(
     latestSamples: {},
     expected: null,
     energyToday: null,
+    calibration: null,
   };
 }

@@ -1,3 +1,4 @@
+import type {Calibration} from 'domain/models/types';
 import type {Metric, Sample} from 'domain/readings/metrics';
 import type {EpochMs, IsoDate} from 'domain/time';
 
@@ -89,6 +90,8 @@ export interface Asset extends AssetSettings, AssetLiveState {
   id: string;
   orgId: string;
   siteId: string;
+  /** Null until the first fit, and after a reset. */
+  calibration: Calibration | null;
   createdAt: EpochMs;
 }
 
