@@ -1,10 +1,12 @@
 import {assetCommands} from './assets';
 import type {InputOf, ResultOf} from './definition';
+import {ingestKeyCommands} from './ingestKeys';
 import {siteCommands} from './sites';
 
 /** Every change to what an organisation shares. Forms and the server validate with the same schemas. */
 export const commandDefinitions = {
   ...assetCommands,
+  ...ingestKeyCommands,
   ...siteCommands,
 };
 

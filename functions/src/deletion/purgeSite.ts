@@ -1,21 +1,19 @@
 import {getSiteCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
+import {deleteSiteKeys} from 'functions/src/ingest/keys';
 import type {JobDefinition} from 'functions/src/jobs/job';
+import type {SiteAddress} from 'functions/src/sites/siteAddress';
 
 import {MAX_PURGE_ATTEMPT_COUNT} from './deleteMatches';
 
-export interface DeletedSite {
-  orgId: string;
-  siteId: string;
-}
-
 /** What goes with a site, apart from its assets, in running order. Each step may be repeated. Visits stay. */
-const PURGE_STEPS: ((context: ServerContext, site: DeletedSite) => Promise<unknown>)[] = [
+const PURGE_STEPS: ((context: ServerContext, site: SiteAddress) => Promise<unknown>)[] = [
+  deleteSiteKeys,
   ({firestore}, {orgId, siteId}) =>
     firestore.recursiveDelete(getSiteCollection(firestore, orgId).doc(siteId)),
 ];
 
-export const purgeSiteJob: JobDefinition<DeletedSite> = {
+export const purgeSiteJob: JobDefinition<SiteAddress> = {
   type: 'purgeSite',
   maxAttemptCount: MAX_PURGE_ATTEMPT_COUNT,
   async run(context, site) {

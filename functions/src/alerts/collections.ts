@@ -1,0 +1,8 @@
+import type {CollectionReference, Firestore} from 'firebase-admin/firestore';
+
+import type {Alert} from 'domain/alerts/alert';
+import {getOrganisationCollection} from 'functions/src/collections';
+
+export function getAlertCollection(firestore: Firestore, orgId: string): CollectionReference<Alert> {
+  return getOrganisationCollection(firestore, orgId, 'alerts');
+}

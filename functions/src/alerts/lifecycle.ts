@@ -1,0 +1,56 @@
+import {FieldValue, type Transaction} from 'firebase-admin/firestore';
+
+import type {Alert, AlertActor, AlertEvent, AlertResolution} from 'domain/alerts/alert';
+import type {EpochMs} from 'domain/time';
+import type {ServerContext} from 'functions/src/context';
+import type {DocumentWriter} from 'functions/src/documentWriter';
+
+import {getAlertCollection} from './collections';
+
+export interface AlertOutcome {
+  resolution: AlertResolution;
+  resolvedAt: EpochMs;
+  actor?: AlertActor;
+  note?: string | null;
+  lostEnergyKwh?: number | null;
+}
+
+/**
+ * Reads the unresolved alert of `key`. Transactions are serializable, so of two that find none and open
+ * one, only one commits.
+ */
+export async function findUnresolvedAlert(
+  {firestore}: ServerContext,
+  transaction: Transaction,
+  orgId: string,
+  key: string,
+): Promise<Alert | null> {
+  const matches = await transaction.get(
+    getAlertCollection(firestore, orgId).where('key', '==', key).where('isResolved', '==', false),
+  );
+  return matches.docs[0]?.data() ?? null;
+}
+
+/**
+ * Adds a new alert to `writer`; every alert opens here. The caller ensures that its key has no unresolved
+ * alert: by a precondition on the asset that lists it, or else by `findUnresolvedAlert`.
+ */
+export function openAlert({firestore}: ServerContext, writer: DocumentWriter, alert: Alert): void {
+  writer.create(getAlertCollection(firestore, alert.orgId).doc(alert.id), alert);
+}
+
+/** Adds the resolution of an unresolved alert to `writer`; every alert is resolved here. */
+export function resolveAlert(
+  {firestore}: ServerContext,
+  writer: DocumentWriter,
+  {orgId, id}: Pick<Alert, 'orgId' | 'id'>,
+  {actor, ...outcome}: AlertOutcome,
+): void {
+  const event: AlertEvent = {type: 'resolved', ts: outcome.resolvedAt, actor: actor ?? null};
+  writer.update(getAlertCollection(firestore, orgId).doc(id), {
+    ...outcome,
+    state: 'resolved',
+    isResolved: true,
+    events: FieldValue.arrayUnion(event),
+  });
+}

@@ -1,0 +1,78 @@
+import {createHash, randomBytes} from 'node:crypto';
+
+import type {CollectionReference, Firestore} from 'firebase-admin/firestore';
+
+import type {IngestKey} from 'domain/ingest/types';
+import {MINUTE_MS, type EpochMs} from 'domain/time';
+import {getOrganisationCollection} from 'functions/src/collections';
+import type {ServerContext} from 'functions/src/context';
+import type {SiteAddress} from 'functions/src/sites/siteAddress';
+import {isWriteConflict} from 'functions/src/writeConflict';
+
+/** As hexadecimal this gives 32 characters, the only length that emonHub accepts. */
+const KEY_BYTE_COUNT = 16;
+
+/** `/keyHashes/{SHA-256 of the key}` */
+export interface KeyHash extends SiteAddress {
+  id: string;
+  keyId: string;
+  /** Copied from the key's settings, so that a request need not read them. */
+  lastUsedAt: EpochMs | null;
+}
+
+export function getIngestKeyCollection(firestore: Firestore, orgId: string): CollectionReference<IngestKey> {
+  return getOrganisationCollection(firestore, orgId, 'ingestKeys');
+}
+
+export function getKeyHashCollection(firestore: Firestore): CollectionReference<KeyHash> {
+  return firestore.collection('keyHashes') as CollectionReference<KeyHash>;
+}
+
+export function generateKey(): string {
+  return randomBytes(KEY_BYTE_COUNT).toString('hex');
+}
+
+/** A key has 128 random bits, so it needs neither a salt nor a slow hash. */
+export function hashKey(key: string): string {
+  return createHash('sha256').update(key).digest('hex');
+}
+
+/** Returns null for a key that is unknown or revoked. */
+export async function findKeyHash({firestore}: ServerContext, key: string): Promise<KeyHash | null> {
+  return (await getKeyHashCollection(firestore).doc(hashKey(key)).get()).data() ?? null;
+}
+
+/** Stores the time of use, at most once a minute. */
+export async function recordKeyUse({firestore, clock}: ServerContext, keyHash: KeyHash): Promise<void> {
+  const lastUsedAt = clock.now();
+  if (keyHash.lastUsedAt !== null && lastUsedAt - keyHash.lastUsedAt < MINUTE_MS) {
+    return;
+  }
+  try {
+    await firestore
+      .batch()
+      .update(getKeyHashCollection(firestore).doc(keyHash.id), {lastUsedAt})
+      .update(getIngestKeyCollection(firestore, keyHash.orgId).doc(keyHash.keyId), {lastUsedAt})
+      .commit();
+  } catch (error) {
+    // The key was revoked during the request.
+    if (!isWriteConflict(error)) {
+      throw error;
+    }
+  }
+}
+
+export async function deleteSiteKeys(
+  {firestore}: ServerContext,
+  {orgId, siteId}: SiteAddress,
+): Promise<void> {
+  const hashes = await getKeyHashCollection(firestore)
+    .where('orgId', '==', orgId)
+    .where('siteId', '==', siteId)
+    .get();
+  const batch = firestore.batch();
+  for (const hash of hashes.docs) {
+    batch.delete(hash.ref).delete(getIngestKeyCollection(firestore, orgId).doc(hash.data().keyId));
+  }
+  await batch.commit();
+}

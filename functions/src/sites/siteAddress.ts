@@ -1,0 +1,5 @@
+/** The ids that locate a site. An asset, a key or an alert can be passed as one. */
+export interface SiteAddress {
+  orgId: string;
+  siteId: string;
+}
