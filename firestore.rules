@@ -44,6 +44,10 @@ service cloud.firestore {
           && isText(request.resource.data.displayName, 1, 80);
       }
 
+      match /invitations/{invitationId} {
+        allow read: if isManager(orgId);
+      }
+
       match /sites/{siteId} {
         allow read: if isMember(orgId);
 

@@ -1,12 +1,16 @@
+import {accountCommands} from './accounts';
 import {assetCommands} from './assets';
 import type {InputOf, ResultOf} from './definition';
 import {ingestKeyCommands} from './ingestKeys';
+import {memberCommands} from './members';
 import {siteCommands} from './sites';
 
 /** Every change to what an organisation shares. Forms and the server validate with the same schemas. */
 export const commandDefinitions = {
+  ...accountCommands,
   ...assetCommands,
   ...ingestKeyCommands,
+  ...memberCommands,
   ...siteCommands,
 };
 

@@ -27,3 +27,17 @@ export interface Member {
   tourDone: boolean;
   joinedAt: EpochMs;
 }
+
+/** `organisations/{orgId}/invitations/{id}`. The id derives from the address, so an address has at most one. */
+export interface Invitation {
+  id: string;
+  orgId: string;
+  organisationName: string;
+  email: string;
+  role: Role;
+  /** Null when the operator sent it. */
+  inviterName: string | null;
+  /** Null until the SMTP server has accepted the e-mail. */
+  sentAt: EpochMs | null;
+  expiresAt: EpochMs;
+}

@@ -1,12 +1,16 @@
 import type {commandDefinitions} from 'domain/commands';
+import {accountCommandHandlers} from 'functions/src/accounts/commands';
 import {assetCommandHandlers} from 'functions/src/assets/commands';
 import {ingestKeyCommandHandlers} from 'functions/src/ingest/keyCommands';
+import {memberCommandHandlers} from 'functions/src/members/commands';
 import {siteCommandHandlers} from 'functions/src/sites/commands';
 
 import type {CommandHandlers} from './handler';
 
 export const commandHandlers: CommandHandlers<typeof commandDefinitions> = {
+  ...accountCommandHandlers,
   ...assetCommandHandlers,
   ...ingestKeyCommandHandlers,
+  ...memberCommandHandlers,
   ...siteCommandHandlers,
 };

@@ -1,6 +1,7 @@
+import {deleteUserDataJob} from 'functions/src/accounts/deleteUserDataJob';
 import {purgeAssetsJob} from 'functions/src/deletion/purgeAssets';
 import {purgeSiteJob} from 'functions/src/deletion/purgeSite';
 
 import type {JobDefinition} from './job';
 
-export const jobDefinitions: JobDefinition<unknown>[] = [purgeAssetsJob, purgeSiteJob];
+export const jobDefinitions: JobDefinition<unknown>[] = [deleteUserDataJob, purgeAssetsJob, purgeSiteJob];

@@ -1,0 +1,21 @@
+import {useCallback} from 'react';
+
+import {endSession} from 'src/networking/auth';
+import {useBackend} from 'src/networking/backend';
+
+import {useSessionStore} from './useSession';
+
+/** Returns a function that ends the session. The session store then clears the phone. */
+export function useSignOut(): () => Promise<void> {
+  const backend = useBackend();
+  const store = useSessionStore();
+  return useCallback(async () => {
+    store.setState({isSigningOut: true});
+    try {
+      await endSession(backend);
+    } catch (error) {
+      store.setState({isSigningOut: false});
+      throw error;
+    }
+  }, [backend, store]);
+}
