@@ -36,7 +36,7 @@ function restrictImports(files, patterns) {
 }
 
 export default [
-  {ignores: ['android/', 'ios/', 'functions/lib/', '.dev-data/', 'screenshots/']},
+  {ignores: ['android/', 'ios/', 'build/', 'functions/lib/', '.dev-data/', 'screenshots/']},
   eslint.configs.recommended,
   ...typescript.configs.recommended,
   {

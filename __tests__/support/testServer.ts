@@ -1,0 +1,54 @@
+import {randomUUID} from 'node:crypto';
+import path from 'node:path';
+
+import {deleteApp, initializeApp} from 'firebase-admin/app';
+
+import {FIXED_START_TIME} from 'dev/clockState';
+import {startSmtpInbox} from 'dev/control/smtpInbox';
+import {getFunctionsUrl} from 'dev/endpoints';
+import {createDevContext} from 'dev/functions/createDevContext';
+import {processDueTasks} from 'functions/src/processDueTasks';
+
+import {registerCleanup} from './cleanup';
+import {clearEmulatorData, getTestEnvironment} from './emulators';
+
+export function createManualClock(startTime = FIXED_START_TIME) {
+  let time = startTime;
+  return {
+    now: () => time,
+    setTime(newTime: number) {
+      time = newTime;
+    },
+    advance(durationMs: number) {
+      time += durationMs;
+    },
+  };
+}
+
+/**
+ * Gives one test its own emulator project, clock and SMTP server, and removes them after the test.
+ * No trigger fires in that project: `runDueTasks` runs the enqueued jobs.
+ */
+export async function createTestServer({startTime = FIXED_START_TIME} = {}) {
+  const environment = getTestEnvironment();
+  const projectId = `demo-${randomUUID().slice(0, 18)}`;
+  const app = initializeApp({projectId}, projectId);
+  const clock = createManualClock(startTime);
+  const inbox = await startSmtpInbox(clock, environment.host, 0);
+  const context = createDevContext({
+    app,
+    clock,
+    dataDirectory: path.join(environment.dataDirectory, projectId),
+    functionsUrl: getFunctionsUrl(environment),
+    smtpAddress: inbox.address,
+  });
+  registerCleanup(async () => {
+    await inbox.stop();
+    await context.firestore.terminate();
+    await deleteApp(app);
+    await clearEmulatorData(projectId);
+  });
+  return {projectId, context, clock, inbox, runDueTasks: () => processDueTasks(context)};
+}
+
+export type TestServer = Awaited<ReturnType<typeof createTestServer>>;

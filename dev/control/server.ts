@@ -1,0 +1,28 @@
+import {once} from 'node:events';
+
+import express, {type ErrorRequestHandler, type Router} from 'express';
+
+import {getPort} from 'dev/endpoints';
+import type {DevEnvironment} from 'dev/environment';
+import {SharedClock} from 'dev/functions/sharedClock';
+
+import {startSmtpInbox} from './smtpInbox';
+
+const sendError: ErrorRequestHandler = (error: Error, _request, response, _next) => {
+  response.status(500).type('text').send(error.message);
+};
+
+/** Starts the SMTP server and the HTTP server for the clock, the e-mails and the routes of `router`. */
+export async function startControlServer(environment: DevEnvironment, router: Router): Promise<void> {
+  const clock = new SharedClock(environment.dataDirectory);
+  const inbox = await startSmtpInbox(clock, environment.host, getPort(environment, 'smtp'));
+  const server = express()
+    .use(express.json())
+    .get('/control/clock', (_request, response) => response.json(clock.getState()))
+    .get('/control/mails', (_request, response) => response.json(inbox.mails))
+    .delete('/control/mails', (_request, response) => response.json(inbox.mails.splice(0)))
+    .use(router)
+    .use(sendError)
+    .listen(getPort(environment, 'control'), environment.host);
+  await once(server, 'listening');
+}

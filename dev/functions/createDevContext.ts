@@ -1,0 +1,27 @@
+import type {App} from 'firebase-admin/app';
+import {getAuth} from 'firebase-admin/auth';
+import {getFirestore} from 'firebase-admin/firestore';
+
+import type {ServerClock, ServerContext} from 'functions/src/context';
+import {createSmtpMailer} from 'functions/src/mail/mailer';
+
+export interface DevContextOptions {
+  app: App;
+  clock: ServerClock;
+  /** Where fakes keep their files. */
+  dataDirectory: string;
+  functionsUrl: string;
+  /** `host:port` */
+  smtpAddress: string;
+}
+
+/** Builds the context of the emulated functions, of the dev scripts and of every server test. */
+export function createDevContext({app, clock, functionsUrl, smtpAddress}: DevContextOptions): ServerContext {
+  return {
+    auth: getAuth(app),
+    clock,
+    firestore: getFirestore(app),
+    functionsUrl,
+    mailer: createSmtpMailer(`smtp://${smtpAddress}`, 'no-reply@fieldwatt.test'),
+  };
+}

@@ -1,0 +1,67 @@
+/**
+ * The background process behind `acquireServices`. Each client holds a lease, an open request, and the
+ * process stops its services once the last lease has ended, also when that client was killed.
+ */
+import {rmSync} from 'node:fs';
+import path from 'node:path';
+
+import express, {Router} from 'express';
+
+import {FIXED_START_TIME} from 'dev/clockState';
+import {startControlServer} from 'dev/control/server';
+import {readDevEnvironment} from 'dev/environment';
+import {SharedClock} from 'dev/functions/sharedClock';
+
+import {startEmulators} from './emulators';
+import {getRuntimeDirectory} from './paths';
+import {runScript} from './runScript';
+import {waitForSignal} from './waitForSignal';
+
+const FIRST_LEASE_TIMEOUT_MS = 60_000;
+
+runScript(async () => {
+  const environment = readDevEnvironment();
+  const runtimeDirectory = getRuntimeDirectory(environment.portOffset);
+  const signalled = waitForSignal();
+  new SharedClock(environment.dataDirectory).setState({fixedTime: FIXED_START_TIME});
+  const emulators = await startEmulators(environment, {
+    hasFunctions: process.argv.includes('--functions'),
+    maxHeapMb: 1024,
+  });
+  const startError = emulators.ready.then(
+    () => null,
+    (error: Error) => error,
+  );
+
+  const router = Router().use(express.static(path.join(runtimeDirectory, 'preview')));
+  const becameIdle = new Promise(resolve => {
+    let leaseCount = 0;
+    let idleTimer = setTimeout(resolve, FIRST_LEASE_TIMEOUT_MS);
+    router.post('/control/lease', async (request, response) => {
+      leaseCount++;
+      clearTimeout(idleTimer);
+      response.on('close', () => {
+        if (--leaseCount === 0) {
+          idleTimer = setTimeout(resolve, Number(request.query.idleTimeoutMs));
+        }
+      });
+      const error = await startError;
+      if (error) {
+        response.status(500).end(error.message, () => resolve(null));
+      } else {
+        response.flushHeaders();
+      }
+    });
+  });
+
+  try {
+    await startControlServer(environment, router);
+    await Promise.race([becameIdle, signalled, emulators.exited]);
+  } finally {
+    await emulators.stop();
+  }
+  // After a failed start the directory stays, for its log.
+  if ((await startError) === null) {
+    rmSync(runtimeDirectory, {recursive: true, force: true});
+  }
+});
