@@ -1,0 +1,107 @@
+import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import Animated, {Easing, useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {createThemedStyles, MOTION, RADII, SPACING} from 'src/theme';
+
+import {IconButton} from './IconButton';
+import {Row} from './Stack';
+import {Text} from './Text';
+
+const SLIDE_DISTANCE = 160;
+
+export interface BottomSheetProps {
+  isVisible: boolean;
+  title: string;
+  /** Called for the close button, a tap outside, and Android's back button. */
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays above the scrolling content, as a search field does. */
+  header?: ReactNode;
+  /** Buttons, which stay above the safe area and the keyboard. */
+  footer?: ReactNode;
+}
+
+/** The content is mounted only while the sheet is visible, so its state starts afresh each time. */
+export function BottomSheet({isVisible, ...props}: BottomSheetProps): ReactElement | null {
+  // iOS drops a modal that is presented while another animates out, so the sheet animates by itself.
+  return isVisible ? (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      onRequestClose={props.onClose}>
+      <SheetContent {...props} />
+    </Modal>
+  ) : null;
+}
+
+function SheetContent({
+  title,
+  onClose,
+  children,
+  header,
+  footer,
+}: Omit<BottomSheetProps, 'isVisible'>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const progress = useSharedValue(0);
+  useEffect(() => {
+    progress.set(withTiming(1, {duration: MOTION.slowMs, easing: Easing.out(Easing.cubic)}));
+  }, [progress]);
+  const scrimStyle = useAnimatedStyle(() => ({opacity: progress.value}), [progress]);
+  const slideStyle = useAnimatedStyle(
+    () => ({transform: [{translateY: (1 - progress.value) * SLIDE_DISTANCE}]}),
+    [progress],
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.container, {paddingTop: insets.top + SPACING.xxl}]}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+        <Pressable accessible={false} focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <Animated.View
+        aria-modal
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, {paddingBottom: insets.bottom + SPACING.md}, slideStyle]}>
+        <Row style={styles.titleRow}>
+          <Text role="heading" variant="subheading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label="Close" color="secondary" isPlain onPress={onClose} />
+        </Row>
+        {header ? <View style={styles.section}>{header}</View> : null}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.section}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) => ({
+  container: {flex: 1, justifyContent: 'flex-end'},
+  scrim: {backgroundColor: colors.scrim},
+  sheet: {
+    flexShrink: 1,
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+    borderTopLeftRadius: RADII.large,
+    borderTopRightRadius: RADII.large,
+    backgroundColor: colors.card,
+  },
+  titleRow: {paddingLeft: SPACING.xl, paddingRight: SPACING.sm},
+  title: {flex: 1},
+  scroll: {flexGrow: 0},
+  content: {gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm},
+  section: {gap: SPACING.sm, paddingHorizontal: SPACING.xl},
+}));

@@ -1,0 +1,54 @@
+import {useEffect, type ReactElement} from 'react';
+import type {DimensionValue} from 'react-native';
+import Animated, {useAnimatedStyle, useSharedValue, withRepeat, withTiming} from 'react-native-reanimated';
+
+import {useIsMotionEnabled} from 'src/hooks/useIsMotionEnabled';
+import {RADII, useTheme} from 'src/theme';
+
+import {Card} from './Card';
+import {Row, Stack} from './Stack';
+
+const PULSE_DURATION_MS = 900;
+
+interface SkeletonProps {
+  height: number;
+  width?: DimensionValue;
+  radius?: keyof typeof RADII;
+}
+
+export function Skeleton({height, width = '100%', radius = 'card'}: SkeletonProps): ReactElement {
+  const {tones} = useTheme();
+  const isMotionEnabled = useIsMotionEnabled();
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.set(isMotionEnabled ? withRepeat(withTiming(0.5, {duration: PULSE_DURATION_MS}), -1, true) : 1);
+  }, [isMotionEnabled, opacity]);
+  const animatedStyle = useAnimatedStyle(() => ({opacity: opacity.value}), [opacity]);
+  return (
+    <Animated.View
+      style={[
+        {height, width, borderRadius: RADII[radius], backgroundColor: tones.neutral.tint},
+        animatedStyle,
+      ]}
+    />
+  );
+}
+
+/** Cards with an icon and two lines, the shape of most lists. */
+export function SkeletonList({rowCount = 4}: {rowCount?: number}): ReactElement {
+  return (
+    <Stack>
+      {Array.from({length: rowCount}, (_, index) => (
+        <Card key={index}>
+          <Row>
+            <Skeleton width={44} height={44} radius="small" />
+            <Stack gap="sm" isFlexible>
+              <Skeleton width="60%" height={14} />
+              <Skeleton width="35%" height={10} />
+            </Stack>
+          </Row>
+        </Card>
+      ))}
+    </Stack>
+  );
+}
