@@ -8,6 +8,7 @@ import {sendCommand} from 'src/networking/commands';
 import {AppError} from 'src/utils/appError';
 import {createId} from 'src/utils/ids';
 
+import {useIsAuthReachable} from './useIsAuthReachable';
 import {OrganisationContext} from './useOrganisation';
 
 /**
@@ -20,6 +21,7 @@ export function useCommand<Name extends CommandName>(
   const backend = useBackend();
   const orgId = useContext(OrganisationContext)?.member.orgId ?? null;
   const {connectivity} = useDevice();
+  const isAuthReachable = useIsAuthReachable();
   const unconfirmedCall = useRef<{inputJson: string; commandId: string} | null>(null);
 
   return useMutation({
@@ -28,6 +30,9 @@ export function useCommand<Name extends CommandName>(
     async mutationFn(input) {
       if (!connectivity.isOnline()) {
         throw new AppError('offline');
+      }
+      if (!isAuthReachable) {
+        throw new AppError('unavailable', 'Changes are paused until the sign-in service can be reached.');
       }
       const inputJson = JSON.stringify(input);
       if (unconfirmedCall.current?.inputJson !== inputJson) {

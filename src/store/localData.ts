@@ -1,11 +1,11 @@
 import type {Member} from 'domain/members/types';
 import type {Device} from 'src/device';
 
+import {APPEARANCE_STORAGE_KEY} from './appearanceStore';
 import {DocumentCache} from './documentCache';
 
 /** Unsent work outlasts its user's session. The prefix applies to storage keys and to `documents` paths. */
 const QUEUE_PREFIX = 'queue/';
-const APPEARANCE_STORAGE_KEY = 'appearance';
 
 function removeStorageKeys({storage}: Device, shouldRemove: (key: string) => boolean): void {
   storage

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+
+import type {Account} from 'domain/accounts/types';
+import {NoOrganisationScreen} from 'src/components/screens/NoOrganisation';
+import {useMembershipSync} from 'src/hooks/useMembershipSync';
+import {useSession} from 'src/hooks/useSession';
+import {selectActiveMember} from 'src/store/sessionStore';
+
+import {OrganisationProvider} from './OrganisationProvider';
+import {RootStack} from './RootStack';
+import {ThemedNavigationContainer} from './ThemedNavigationContainer';
+import {useAccessChangeToasts} from './useAccessChangeToasts';
+import {useScreenOpener} from './useScreenOpener';
+
+/** Stays mounted while one user is signed in, whichever organisation they have open. */
+export function SignedInRouter({account}: {account: Account}): ReactElement {
+  const membershipSync = useMembershipSync(account.userId);
+  const member = useSession(selectActiveMember);
+  const demotionCount = useSession(state => state.demotionCount);
+  const {navigationRef, dispatchPendingAction} = useScreenOpener();
+  useAccessChangeToasts();
+
+  if (member === undefined) {
+    return <NoOrganisationScreen account={account} membershipSync={membershipSync} />;
+  }
+  return (
+    <OrganisationProvider key={`${member.orgId}/${demotionCount}`} member={member}>
+      <ThemedNavigationContainer ref={navigationRef} onReady={dispatchPendingAction}>
+        <RootStack />
+      </ThemedNavigationContainer>
+    </OrganisationProvider>
+  );
+}

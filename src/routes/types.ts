@@ -1,0 +1,35 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export interface EmailCodeParams {
+  /** A code has just been sent to this address. */
+  email: string;
+  purpose: 'signIn' | 'setPassword';
+}
+
+export type SignedOutStackParamList = {
+  SignIn: undefined;
+  EmailCode: EmailCodeParams;
+};
+
+export type MainTabParamList = {
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Main: NavigatorScreenParams<MainTabParamList> | undefined;
+  EmailCode: EmailCodeParams;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` this way.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootStackParamList {}
+  }
+}
