@@ -38,7 +38,7 @@ module.exports = {
   maxWorkers: '50%',
   testTimeout: 120_000,
   projects: [
-    {...nodeOptions, displayName: 'unit', testRegex: '__tests__/(domain|src|dev)/.*\\.test\\.ts$'},
+    {...nodeOptions, displayName: 'unit', testRegex: '__tests__/(domain|src|dev|indexes)/.*\\.test\\.ts$'},
     {...reactNativeOptions, displayName: 'component', testRegex: '__tests__/(src|dev)/.*\\.test\\.tsx$'},
     {...nodeOptions, displayName: 'server', testRegex: '__tests__/(functions|rules)/.*\\.test\\.ts$'},
     {
