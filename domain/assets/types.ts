@@ -71,6 +71,8 @@ export interface AssetEnergyToday {
   forwardKwh: number | null;
   /** In the negative direction: charged or exported. */
   reverseKwh: number | null;
+  /** The site's consumption, from the `consumption_kw` of a meter or inverter. */
+  consumptionKwh: number | null;
   /** The shortfall against an expectation from the data source, weather or peers. */
   lostKwh: number | null;
 }

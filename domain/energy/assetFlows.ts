@@ -1,0 +1,100 @@
+import type {AssetSettings} from 'domain/assets/types';
+import {ENERGY_METRICS, type EnergyMetric} from 'domain/readings/mergeSamples';
+import type {Metric, Sample, SeriesByMetric} from 'domain/readings/metrics';
+import {toSamples} from 'domain/readings/series';
+import type {EpochMs, UtcOffsets} from 'domain/time';
+
+import {findLifetimeRuns, spreadCounterRuns} from './counter';
+import {findDailyRuns} from './dailyCounter';
+import type {FlowKind} from './flowTree';
+import {holdSamples, spreadIntervalEnergy} from './sampleSteps';
+import {mapSteps, overlaySteps, type StepFunction} from './steps';
+
+/** The metrics that `calculateAssetFlows` reads. */
+export const FLOW_METRICS: readonly Metric[] = ['power_kw', 'consumption_kw', ...ENERGY_METRICS];
+
+/** The counters of each direction, best first. Import and export are seen from the asset. */
+const COUNTER_METRICS: Record<FlowKind, {forward: EnergyMetric[]; reverse: EnergyMetric[]}> = {
+  generation: {forward: ['energy_kwh', 'export_energy_kwh'], reverse: []},
+  load: {forward: ['energy_kwh', 'import_energy_kwh'], reverse: []},
+  consumption: {forward: ['energy_kwh', 'import_energy_kwh'], reverse: []},
+  grid: {forward: ['import_energy_kwh', 'energy_kwh'], reverse: ['export_energy_kwh']},
+  storage: {forward: ['export_energy_kwh', 'energy_kwh'], reverse: ['import_energy_kwh']},
+};
+
+export interface FlowSource {
+  asset: Pick<AssetSettings, 'type' | 'capacityKw' | 'counterKind'>;
+  flow: FlowKind | null;
+  utcOffsets: UtcOffsets;
+}
+
+/** An asset's power in kW over time, from which every energy figure is integrated. */
+export interface AssetFlows {
+  /** Generated, consumed, discharged or imported. */
+  forward: StepFunction;
+  /** Charged, exported, or drawn on standby. */
+  reverse: StepFunction;
+  /** The site's consumption, where a meter or inverter reports it. */
+  consumption: StepFunction;
+  /** The signed power as it was measured, without what counters add. */
+  power: StepFunction;
+  /** The accepted readings of the lifetime counter of each direction. */
+  meterReadings: {forward: Sample[]; reverse: Sample[]};
+}
+
+/** Tells whether `consumption_kw` is the asset's own power, and not that of the site around it. */
+export function isConsumer(flow: FlowKind | null): boolean {
+  return flow === 'load' || flow === 'consumption';
+}
+
+function listCounterMetrics({asset, flow}: FlowSource, direction: 'forward' | 'reverse'): EnergyMetric[] {
+  const metrics = COUNTER_METRICS[flow ?? 'load'][direction];
+  // The import and export counters of an inverter are the grid's, not its own output.
+  return flow === 'generation' && asset.type !== 'meter' ? metrics.slice(0, 1) : metrics;
+}
+
+function evaluateCounter(
+  {asset, utcOffsets}: FlowSource,
+  series: NonNullable<SeriesByMetric[Metric]>,
+  replacementTimes: readonly EpochMs[],
+): {steps: StepFunction; meterReadings: Sample[]} {
+  if (asset.counterKind === 'interval') {
+    return {steps: spreadIntervalEnergy(series, utcOffsets), meterReadings: []};
+  }
+  if (asset.counterKind === 'daily') {
+    const runs = findDailyRuns(toSamples(series), asset.capacityKw, utcOffsets);
+    return {steps: spreadCounterRuns(runs), meterReadings: []};
+  }
+  const runs = findLifetimeRuns(toSamples(series), asset.capacityKw, replacementTimes);
+  return {steps: spreadCounterRuns(runs), meterReadings: runs.filter(run => run.length > 1).flat()};
+}
+
+/** Each direction comes from its counter, and from the measured power wherever no counter covers it. */
+export function calculateAssetFlows(
+  source: FlowSource,
+  series: SeriesByMetric,
+  meterReplacementTimes: readonly EpochMs[] = [],
+): AssetFlows {
+  const reportedConsumption = holdSamples(series.consumption_kw);
+  const power = overlaySteps(
+    holdSamples(series.power_kw),
+    isConsumer(source.flow) ? reportedConsumption : [],
+  );
+  const [forward, reverse] = (['forward', 'reverse'] as const).map(direction => {
+    const counters = listCounterMetrics(source, direction)
+      .flatMap(metric => series[metric] ?? [])
+      .map(counterSeries => evaluateCounter(source, counterSeries, meterReplacementTimes));
+    const directedPower = mapSteps(power, kw => Math.max(0, direction === 'forward' ? kw : -kw));
+    return {
+      steps: overlaySteps(...counters.map(({steps}) => steps), directedPower),
+      meterReadings: counters[0]?.meterReadings ?? [],
+    };
+  });
+  return {
+    forward: forward.steps,
+    reverse: reverse.steps,
+    consumption: isConsumer(source.flow) ? [] : mapSteps(reportedConsumption, kw => Math.max(0, kw)),
+    power,
+    meterReadings: {forward: forward.meterReadings, reverse: reverse.meterReadings},
+  };
+}

@@ -1,0 +1,32 @@
+import {isPerformanceSource} from 'domain/models/expectedPower';
+import type {ExpectedSample} from 'domain/readings/packing';
+
+import {holdSamples} from './sampleSteps';
+import {combineSteps, mapSteps, type StepFunction} from './steps';
+
+/** Returns the expected power over time, known only during the samples that `isIncluded` accepts. */
+export function holdExpectedSamples(
+  samples: readonly ExpectedSample[],
+  isIncluded: (sample: ExpectedSample) => boolean,
+): StepFunction {
+  const steps = holdSamples({
+    times: samples.map(({ts}) => ts),
+    values: samples.map(sample => (isIncluded(sample) ? sample.expectedPowerKw : NaN)),
+  });
+  return mapSteps(steps, kw => (Number.isNaN(kw) ? null : kw));
+}
+
+/** Tells whether a sample may enter a loss or a performance figure. */
+export function isComparable({source, isCurtailed}: ExpectedSample): boolean {
+  return isPerformanceSource(source) && !isCurtailed;
+}
+
+/** Returns expected minus actual power, wherever both are known. */
+export function calculateShortfall(expected: StepFunction, actual: StepFunction): StepFunction {
+  return combineSteps(expected, actual, (expectedKw, actualKw) => expectedKw - actualKw);
+}
+
+/** A period's surplus offsets its shortfall, because a model's noise in one direction is not a loss. */
+export function getLostKwh(shortfallKwh: number | undefined): number | undefined {
+  return shortfallKwh === undefined ? undefined : Math.max(0, shortfallKwh);
+}

@@ -1,0 +1,75 @@
+import type {CounterKind} from 'domain/assets/types';
+import {MINUTE_MS, SECOND_MS, type EpochMs} from 'domain/time';
+
+import type {Metric, Sample} from './metrics';
+
+export const ENERGY_METRICS = [
+  'energy_kwh',
+  'import_energy_kwh',
+  'export_energy_kwh',
+] as const satisfies readonly Metric[];
+export type EnergyMetric = (typeof ENERGY_METRICS)[number];
+
+/** One sample every 10 s and a margin. With every metric at its limit, a day still fits a Firestore document. */
+export const MAX_SAMPLES_PER_DAY = 10_000;
+
+interface Timed {
+  ts: EpochMs;
+}
+
+function floorToSecond(ts: EpochMs): EpochMs {
+  return Math.floor(ts / SECOND_MS) * SECOND_MS;
+}
+
+/** Merges at a resolution of one second. Within a second, an incoming sample replaces a stored one. */
+export function mergeByTime<Item extends Timed>(stored: readonly Item[], incoming: readonly Item[]): Item[] {
+  const flooredIncoming = [...incoming]
+    .sort((a, b) => a.ts - b.ts)
+    .map(item => ({...item, ts: floorToSecond(item.ts)}));
+  return [...stored, ...flooredIncoming]
+    .sort((a, b) => a.ts - b.ts)
+    .filter((item, index, items) => items[index + 1]?.ts !== item.ts);
+}
+
+/** A predicate for `filter` on items in ascending order. */
+export function isLatestOfMinute({ts}: Timed, index: number, items: readonly Timed[]): boolean {
+  return (
+    index === items.length - 1 || Math.floor(items[index + 1].ts / MINUTE_MS) !== Math.floor(ts / MINUTE_MS)
+  );
+}
+
+function selectStoredSamples(samples: Sample[], metric: Metric, counterKind: CounterKind): Sample[] {
+  if (counterKind === 'interval' && ENERGY_METRICS.some(energyMetric => energyMetric === metric)) {
+    return samples;
+  }
+  if (metric === 'fault_code') {
+    return samples.filter(
+      (sample, index) =>
+        sample.value !== samples[index - 1]?.value || isLatestOfMinute(sample, index, samples),
+    );
+  }
+  return samples.filter(isLatestOfMinute);
+}
+
+/**
+ * Returns one day of `metric` at the stored resolution. `overflowSamples` are the members of `incoming`
+ * that are not in it because of MAX_SAMPLES_PER_DAY; a stored sample never makes room for a new one.
+ */
+export function mergeSamples(
+  stored: readonly Sample[],
+  incoming: readonly Sample[],
+  metric: Metric,
+  counterKind: CounterKind,
+): {samples: Sample[]; overflowSamples: Sample[]} {
+  const samples = selectStoredSamples(mergeByTime(stored, incoming), metric, counterKind);
+  if (samples.length <= MAX_SAMPLES_PER_DAY) {
+    return {samples, overflowSamples: []};
+  }
+  const storedTimes = new Set(stored.map(({ts}) => ts));
+  const newTimes = samples.map(({ts}) => ts).filter(ts => !storedTimes.has(ts));
+  const overflowTimes = new Set(newTimes.slice(MAX_SAMPLES_PER_DAY - samples.length));
+  return {
+    samples: samples.filter(({ts}) => !overflowTimes.has(ts)),
+    overflowSamples: incoming.filter(({ts}) => overflowTimes.has(floorToSecond(ts))),
+  };
+}

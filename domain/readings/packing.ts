@@ -1,0 +1,111 @@
+import type {ExpectedPower} from 'domain/assets/types';
+import {SECOND_MS, type EpochMs} from 'domain/time';
+
+import type {Series} from './metrics';
+
+/** The version of every packed layout; docs/data-formats.md describes them. */
+export const FORMAT_VERSION = 1;
+
+const VALUE_SIZE = Float64Array.BYTES_PER_ELEMENT;
+const SECOND_SIZE = Uint32Array.BYTES_PER_ELEMENT;
+const IS_LITTLE_ENDIAN = true;
+
+export interface ExpectedSample extends ExpectedPower {
+  isCurtailed: boolean;
+}
+
+type ExpectationOrigin = Omit<ExpectedSample, 'ts' | 'expectedPowerKw'>;
+
+export interface PackedExpectation<Bytes = Uint8Array> {
+  power: Bytes;
+  /** Run-length encoded: each entry describes the next `sampleCount` samples of `power`. */
+  origins: (ExpectationOrigin & {sampleCount: number})[];
+}
+
+export function assertFormatVersion({id, formatVersion}: {id: string; formatVersion: number}): void {
+  if (formatVersion !== FORMAT_VERSION) {
+    throw new RangeError(`Document ${id} has formatVersion ${formatVersion}; expected ${FORMAT_VERSION}`);
+  }
+}
+
+function createView(bytes: Uint8Array): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+function writeValues(view: DataView, values: readonly number[]): void {
+  values.forEach((value, index) => view.setFloat64(index * VALUE_SIZE, value, IS_LITTLE_ENDIAN));
+}
+
+function readValues(view: DataView, count: number): number[] {
+  const values: number[] = [];
+  for (let index = 0; index < count; index++) {
+    values.push(view.getFloat64(index * VALUE_SIZE, IS_LITTLE_ENDIAN));
+  }
+  return values;
+}
+
+export function packColumn(values: readonly number[]): Uint8Array {
+  const bytes = new Uint8Array(values.length * VALUE_SIZE);
+  writeValues(createView(bytes), values);
+  return bytes;
+}
+
+export function unpackColumn(bytes: Uint8Array): number[] {
+  return readValues(createView(bytes), bytes.byteLength / VALUE_SIZE);
+}
+
+/** Returns a column of Float64 values followed by a column of Uint32 seconds since `dayStart`. */
+export function packSeries({times, values}: Series, dayStart: EpochMs): Uint8Array {
+  const bytes = new Uint8Array(times.length * (VALUE_SIZE + SECOND_SIZE));
+  const view = createView(bytes);
+  writeValues(view, values);
+  times.forEach((ts, index) =>
+    view.setUint32(
+      times.length * VALUE_SIZE + index * SECOND_SIZE,
+      (ts - dayStart) / SECOND_MS,
+      IS_LITTLE_ENDIAN,
+    ),
+  );
+  return bytes;
+}
+
+export function unpackSeries(bytes: Uint8Array, dayStart: EpochMs): Series {
+  const view = createView(bytes);
+  const count = bytes.byteLength / (VALUE_SIZE + SECOND_SIZE);
+  const values = readValues(view, count);
+  const times = values.map(
+    (_, index) =>
+      dayStart + view.getUint32(count * VALUE_SIZE + index * SECOND_SIZE, IS_LITTLE_ENDIAN) * SECOND_MS,
+  );
+  return {times, values};
+}
+
+export function packExpectation(samples: readonly ExpectedSample[], dayStart: EpochMs): PackedExpectation {
+  const origins: PackedExpectation['origins'] = [];
+  for (const {source, modelVersion, isCurtailed} of samples) {
+    const last = origins.at(-1);
+    if (last?.source === source && last.modelVersion === modelVersion && last.isCurtailed === isCurtailed) {
+      last.sampleCount++;
+    } else {
+      origins.push({source, modelVersion, isCurtailed, sampleCount: 1});
+    }
+  }
+  const series = {times: samples.map(({ts}) => ts), values: samples.map(sample => sample.expectedPowerKw)};
+  return {power: packSeries(series, dayStart), origins};
+}
+
+export function unpackExpectation({power, origins}: PackedExpectation, dayStart: EpochMs): ExpectedSample[] {
+  const {times, values} = unpackSeries(power, dayStart);
+  const samples: ExpectedSample[] = [];
+  for (const {source, modelVersion, isCurtailed, sampleCount} of origins) {
+    const endIndex = samples.length + sampleCount;
+    for (let index = samples.length; index < endIndex; index++) {
+      samples.push({ts: times[index], expectedPowerKw: values[index], source, modelVersion, isCurtailed});
+    }
+  }
+  return samples;
+}
+
+export function areBytesEqual(a: Uint8Array | undefined, b: Uint8Array | undefined): boolean {
+  return a && b ? a.length === b.length && a.every((byte, index) => byte === b[index]) : a === b;
+}

@@ -1,0 +1,156 @@
+import type {CounterKind} from 'domain/assets/types';
+import {getUtcDayStart, MINUTE_MS, type EpochMs, type IsoDate} from 'domain/time';
+
+import {ENERGY_METRICS, isLatestOfMinute, mergeByTime, mergeSamples, type EnergyMetric} from './mergeSamples';
+import {METRICS, type Metric, type Sample, type Series, type SeriesByMetric} from './metrics';
+import {
+  areBytesEqual,
+  assertFormatVersion,
+  FORMAT_VERSION,
+  packExpectation,
+  packSeries,
+  unpackExpectation,
+  unpackSeries,
+  type ExpectedSample,
+  type PackedExpectation,
+} from './packing';
+import {toSamples, toSeries} from './series';
+
+/** Live readings are rolled up together after this delay, so that rollups are not rewritten every minute. */
+export const LIVE_ROLLUP_DELAY_MS = 10 * MINUTE_MS;
+/** An older reading is a backfill, and is rolled up at once. */
+const MAX_LIVE_READING_AGE_MS = 20 * MINUTE_MS;
+
+/** The asset that a series belongs to, or with `assetId` null the site. */
+export interface SeriesOwner {
+  orgId: string;
+  siteId: string;
+  assetId: string | null;
+}
+
+/** `readingDays/{UTC date}` under an asset or site. */
+export interface ReadingDay<Bytes = Uint8Array> extends SeriesOwner {
+  id: IsoDate;
+  formatVersion: number;
+  series: Partial<Record<Metric, Bytes>>;
+  expected: PackedExpectation<Bytes> | null;
+  /** The energy metrics with a value above zero, by which a query finds the samples beyond a long gap. */
+  energyMetrics: EnergyMetric[];
+  /** The times of a new meter's first readings. No energy is booked between the two meters. */
+  meterReplacementTimes: EpochMs[];
+  /** True when the rollup computed the series from other assets' readings. */
+  isDerived: boolean;
+  /** The dirty mark: when the rollups must take in this day's changes. Null once that is under way. */
+  rollupDueAt: EpochMs | null;
+}
+
+export interface ReadingDayChange {
+  owner: SeriesOwner;
+  date: IsoDate;
+  /** Samples of the UTC `date`, in any order. */
+  samples: Partial<Record<Metric, readonly Sample[]>>;
+  counterKind: CounterKind;
+  now: EpochMs;
+}
+
+export interface MergedReadingDay {
+  day: ReadingDay;
+  isChanged: boolean;
+  overflowSamples: Sample[];
+}
+
+export function createReadingDay({orgId, siteId, assetId}: SeriesOwner, date: IsoDate): ReadingDay {
+  return {
+    id: date,
+    orgId,
+    siteId,
+    assetId,
+    formatVersion: FORMAT_VERSION,
+    series: {},
+    expected: null,
+    energyMetrics: [],
+    meterReplacementTimes: [],
+    isDerived: false,
+    rollupDueAt: null,
+  };
+}
+
+/** `days` are ascending, here and in the other unpack functions. */
+export function unpackMetric(days: readonly ReadingDay[], metric: Metric): Series {
+  const parts = days.flatMap(day => {
+    assertFormatVersion(day);
+    const bytes = day.series[metric];
+    return bytes ? [unpackSeries(bytes, getUtcDayStart(day.id))] : [];
+  });
+  return {
+    times: ([] as EpochMs[]).concat(...parts.map(({times}) => times)),
+    values: ([] as number[]).concat(...parts.map(({values}) => values)),
+  };
+}
+
+/** A metric without samples is absent from the result. */
+export function unpackMetrics(
+  days: readonly ReadingDay[],
+  metrics: readonly Metric[] = METRICS,
+): SeriesByMetric {
+  const storedMetrics = metrics.filter(metric => days.some(({series}) => series[metric]));
+  return Object.fromEntries(storedMetrics.map(metric => [metric, unpackMetric(days, metric)]));
+}
+
+export function unpackExpectedSamples(days: readonly ReadingDay[]): ExpectedSample[] {
+  return days.flatMap(day => {
+    assertFormatVersion(day);
+    return day.expected ? unpackExpectation(day.expected, getUtcDayStart(day.id)) : [];
+  });
+}
+
+/** Returns `stored` with the new samples and, if they change it, the dirty mark. */
+export function mergeReadingDay(
+  stored: ReadingDay | undefined,
+  {owner, date, samples, counterKind, now}: ReadingDayChange,
+): MergedReadingDay {
+  const base = stored && !stored.isDerived ? stored : createReadingDay(owner, date);
+  const series = {...base.series};
+  const energyMetrics = new Set<Metric>(base.energyMetrics);
+  let overflowSamples: Sample[] = [];
+  let rollupDueAt = Infinity;
+
+  for (const metric of METRICS) {
+    const incoming = samples[metric];
+    if (!incoming?.length) {
+      continue;
+    }
+    const merged = mergeSamples(toSamples(unpackMetric([base], metric)), incoming, metric, counterKind);
+    overflowSamples = overflowSamples.concat(merged.overflowSamples);
+    series[metric] = packSeries(toSeries(merged.samples), getUtcDayStart(date));
+    if (merged.samples.some(({value}) => value > 0)) {
+      energyMetrics.add(metric);
+    } else {
+      energyMetrics.delete(metric);
+    }
+    if (!areBytesEqual(series[metric], base.series[metric])) {
+      const isBackfill = incoming.some(({ts}) => now - ts > MAX_LIVE_READING_AGE_MS);
+      rollupDueAt = Math.min(rollupDueAt, isBackfill ? now : now + LIVE_ROLLUP_DELAY_MS);
+    }
+  }
+
+  if (rollupDueAt === Infinity) {
+    return {day: base, isChanged: false, overflowSamples};
+  }
+  const day = {
+    ...base,
+    series,
+    energyMetrics: ENERGY_METRICS.filter(metric => energyMetrics.has(metric)),
+    rollupDueAt: Math.min(rollupDueAt, base.rollupDueAt ?? Infinity),
+  };
+  return {day, isChanged: true, overflowSamples};
+}
+
+/** `samples` lie on the day's UTC date. The latest of each minute is kept. */
+export function mergeExpectedSamples(day: ReadingDay, samples: readonly ExpectedSample[]): ReadingDay {
+  if (samples.length === 0) {
+    return day;
+  }
+  const merged = mergeByTime(unpackExpectedSamples([day]), samples).filter(isLatestOfMinute);
+  return {...day, expected: packExpectation(merged, getUtcDayStart(day.id))};
+}
