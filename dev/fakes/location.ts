@@ -9,6 +9,8 @@ import type {Unsubscribe} from 'src/types/common';
 
 import type {FakePermissions} from './permissions';
 
+export const DEFAULT_POSITION: Coordinates = {lat: 50.66, lng: -3.67};
+
 const FIX_INTERVAL_MS = 15 * SECOND_MS;
 const DEFAULT_ACCURACY_M = 8;
 
@@ -30,7 +32,7 @@ export interface FakeLocation extends LocationService {
 export function createFakeLocation(
   clock: Clock,
   permissions: FakePermissions,
-  initialPosition: Coordinates = {lat: 50.66, lng: -3.67},
+  initialPosition = DEFAULT_POSITION,
 ): FakeLocation {
   const state = createStore<LocationState>(() => ({
     position: initialPosition,

@@ -3,8 +3,8 @@ import type {ComponentType} from 'react';
 import type {Coordinates} from 'domain/sites/types';
 
 export interface SiteMapProps {
-  /** The site's pin, and the centre of the geofence. */
-  center: Coordinates;
+  /** The site's pin, and the centre of the geofence. Null shows the world, for choosing a position. */
+  center: Coordinates | null;
   geofenceRadiusM: number;
   route?: readonly Coordinates[];
   currentPosition?: Coordinates | null;

@@ -1,0 +1,7 @@
+// eslint-disable-next-line no-restricted-imports -- declares types only
+import type {Persistence, ReactNativeAsyncStorage} from 'firebase/auth';
+
+// The React Native build exports this function, but the package publishes only the browser build's types.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}
