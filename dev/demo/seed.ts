@@ -1,0 +1,68 @@
+import {DEFAULT_ASSET_SETTINGS} from 'domain/assets/schemas';
+import {createMember} from 'domain/members/createMember';
+import {DEFAULT_SITE_SETTINGS} from 'domain/sites/schemas';
+import {DAY_MS} from 'domain/time';
+import {getMemberCollection} from 'functions/src/collections';
+import {createOrganisation} from 'functions/src/members/createOrganisation';
+
+import {runManagerCommand} from './runCommand';
+import type {DemoServices} from './services';
+import {sendSimulatedReadings} from './simulator';
+import {DEMO_SITES} from './sites';
+import {DEMO_ORGANISATION, EMPTY_ORGANISATION, TEST_LOGINS} from './testLogins';
+import type {DemoAsset, DemoSite} from './types';
+
+const HISTORY_MS = 31 * DAY_MS;
+
+async function seedOrganisation(
+  {context}: DemoServices,
+  identity: {id: string; name: string},
+): Promise<void> {
+  const organisation = await createOrganisation(context, identity);
+  for (const login of TEST_LOGINS.filter(({orgId}) => orgId === organisation.id)) {
+    const {userId, email, password, displayName} = login;
+    await context.auth.createUser({uid: userId, email, password, displayName, emailVerified: true});
+    await getMemberCollection(context.firestore, organisation.id)
+      .doc(userId)
+      .set(createMember(organisation, {...login, tourDone: true, joinedAt: context.clock.now()}));
+  }
+}
+
+async function seedAssets(
+  services: DemoServices,
+  siteId: string,
+  parentId: string | null,
+  assets: DemoAsset[],
+): Promise<void> {
+  for (const asset of assets) {
+    const input = {
+      ...DEFAULT_ASSET_SETTINGS,
+      sourceId: asset.id,
+      ...asset,
+      assetId: asset.id,
+      siteId,
+      parentId,
+    };
+    await runManagerCommand(services, DEMO_ORGANISATION.id, 'createAsset', input);
+    await seedAssets(services, siteId, asset.id, asset.components ?? []);
+  }
+}
+
+async function seedSite(services: DemoServices, site: DemoSite): Promise<void> {
+  await runManagerCommand(services, DEMO_ORGANISATION.id, 'createSite', {
+    ...DEFAULT_SITE_SETTINGS,
+    ...site,
+    siteId: site.id,
+  });
+  await seedAssets(services, site.id, null, site.assets);
+}
+
+/** Fills empty emulators with the demo organisation, a month of its readings, and an empty organisation. */
+export async function seedDemo(services: DemoServices): Promise<void> {
+  await seedOrganisation(services, DEMO_ORGANISATION);
+  await seedOrganisation(services, EMPTY_ORGANISATION);
+  await Promise.all(DEMO_SITES.map(site => seedSite(services, site)));
+  const now = services.context.clock.now();
+  await sendSimulatedReadings(services, {start: now - HISTORY_MS, end: now});
+  await services.runDueTasks();
+}
