@@ -46,7 +46,7 @@ export interface Theme {
   summary: {gradient: readonly [string, string, string]; line: string; overlay: string; divider: string};
 }
 
-const TINT_OPACITY = 0.14;
+const TINT_OPACITY = 0.13;
 
 /** Appends `opacity`, from 0 to 1, to a `#RRGGBB` colour. */
 export function withOpacity(color: string, opacity: number): string {

@@ -1,0 +1,3 @@
+export * from './Sparkline';
+export * from './TimeSeriesChart';
+export type {ChartPoint} from './types';

@@ -1,0 +1,20 @@
+import type {EpochMs} from 'domain/time';
+
+/** A null value is a gap in its line. */
+export type ChartPoint = {
+  ts: EpochMs;
+  actual: number | null;
+  expected?: number | null;
+};
+
+export interface Position {
+  x: number;
+  y: number;
+}
+
+export interface Box extends Position {
+  width: number;
+  height: number;
+}
+
+export type ValueDomain = [min: number, max: number];
