@@ -17,3 +17,12 @@ export function deriveDisplayName(email: string, providerName = ''): string {
     .join(' ');
   return (providerName.trim() || localPartName || email).slice(0, MAX_DISPLAY_NAME_LENGTH);
 }
+
+/** Returns the first letters of the first and the last word. */
+export function getInitials(displayName: string): string {
+  const letters = displayName
+    .trim()
+    .split(/\s+/)
+    .map(word => Array.from(word)[0] ?? '');
+  return (letters[0] + (letters.length > 1 ? letters[letters.length - 1] : '')).toUpperCase();
+}

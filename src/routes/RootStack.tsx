@@ -2,6 +2,10 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 
 import {EmailCodeScreen} from 'src/components/screens/EmailCode';
+import {InviteMemberScreen} from 'src/components/screens/InviteMember';
+import {MembersScreen} from 'src/components/screens/Members';
+import {PasswordScreen} from 'src/components/screens/Password';
+import {TourScreen} from 'src/components/screens/Tour';
 
 import {MainTabs} from './MainTabs';
 import type {RootStackParamList} from './types';
@@ -13,6 +17,10 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Main" component={MainTabs} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
+      <Stack.Screen name="Password" component={PasswordScreen} />
+      <Stack.Screen name="Tour" component={TourScreen} options={{gestureEnabled: false}} />
       <Stack.Screen name="EmailCode" component={EmailCodeScreen} />
     </Stack.Navigator>
   );

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 
 import type {Account} from 'domain/accounts/types';
 import {NoOrganisationScreen} from 'src/components/screens/NoOrganisation';
+import {FirstTourScreen} from 'src/components/screens/Tour';
 import {useMembershipSync} from 'src/hooks/useMembershipSync';
 import {useSession} from 'src/hooks/useSession';
 import {selectActiveMember} from 'src/store/sessionStore';
@@ -22,6 +23,9 @@ export function SignedInRouter({account}: {account: Account}): ReactElement {
 
   if (member === undefined) {
     return <NoOrganisationScreen account={account} membershipSync={membershipSync} />;
+  }
+  if (!member.tourDone) {
+    return <FirstTourScreen />;
   }
   return (
     <OrganisationProvider key={`${member.orgId}/${demotionCount}`} member={member}>

@@ -18,6 +18,10 @@ export type MainTabParamList = {
 
 export type RootStackParamList = {
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
+  Members: undefined;
+  InviteMember: undefined;
+  Password: undefined;
+  Tour: undefined;
   EmailCode: EmailCodeParams;
 };
 

@@ -4,9 +4,9 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 
-import {MIN_PASSWORD_LENGTH, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_VALIDITY_MIN} from 'domain/accounts/schemas';
+import {SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_VALIDITY_MIN} from 'domain/accounts/schemas';
 import {accountCommands} from 'domain/commands/accounts';
-import {PASSWORD_INPUT_PROPS} from 'src/components/account/inputProps';
+import {NewPasswordField} from 'src/components/account/NewPasswordField';
 import {Button, EmptyState, Notice, Screen, showToast, TextField} from 'src/components/common';
 import {useAuthAction} from 'src/hooks/useAuthAction';
 import {useCommand} from 'src/hooks/useCommand';
@@ -97,16 +97,7 @@ export function EmailCodeScreen({route}: {route: {params: EmailCodeParams}}): Re
         autoFocus
         style={styles.codeInput}
       />
-      {isSettingPassword && (
-        <TextField
-          control={control}
-          name="newPassword"
-          label="New password"
-          hint={`At least ${MIN_PASSWORD_LENGTH} characters. Your other phones will be signed out.`}
-          {...PASSWORD_INPUT_PROPS}
-          autoComplete="new-password"
-        />
-      )}
+      {isSettingPassword && <NewPasswordField control={control} name="newPassword" />}
       <Button
         label="Send a new code"
         variant="text"

@@ -1,21 +1,48 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {Logo, Row, Stack, Text} from 'src/components/common';
-import {SPACING} from 'src/theme';
+import {Scene} from 'src/components/illustrations/Scene';
+import {SolarTable, Sun, Turbine} from 'src/components/illustrations/shapes';
+import {RADII, SPACING} from 'src/theme';
+
+const SCENE_HEIGHT = 200;
 
 export function SignInHero(): ReactElement {
   return (
-    <Stack gap="sm" style={styles.container}>
-      <Row>
-        <Logo size={44} />
-        <Text role="heading" variant="title">
-          Fieldwatt
+    <View style={styles.card}>
+      <Scene height={SCENE_HEIGHT}>
+        <Sun x={306} y={52} />
+        <Turbine x={236} y={146} scale={0.42} angleDeg={70} />
+        <Turbine x={292} y={166} scale={0.82} angleDeg={18} />
+        <SolarTable x={22} y={178} scale={0.8} />
+        <SolarTable x={80} y={178} scale={0.8} />
+        <SolarTable x={138} y={178} scale={0.8} />
+      </Scene>
+      <Stack gap="sm">
+        <Row>
+          <Logo size={40} />
+          <Text role="heading" variant="title" color="onSummary">
+            Fieldwatt
+          </Text>
+        </Row>
+        <Text color="onSummaryMuted" style={styles.tagline}>
+          Every site, asset and visit in one place
         </Text>
-      </Row>
-      <Text color="secondary">Every site, asset and visit in one place.</Text>
-    </Stack>
+      </Stack>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({container: {paddingVertical: SPACING.xxl}});
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    minHeight: 190,
+    maxHeight: 300,
+    marginVertical: SPACING.sm,
+    padding: SPACING.xl,
+    borderRadius: RADII.large,
+    overflow: 'hidden',
+  },
+  tagline: {maxWidth: '62%'},
+});

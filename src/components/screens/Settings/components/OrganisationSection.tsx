@@ -1,0 +1,43 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+
+import {ROLE_LABELS} from 'domain/members/roles';
+import {OrganisationSwitcher} from 'src/components/account/OrganisationSwitcher';
+import {Card, ListRow, SectionLabel} from 'src/components/common';
+import {useOrganisation} from 'src/hooks/useOrganisation';
+import {useSession} from 'src/hooks/useSession';
+
+export function OrganisationSection(): ReactElement {
+  const navigation = useNavigation();
+  const {organisationName, role} = useOrganisation().member;
+  const canSwitch = useSession(state => (state.memberships?.length ?? 0) > 1);
+  const [isSwitching, setIsSwitching] = useState(false);
+  return (
+    <>
+      <SectionLabel>Organisation</SectionLabel>
+      <Card padding="rows">
+        <ListRow
+          icon="business"
+          tone="accent"
+          title={organisationName}
+          subtitle={`Your role: ${ROLE_LABELS[role]}`}
+          {...(canSwitch && {
+            trailing: 'Switch',
+            accessibilityLabel: `${organisationName}, ${ROLE_LABELS[role]}. Switch organisation`,
+            onPress: () => setIsSwitching(true),
+          })}
+        />
+        {role === 'manager' && (
+          <ListRow
+            icon="group"
+            tone="info"
+            title="Members"
+            subtitle="Invite people and set their roles"
+            onPress={() => navigation.navigate('Members')}
+          />
+        )}
+      </Card>
+      <OrganisationSwitcher isVisible={isSwitching} onClose={() => setIsSwitching(false)} />
+    </>
+  );
+}

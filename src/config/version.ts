@@ -1,0 +1,2 @@
+/** A test checks that it equals the version in package.json. */
+export const APP_VERSION = '1.0.0';
