@@ -1,5 +1,15 @@
 const SUPPORT = '<rootDir>/__tests__/support/jest';
 
+const ESBUILD_TRANSFORMER = `${SUPPORT}/esbuildTransformer.js`;
+
+/** These paths under node_modules hold ES modules, which Jest cannot load uncompiled. */
+const ES_MODULE_PATHS = [
+  '@?firebase/.*(esm/|\\.esm\\.js|\\.rn\\.js|\\.mjs)',
+  '@react-navigation/|standard-navigation/',
+  // The dependencies of pdfkit.
+  '(@noble|brotli|dfa|fontkit|linebreak|png-js|restructure|unicode-properties|unicode-trie)/',
+].join('|');
+
 const sharedOptions = {
   roots: ['<rootDir>/__tests__'],
   // Resolves the root-relative import paths, such as domain/time.
@@ -8,7 +18,8 @@ const sharedOptions = {
 
 const nodeOptions = {
   ...sharedOptions,
-  transform: {'\\.tsx?$': `${SUPPORT}/esbuildTransformer.js`},
+  transform: {'\\.(m?js|tsx?)$': ESBUILD_TRANSFORMER},
+  transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PATHS})`],
 };
 
 const reactNativeOptions = {
@@ -18,6 +29,7 @@ const reactNativeOptions = {
   testEnvironmentOptions: {customExportConditions: ['node', 'require', 'react-native']},
   resolver: `${SUPPORT}/resolver.js`,
   transform: {
+    [`node_modules/(${ES_MODULE_PATHS}).*(?<!\\.png)$`]: ESBUILD_TRANSFORMER,
     '\\.(m?js|tsx?)$': [
       'babel-jest',
       {plugins: [`${__dirname}/__tests__/support/jest/dynamicImportPlugin.js`]},
@@ -25,7 +37,8 @@ const reactNativeOptions = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!react-native|@react-native|@react-navigation|@shopify/flash-list|@firebase/util|standard-navigation)',
+    '/__tests__/support/jest/.*\\.js$',
+    `node_modules/(?!react-native|@react-native|@shopify/flash-list|${ES_MODULE_PATHS})`,
   ],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: [`${SUPPORT}/setUpReactNative.ts`],
@@ -35,6 +48,8 @@ const reactNativeOptions = {
 const serialOptions = {runner: `${SUPPORT}/serialRunner.js`};
 
 module.exports = {
+  // The Firestore client keeps a back-off timer running after it is terminated.
+  forceExit: true,
   maxWorkers: '50%',
   testTimeout: 120_000,
   projects: [

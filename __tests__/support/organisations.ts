@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
 
+import {createMember} from 'domain/members/createMember';
 import type {Member, Organisation, Role} from 'domain/members/types';
-import {getMemberCollection, getOrganisationRef} from 'functions/src/collections';
+import {getMemberCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
+import {createOrganisation} from 'functions/src/members/createOrganisation';
 
 export const TEST_PASSWORD = 'correct-horse-battery';
 
@@ -26,30 +28,26 @@ export async function createTestMember(
 ) {
   const email = overrides.email ?? `${role}-${randomUUID().slice(0, 8)}@example.test`;
   const userId = overrides.userId ?? (await createTestUser(context, email)).userId;
-  const member: Member = {
-    id: userId,
-    orgId: organisation.id,
+  const member = createMember(organisation, {
     userId,
-    organisationName: organisation.name,
     email,
     displayName: DISPLAY_NAMES[role],
     role,
     tourDone: true,
     joinedAt: context.clock.now(),
     ...overrides,
-  };
+  });
   await getMemberCollection(context.firestore, organisation.id).doc(userId).set(member);
   return member;
 }
 
 /** Creates an organisation with one member of each role. */
 export async function createTestOrganisation(context: ServerContext, name = 'Test Energy') {
-  const organisation: Organisation = {id: randomUUID(), name, createdAt: context.clock.now()};
+  const organisation = await createOrganisation(context, {name});
   const [manager, engineer, viewer] = await Promise.all([
     createTestMember(context, organisation, 'manager'),
     createTestMember(context, organisation, 'engineer'),
     createTestMember(context, organisation, 'viewer'),
-    getOrganisationRef(context.firestore, organisation.id).set(organisation),
   ]);
   return {orgId: organisation.id, organisation, manager, engineer, viewer};
 }

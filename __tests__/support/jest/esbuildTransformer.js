@@ -1,6 +1,8 @@
+const {pathToFileURL} = require('node:url');
+
 const {transformSync} = require('esbuild');
 
-/** Compiles TypeScript for the tests that need no React Native, at a fraction of Babel's cost. */
+/** Compiles the code that needs no React Native preset, at a fraction of the cost of Babel. */
 module.exports = {
   process(sourceText, sourcePath) {
     return transformSync(sourceText, {
@@ -10,6 +12,7 @@ module.exports = {
       format: 'cjs',
       target: 'node20',
       supported: {'dynamic-import': false},
+      define: {'import.meta.url': JSON.stringify(pathToFileURL(sourcePath))},
       sourcemap: 'both',
     });
   },

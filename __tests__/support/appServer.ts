@@ -1,0 +1,21 @@
+import {FIXED_START_TIME} from 'dev/clockState';
+import {ControlClient} from 'dev/control/client';
+import {getOrigin, PROJECT_ID} from 'dev/endpoints';
+import {connectDevServices} from 'dev/functions/devServices';
+
+import {registerCleanup} from './cleanup';
+import {clearEmulatorData, getTestEnvironment} from './emulators';
+
+/** Erases the data and e-mails of the project that the Functions emulator serves, and fixes its clock. */
+export async function resetAppServer({startTime = FIXED_START_TIME} = {}) {
+  const environment = getTestEnvironment();
+  const control = new ControlClient(getOrigin(environment, 'control'));
+  const services = connectDevServices(environment);
+  registerCleanup(services.disconnect);
+  await clearEmulatorData(PROJECT_ID);
+  await control.clearMails();
+  services.clock.setState({fixedTime: startTime});
+  return {...services, environment, listMails: () => control.listMails()};
+}
+
+export type AppServer = Awaited<ReturnType<typeof resetAppServer>>;
