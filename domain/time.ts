@@ -39,6 +39,11 @@ export function toWallClockMs(utcOffsets: UtcOffsets, time: EpochMs): number {
   return time + getUtcOffsetMin(utcOffsets, time) * MINUTE_MS;
 }
 
+/** Returns the latest multiple of `unitMs` that is not after `time`. */
+export function floorTime(time: EpochMs, unitMs: number): EpochMs {
+  return Math.floor(time / unitMs) * unitMs;
+}
+
 export function getUtcDate(time: EpochMs): IsoDate {
   return new Date(time).toISOString().slice(0, 10);
 }

@@ -1,6 +1,7 @@
 import type {AssetSettings} from 'domain/assets/types';
 import {ENERGY_METRICS, type EnergyMetric} from 'domain/readings/mergeSamples';
-import type {Metric, Sample, SeriesByMetric} from 'domain/readings/metrics';
+import type {Metric, Sample, Series, SeriesByMetric} from 'domain/readings/metrics';
+import {unpackMetrics, type ReadingDay} from 'domain/readings/readingDay';
 import {toSamples} from 'domain/readings/series';
 import type {EpochMs, UtcOffsets} from 'domain/time';
 
@@ -8,10 +9,10 @@ import {findLifetimeRuns, spreadCounterRuns} from './counter';
 import {findDailyRuns} from './dailyCounter';
 import type {FlowKind} from './flowTree';
 import {holdSamples, spreadIntervalEnergy} from './sampleSteps';
-import {mapSteps, overlaySteps, type StepFunction} from './steps';
+import {combineSteps, mapSteps, overlaySteps, type StepFunction} from './steps';
 
 /** The metrics that `calculateAssetFlows` reads. */
-export const FLOW_METRICS: readonly Metric[] = ['power_kw', 'consumption_kw', ...ENERGY_METRICS];
+const FLOW_METRICS: readonly Metric[] = ['power_kw', 'consumption_kw', ...ENERGY_METRICS];
 
 /** The counters of each direction, best first. Import and export are seen from the asset. */
 const COUNTER_METRICS: Record<FlowKind, {forward: EnergyMetric[]; reverse: EnergyMetric[]}> = {
@@ -38,8 +39,8 @@ export interface AssetFlows {
   consumption: StepFunction;
   /** The signed power as it was measured, without what counters add. */
   power: StepFunction;
-  /** The accepted readings of the lifetime counter of each direction. */
-  meterReadings: {forward: Sample[]; reverse: Sample[]};
+  /** The runs of accepted readings of each direction's lifetime counter. */
+  meterReadings: {forward: Sample[][]; reverse: Sample[][]};
 }
 
 /** Tells whether `consumption_kw` is the asset's own power, and not that of the site around it. */
@@ -55,9 +56,9 @@ function listCounterMetrics({asset, flow}: FlowSource, direction: 'forward' | 'r
 
 function evaluateCounter(
   {asset, utcOffsets}: FlowSource,
-  series: NonNullable<SeriesByMetric[Metric]>,
+  series: Series,
   replacementTimes: readonly EpochMs[],
-): {steps: StepFunction; meterReadings: Sample[]} {
+): {steps: StepFunction; meterReadings: Sample[][]} {
   if (asset.counterKind === 'interval') {
     return {steps: spreadIntervalEnergy(series, utcOffsets), meterReadings: []};
   }
@@ -66,7 +67,7 @@ function evaluateCounter(
     return {steps: spreadCounterRuns(runs), meterReadings: []};
   }
   const runs = findLifetimeRuns(toSamples(series), asset.capacityKw, replacementTimes);
-  return {steps: spreadCounterRuns(runs), meterReadings: runs.filter(run => run.length > 1).flat()};
+  return {steps: spreadCounterRuns(runs), meterReadings: runs};
 }
 
 /** Each direction comes from its counter, and from the measured power wherever no counter covers it. */
@@ -97,4 +98,16 @@ export function calculateAssetFlows(
     power,
     meterReadings: {forward: forward.meterReadings, reverse: reverse.meterReadings},
   };
+}
+
+/** `days` are ascending. */
+export function unpackAssetFlows(source: FlowSource, days: readonly ReadingDay[]): AssetFlows {
+  const replacementTimes = days.flatMap(day => day.meterReplacementTimes);
+  return calculateAssetFlows(source, unpackMetrics(days, FLOW_METRICS), replacementTimes);
+}
+
+/** Returns the signed power: as measured, and else as the counters imply it. */
+export function getNetPower({power, forward, reverse}: AssetFlows): StepFunction {
+  const netCounterPower = combineSteps(forward, reverse, (forwardKw, reverseKw) => forwardKw - reverseKw);
+  return overlaySteps(power, netCounterPower, forward);
 }

@@ -1,6 +1,6 @@
 import type {AssetEnergyToday} from 'domain/assets/types';
 import {MAX_CLOCK_LEAD_MIN} from 'domain/ingest/validateReadings';
-import {unpackExpectedSamples, unpackMetrics, type ReadingDay} from 'domain/readings/readingDay';
+import {unpackExpectedSamples, type ReadingDay} from 'domain/readings/readingDay';
 import {
   getLocalDate,
   getLocalDayRange,
@@ -14,7 +14,7 @@ import {
   type UtcOffsets,
 } from 'domain/time';
 
-import {calculateAssetFlows, FLOW_METRICS, type FlowSource} from './assetFlows';
+import {unpackAssetFlows, type FlowSource} from './assetFlows';
 import {calculateShortfall, getLostKwh, holdExpectedSamples, isComparable} from './losses';
 import {summariseSteps, type StepFunction} from './steps';
 
@@ -41,8 +41,7 @@ export function calculateEnergyToday(
   days: readonly ReadingDay[],
   now: EpochMs,
 ): AssetEnergyToday {
-  const replacementTimes = days.flatMap(day => day.meterReplacementTimes);
-  const flows = calculateAssetFlows(source, unpackMetrics(days, FLOW_METRICS), replacementTimes);
+  const flows = unpackAssetFlows(source, days);
   const expected = holdExpectedSamples(unpackExpectedSamples(days), isComparable);
   const today = getTodayRange(source.utcOffsets, now);
   const integrateToday = (steps: StepFunction): number | undefined =>

@@ -113,3 +113,16 @@ export function summariseSteps(
       : undefined;
   });
 }
+
+/** Returns the mean over the time that is known. */
+export function getMean(summary: StepSummary | undefined): number | undefined {
+  return summary && summary.integral / summary.knownHours;
+}
+
+/** Returns the consecutive buckets of `bucketMs` that start within `range`. */
+export function splitRange({start, end}: TimeRange, bucketMs: number): TimeRange[] {
+  return Array.from({length: Math.max(0, Math.ceil((end - start) / bucketMs))}, (_, index) => ({
+    start: start + index * bucketMs,
+    end: start + (index + 1) * bucketMs,
+  }));
+}

@@ -1,5 +1,5 @@
 import type {CounterKind} from 'domain/assets/types';
-import {MINUTE_MS, SECOND_MS, type EpochMs} from 'domain/time';
+import {floorTime, MINUTE_MS, SECOND_MS, type EpochMs} from 'domain/time';
 
 import type {Metric, Sample} from './metrics';
 
@@ -17,15 +17,11 @@ interface Timed {
   ts: EpochMs;
 }
 
-function floorToSecond(ts: EpochMs): EpochMs {
-  return Math.floor(ts / SECOND_MS) * SECOND_MS;
-}
-
 /** Merges at a resolution of one second. Within a second, an incoming sample replaces a stored one. */
 export function mergeByTime<Item extends Timed>(stored: readonly Item[], incoming: readonly Item[]): Item[] {
   const flooredIncoming = [...incoming]
     .sort((a, b) => a.ts - b.ts)
-    .map(item => ({...item, ts: floorToSecond(item.ts)}));
+    .map(item => ({...item, ts: floorTime(item.ts, SECOND_MS)}));
   return [...stored, ...flooredIncoming]
     .sort((a, b) => a.ts - b.ts)
     .filter((item, index, items) => items[index + 1]?.ts !== item.ts);
@@ -33,9 +29,7 @@ export function mergeByTime<Item extends Timed>(stored: readonly Item[], incomin
 
 /** A predicate for `filter` on items in ascending order. */
 export function isLatestOfMinute({ts}: Timed, index: number, items: readonly Timed[]): boolean {
-  return (
-    index === items.length - 1 || Math.floor(items[index + 1].ts / MINUTE_MS) !== Math.floor(ts / MINUTE_MS)
-  );
+  return index === items.length - 1 || floorTime(items[index + 1].ts, MINUTE_MS) > ts;
 }
 
 function selectStoredSamples(samples: Sample[], metric: Metric, counterKind: CounterKind): Sample[] {
@@ -70,6 +64,6 @@ export function mergeSamples(
   const overflowTimes = new Set(newTimes.slice(MAX_SAMPLES_PER_DAY - samples.length));
   return {
     samples: samples.filter(({ts}) => !overflowTimes.has(ts)),
-    overflowSamples: incoming.filter(({ts}) => overflowTimes.has(floorToSecond(ts))),
+    overflowSamples: incoming.filter(({ts}) => overflowTimes.has(floorTime(ts, SECOND_MS))),
   };
 }

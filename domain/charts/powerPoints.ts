@@ -1,0 +1,77 @@
+import {getNetPower, isConsumer, unpackAssetFlows, type FlowSource} from 'domain/energy/assetFlows';
+import {holdExpectedSamples} from 'domain/energy/losses';
+import {getMean, splitRange, summariseSteps} from 'domain/energy/steps';
+import {unpackExpectedSamples, unpackMetric, type ReadingDay} from 'domain/readings/readingDay';
+import {toSamples} from 'domain/readings/series';
+import type {RollupRow} from 'domain/rollups/rollupDocument';
+import {DAY_MS, getUtcDayStart, HOUR_MS, type EpochMs} from 'domain/time';
+
+/** A null is a gap in that line. */
+export interface PowerPoint {
+  ts: EpochMs;
+  actualKw: number | null;
+  expectedKw: number | null;
+  /** The highest power behind an `actualKw` that is a mean. */
+  maxKw?: number;
+}
+
+export function createGapPoint(previousTs: EpochMs): PowerPoint {
+  return {ts: previousTs + 1, actualKw: null, expectedKw: null};
+}
+
+/** Returns a point for each stored sample, or for each step of the counter where no power was sent. */
+export function listSamplePoints(source: FlowSource, days: readonly ReadingDay[]): PowerPoint[] {
+  const actual = getNetPower(unpackAssetFlows(source, days));
+  const powerByTime = new Map<EpochMs, number>();
+  // A step's own value also serves at its end, unless another step or a sample starts there.
+  actual.forEach(({end, value}) => powerByTime.set(end, value));
+  actual.forEach(({start, value}) => powerByTime.set(start, value));
+  const ownConsumption = isConsumer(source.flow) ? toSamples(unpackMetric(days, 'consumption_kw')) : [];
+  for (const {ts, value} of [...ownConsumption, ...toSamples(unpackMetric(days, 'power_kw'))]) {
+    powerByTime.set(ts, value);
+  }
+  const expectedByTime = new Map(
+    unpackExpectedSamples(days).map(({ts, expectedPowerKw}) => [ts, expectedPowerKw]),
+  );
+  const stepStarts = new Set(actual.map(({start}) => start));
+
+  return [...powerByTime]
+    .sort(([a], [b]) => a - b)
+    .flatMap(([ts, actualKw], index, entries) => {
+      const point = {ts, actualKw, expectedKw: expectedByTime.get(ts) ?? null};
+      return stepStarts.has(ts) || index === entries.length - 1 ? [point] : [point, createGapPoint(ts)];
+    });
+}
+
+/** Returns the hourly rows of `day` that its month will hold once it is rolled up. */
+export function calculateHourRows(source: FlowSource, day: ReadingDay): RollupRow[] {
+  const start = getUtcDayStart(day.id);
+  const hours = splitRange({start, end: start + DAY_MS}, HOUR_MS);
+  const actual = getNetPower(unpackAssetFlows(source, [day]));
+  const expected = holdExpectedSamples(unpackExpectedSamples([day]), () => true);
+  const expectedSummaries = summariseSteps(expected, hours);
+  return summariseSteps(actual, hours).flatMap((summary, index) => {
+    const totals = {
+      meanPowerKw: getMean(summary),
+      maxPowerKw: summary?.max,
+      meanExpectedKw: getMean(expectedSummaries[index]),
+    };
+    return summary ? [{ts: hours[index].start, totals}] : [];
+  });
+}
+
+/** Of two rows with the same time, the later in `rows` is used. */
+export function listRowPoints(rows: readonly RollupRow[], rowMs: number): PowerPoint[] {
+  return [...new Map(rows.map(row => [row.ts, row])).values()]
+    .sort((a, b) => a.ts - b.ts)
+    .flatMap(({ts, totals}, index, sortedRows) => {
+      const point = {
+        ts,
+        actualKw: totals.meanPowerKw ?? null,
+        expectedKw: totals.meanExpectedKw ?? null,
+        maxKw: totals.maxPowerKw,
+      };
+      const isBeforeGap = (sortedRows[index + 1]?.ts ?? ts) - ts > rowMs;
+      return isBeforeGap ? [point, createGapPoint(ts)] : [point];
+    });
+}
