@@ -4,9 +4,12 @@ import path from 'node:path';
 import {parse} from 'csv-parse/sync';
 
 import type {GeneratorType} from 'domain/assets/types';
-import {METRICS, type Metric} from 'domain/readings/metrics';
+import type {ModelAsset} from 'domain/models/types';
+import {METRICS, type Metric, type Reading} from 'domain/readings/metrics';
 
 export interface SeriesRow {
+  /** The cell as written. */
+  timestamp: string;
   ts: number;
   valuesByColumn: Record<string, number>;
 }
@@ -24,6 +27,9 @@ export interface SeriesDescription {
   ac_limit_kw?: number;
   hub_height_m?: number;
   rotor_diameter_m?: number;
+  head_m?: number;
+  interval_minutes?: number;
+  timestamp_convention?: 'instant' | 'interval_start' | 'interval_end';
 }
 
 /** Reads a CSV file with an ISO 8601 `timestamp` column and numeric columns. An empty cell is left out. */
@@ -40,6 +46,7 @@ export function readSeriesRows(csvPath: string): SeriesRow[] {
     }
     const filledCells = Object.entries(cells).filter(([, cell]) => cell !== '');
     return {
+      timestamp,
       ts,
       valuesByColumn: Object.fromEntries(filledCells.map(([column, cell]) => [column, Number(cell)])),
     };
@@ -60,6 +67,27 @@ export function findSeriesDescription(csvPath: string): SeriesDescription | unde
 }
 
 /** A column is named after its metric; `module_temp_c` is a solar asset's `temp_c`. */
-export function getColumnMetric(column: string): Metric | undefined {
+function getColumnMetric(column: string): Metric | undefined {
   return column === 'module_temp_c' ? 'temp_c' : METRICS.find(metric => metric === column);
+}
+
+/** A column that is not a metric is left out. */
+export function toReadings(sourceId: string, {ts, valuesByColumn}: SeriesRow): Reading[] {
+  return Object.entries(valuesByColumn).flatMap(([column, value]) => {
+    const metric = getColumnMetric(column);
+    return metric ? [{sourceId, ts, metric, value}] : [];
+  });
+}
+
+export function toModelAsset(description: Omit<SeriesDescription, 'file' | 'timezone'>): ModelAsset {
+  return {
+    type: description.type,
+    capacityKw: description.capacity_kw,
+    tiltDeg: description.tilt_deg ?? null,
+    azimuthDeg: description.azimuth_deg ?? null,
+    acLimitKw: description.ac_limit_kw ?? null,
+    hubHeightM: description.hub_height_m ?? null,
+    rotorDiameterM: description.rotor_diameter_m ?? null,
+    headM: description.head_m ?? null,
+  };
 }

@@ -9,14 +9,14 @@ import {connectDevServices, type DevServices} from 'dev/functions/devServices';
 import {runScript} from 'dev/runner/runScript';
 import {
   findSeriesDescription,
-  getColumnMetric,
   readSeriesRows,
+  toModelAsset,
+  toReadings,
   type SeriesDescription,
   type SeriesRow,
 } from 'dev/seriesFile';
 import {DEFAULT_ASSET_SETTINGS} from 'domain/assets/schemas';
 import {DEFAULT_OFFLINE_TIMEOUT_MIN} from 'domain/assets/types';
-import type {Reading} from 'domain/readings/metrics';
 import {DEFAULT_SITE_SETTINGS} from 'domain/sites/schemas';
 import {DAY_MS, getUtcDate, MINUTE_MS, type EpochMs} from 'domain/time';
 import {getSiteCollection} from 'functions/src/collections';
@@ -63,13 +63,6 @@ function getShiftDayCount(rows: SeriesRow[], now: EpochMs): number {
   return Math.ceil((now - rows[rows.length - 1].ts) / DAY_MS);
 }
 
-function toReadings({ts, valuesByColumn}: SeriesRow): Reading[] {
-  return Object.entries(valuesByColumn).flatMap(([column, value]) => {
-    const metric = getColumnMetric(column);
-    return metric ? [{sourceId: SOURCE_ID, ts, metric, value}] : [];
-  });
-}
-
 async function createSiteWithAsset(
   services: DevServices,
   siteId: string,
@@ -94,13 +87,7 @@ async function createSiteWithAsset(
     siteId,
     name,
     sourceId: SOURCE_ID,
-    type: description.type,
-    capacityKw: description.capacity_kw,
-    tiltDeg: description.tilt_deg ?? null,
-    azimuthDeg: description.azimuth_deg ?? null,
-    acLimitKw: description.ac_limit_kw ?? null,
-    hubHeightM: description.hub_height_m ?? null,
-    rotorDiameterM: description.rotor_diameter_m ?? null,
+    ...toModelAsset(description),
     offlineTimeoutMin: Math.max(DEFAULT_OFFLINE_TIMEOUT_MIN, 4 * intervalMin),
   });
 }
@@ -135,7 +122,7 @@ runScript(async () => {
     services,
     DEMO_ORGANISATION.id,
     siteId,
-    rows.flatMap(toReadings),
+    rows.flatMap(row => toReadings(SOURCE_ID, row)),
   );
   await services.runDueTasks();
   console.log(

@@ -6,11 +6,15 @@ import {estimateHydroPower} from './hydro';
 import {estimatePeerPower} from './peers';
 import {getHourOfWeek} from './profile';
 import {calculateClearSkyPowerKw, estimateSolarPower} from './solar';
-import type {Correction, ModelInputs, NameplateEstimate, PowerModel} from './types';
+import type {Correction, ModelAsset, ModelInputs, NameplateEstimate, PowerModel} from './types';
 import {estimateWindPower} from './wind';
 
 /** Increment when a change to the models alters their results. */
 const MODEL_REVISION = 1;
+/** Cold modules under bright cloud edges exceed their DC rating. */
+const SOLAR_OVERLOAD_RATIO = 1.2;
+/** Below this expected share of capacity, the nameplate's error varies too much for a reference. */
+const MIN_REFERENCE_CAPACITY_FACTOR = 0.15;
 
 /** Tells whether an expectation may enter a deviation rule, a loss or a performance figure. */
 export function isPerformanceSource(source: ExpectationSource): boolean {
@@ -35,12 +39,16 @@ export function estimateWeatherPower(
   }
 }
 
+export function getPowerLimitKw({type, acLimitKw, capacityKw}: ModelAsset): number {
+  return type === 'solar' ? (acLimitKw ?? capacityKw * SOLAR_OVERLOAD_RATIO) : capacityKw;
+}
+
 function calculateCorrectedPowerKw(
   {asset}: PowerModel,
   estimate: NameplateEstimate,
   correction: Correction | null,
 ): number {
-  return Math.min(applyCorrection(estimate, correction ?? {}), asset.acLimitKw ?? asset.capacityKw);
+  return Math.min(applyCorrection(estimate, correction ?? {}), getPowerLimitKw(asset));
 }
 
 function selectExpectation(
@@ -88,4 +96,25 @@ export function calculateExpectedPower(
 ): ExpectedPower | null {
   const expectation = selectExpectation(model, ts, inputs);
   return expectation && {...expectation, ts, modelVersion: getModelVersion(model)};
+}
+
+/** Returns the nameplate estimate behind `expected`, or null when it does not suit a long-term comparison. */
+export function calculateReferencePowerKw(
+  model: PowerModel,
+  expected: ExpectedPower,
+  inputs: ModelInputs,
+): number | null {
+  const {asset, calibration} = model;
+  if (expected.expectedPowerKw < asset.capacityKw * MIN_REFERENCE_CAPACITY_FACTOR) {
+    return null;
+  }
+  if (expected.source === 'weather') {
+    const estimate = estimateWeatherPower(model, expected.ts, inputs);
+    return estimate && calculateCorrectedPowerKw(model, estimate, null);
+  }
+  // Peers that stand in for a silent sensor have another scale than the sensor.
+  if (expected.source === 'peers' && !calibration?.weather) {
+    return estimatePeerPower(asset, inputs)?.powerKw ?? null;
+  }
+  return expected.source === 'reported' ? expected.expectedPowerKw : null;
 }

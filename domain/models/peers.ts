@@ -60,5 +60,5 @@ export function estimatePeerPower(
   if (peerCapacityFactor === undefined) {
     return null;
   }
-  return {powerKw: peerCapacityFactor * asset.capacityKw, features: {peerOutput: peerCapacityFactor / 0.1}};
+  return {powerKw: peerCapacityFactor * asset.capacityKw, features: {peerCapacityFactor}};
 }

@@ -1,4 +1,3 @@
-import type {Series} from 'domain/readings/metrics';
 import {HOUR_MS, toWallClockMs, type EpochMs, type UtcOffsets} from 'domain/time';
 
 const HOURS_PER_WEEK = 168;
@@ -11,12 +10,15 @@ export function getHourOfWeek(utcOffsets: UtcOffsets, ts: EpochMs): number {
 }
 
 /** Returns the mean power in kW for each hour of the week; null for an hour without a sample. */
-export function fitProfile(utcOffsets: UtcOffsets, power: Series): (number | null)[] {
+export function fitProfile(
+  utcOffsets: UtcOffsets,
+  samples: readonly {ts: EpochMs; actualKw: number}[],
+): (number | null)[] {
   const hours = Array.from({length: HOURS_PER_WEEK}, () => ({sumKw: 0, sampleCount: 0}));
-  power.times.forEach((ts, index) => {
+  for (const {ts, actualKw} of samples) {
     const hour = hours[getHourOfWeek(utcOffsets, ts)];
-    hour.sumKw += power.values[index];
+    hour.sumKw += actualKw;
     hour.sampleCount++;
-  });
+  }
   return hours.map(({sumKw, sampleCount}) => (sampleCount > 0 ? sumKw / sampleCount : null));
 }

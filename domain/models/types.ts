@@ -3,6 +3,8 @@ import {WEATHER_METRICS, type Metric} from 'domain/readings/metrics';
 import type {Site} from 'domain/sites/types';
 import type {EpochMs} from 'domain/time';
 
+import type {Feature} from './features';
+
 /** The metrics that a model reads. `temp_c` of a solar asset is taken as its module temperature. */
 export const INPUT_METRICS = [
   ...WEATHER_METRICS,
@@ -30,7 +32,7 @@ export interface FactorCurve {
 }
 
 /** Multiplies a nameplate estimate by one factor for each of its features, by feature name. */
-export type Correction = Record<string, FactorCurve>;
+export type Correction = Partial<Record<Feature, FactorCurve>>;
 
 /** What the nightly fit learns about an asset. A part is null until there is enough healthy data for it. */
 export interface Calibration {
@@ -52,6 +54,5 @@ export interface PowerModel {
 /** An estimate from the nameplate alone, with the variables along which calibration corrects it. */
 export interface NameplateEstimate {
   powerKw: number;
-  /** Each value is scaled so that 1 is the width of a calibration bin. */
-  features: Record<string, number>;
+  features: Partial<Record<Feature, number>>;
 }

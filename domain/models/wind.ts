@@ -37,9 +37,14 @@ export function estimateWindPower(asset: ModelAsset, inputs: ModelInputs): Namep
   if (inputs.wind_speed_m_s === undefined) {
     return null;
   }
+  const directionDeg = inputs.wind_direction_deg;
   const speedMS = normalizeWindSpeed(inputs.wind_speed_m_s, inputs.ambient_temp_c ?? STANDARD_TEMP_C);
   return {
     powerKw: inputs.wind_speed_m_s > CUT_OUT_SPEED_M_S ? 0 : calculateCurvePowerKw(asset, speedMS),
-    features: {windSpeed: speedMS / 0.5},
+    features: {
+      windSpeedMS: speedMS,
+      windDirectionDeg: directionDeg === undefined ? undefined : (directionDeg + 360) % 360,
+      ambientTempC: inputs.ambient_temp_c,
+    },
   };
 }

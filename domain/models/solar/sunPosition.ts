@@ -1,7 +1,7 @@
 import {getPosition} from 'suncalc';
 
 import type {Coordinates} from 'domain/sites/types';
-import type {EpochMs} from 'domain/time';
+import {HOUR_MS, type EpochMs} from 'domain/time';
 
 /** suncalc adds this refraction at every elevation below the horizon, where none applies after sunset. */
 const HORIZON_REFRACTION_DEG = 0.484;
@@ -25,6 +25,11 @@ export function calculateSunPosition({lat, lng}: Coordinates, ts: EpochMs): SunP
     elevationDeg: unrefractedDeg < SUNSET_ELEVATION_DEG ? unrefractedDeg : altitude,
     azimuthDeg: azimuth,
   };
+}
+
+/** Local mean solar time, from 0 to 24. */
+export function calculateSolarHour({lng}: Coordinates, ts: EpochMs): number {
+  return (ts / HOUR_MS + lng / 15) % 24;
 }
 
 export function isFullDaylight(sun: SunPosition): boolean {
