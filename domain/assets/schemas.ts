@@ -20,7 +20,7 @@ import {
 
 const MAX_POWER_KW = 10_000_000;
 const MAX_OFFLINE_TIMEOUT_MIN = 7 * 24 * 60;
-export const MAX_SOURCE_ID_LENGTH = 128;
+const MAX_SOURCE_ID_LENGTH = 128;
 
 /** The settings that a new asset may leave as they are, except that a meter needs a `meterRole`. */
 export const DEFAULT_ASSET_SETTINGS: Omit<AssetSettings, 'type' | 'name' | 'capacityKw'> = {
@@ -42,6 +42,11 @@ export const DEFAULT_ASSET_SETTINGS: Omit<AssetSettings, 'type' | 'name' | 'capa
   headM: null,
   storageCapacityKwh: null,
 };
+
+/** A component of a solar asset, such as an inverter, switches off at night too. */
+export function canHaveNightStandby(type: AssetType): boolean {
+  return type === 'solar' || type === 'component';
+}
 
 /** Casts the field to null unless the asset has `type`, so that a change of type leaves no stale value. */
 function restrictToType<FieldSchema extends Schema>(type: AssetType, schema: FieldSchema): FieldSchema {
@@ -71,12 +76,9 @@ export const assetSettingsSchema: ObjectSchema<AssetSettings> = object({
     MAX_OFFLINE_TIMEOUT_MIN,
     'Choose between 15 minutes and 7 days.',
   ).integer('Enter a whole number of minutes.'),
-  // A component of a solar asset, such as an inverter, switches off at night too.
   isNightStandbyEnabled: boolean()
     .required()
-    .when('type', ([type], field) =>
-      type === 'solar' || type === 'component' ? field : field.transform(() => false),
-    ),
+    .when('type', ([type], field) => (canHaveNightStandby(type) ? field : field.transform(() => false))),
   meterRole: restrictToType(
     'meter',
     string().oneOf(METER_ROLES, 'Choose what the meter measures.').defined().nullable(),

@@ -1,10 +1,13 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 
+import {AssetEditScreen} from 'src/components/screens/AssetEdit';
+import {DataSourcesScreen} from 'src/components/screens/DataSources';
 import {EmailCodeScreen} from 'src/components/screens/EmailCode';
 import {InviteMemberScreen} from 'src/components/screens/InviteMember';
 import {MembersScreen} from 'src/components/screens/Members';
 import {PasswordScreen} from 'src/components/screens/Password';
+import {SiteEditScreen} from 'src/components/screens/SiteEdit';
 import {TourScreen} from 'src/components/screens/Tour';
 
 import {MainTabs} from './MainTabs';
@@ -17,6 +20,9 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Main" component={MainTabs} />
+      <Stack.Screen name="SiteEdit" component={SiteEditScreen} />
+      <Stack.Screen name="AssetEdit" component={AssetEditScreen} />
+      <Stack.Screen name="DataSources" component={DataSourcesScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />

@@ -18,6 +18,10 @@ export type MainTabParamList = {
 
 export type RootStackParamList = {
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
+  Site: {siteId: string};
+  SiteEdit: {siteId?: string} | undefined;
+  AssetEdit: {siteId: string; assetId?: string; parentId?: string};
+  DataSources: {siteId: string};
   Members: undefined;
   InviteMember: undefined;
   Password: undefined;

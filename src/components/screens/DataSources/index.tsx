@@ -1,0 +1,83 @@
+import {useState, type ReactElement} from 'react';
+
+import {Button, DataBoundary, ManagerOnly, Screen} from 'src/components/common';
+import {useSiteAssets} from 'src/hooks/useAssets';
+import {useIngestKeys} from 'src/hooks/useIngestKeys';
+import {useOfflineReason} from 'src/hooks/useOfflineReason';
+import {useSite} from 'src/hooks/useSites';
+import type {RootScreenProps} from 'src/routes/types';
+
+import {CreateKeySheet} from './components/CreateKeySheet';
+import {ExampleSection} from './components/ExampleSection';
+import {KeysSection} from './components/KeysSection';
+import {NewKeyCard} from './components/NewKeyCard';
+import {SourceIdsSection} from './components/SourceIdsSection';
+import {listSourceAssets, type NewKey} from './viewModel';
+
+const TITLE = 'Data sources';
+
+export function DataSourcesScreen({route}: RootScreenProps<'DataSources'>): ReactElement {
+  return (
+    <ManagerOnly title={TITLE}>
+      <DataSources siteId={route.params.siteId} />
+    </ManagerOnly>
+  );
+}
+
+function DataSources({siteId}: {siteId: string}): ReactElement {
+  const site = useSite(siteId);
+  const keys = useIngestKeys(siteId);
+  const assets = useSiteAssets(siteId);
+  const offlineReason = useOfflineReason();
+  const [isCreating, setIsCreating] = useState(false);
+  // The key exists only in this state: it is never cached, and the server keeps only its hash.
+  const [newKey, setNewKey] = useState<NewKey | null>(null);
+  const sourceIds = listSourceAssets(assets.data ?? []).map(({sourceId}) => sourceId);
+
+  if (newKey) {
+    return (
+      <Screen
+        key="newKey"
+        title="Your new key"
+        subtitle={site.data?.name}
+        footer={<Button label="Done" onPress={() => setNewKey(null)} />}>
+        <NewKeyCard newKey={newKey} sourceIds={sourceIds} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={site.data?.name}
+      footer={
+        site.data && (
+          <Button
+            label="Create a key"
+            icon="add"
+            disabledReason={offlineReason}
+            onPress={() => setIsCreating(true)}
+          />
+        )
+      }>
+      <DataBoundary source={site} missing={{message: 'This site has been deleted.'}}>
+        {({utcOffsets}) => (
+          <>
+            <KeysSection keys={keys} utcOffsets={utcOffsets} />
+            <SourceIdsSection siteId={siteId} assets={assets} utcOffsets={utcOffsets} />
+            {keys.data?.[0] && (
+              <ExampleSection readingsUrl={keys.data[0].readingsUrl} sourceIds={sourceIds} />
+            )}
+          </>
+        )}
+      </DataBoundary>
+      {isCreating && (
+        <CreateKeySheet
+          siteId={siteId}
+          defaultName={`Logger ${(keys.data?.length ?? 0) + 1}`}
+          onCreate={setNewKey}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </Screen>
+  );
+}

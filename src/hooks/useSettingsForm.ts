@@ -1,0 +1,55 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type {AnyObjectSchema, Schema} from 'yup';
+
+import {toAppError} from 'src/networking/errors';
+
+interface SettingsFormOptions<Values, Settings> {
+  schema: Schema<Settings>;
+  /** The stored settings, or those of a new document. */
+  values: Values;
+  /** A rejection is shown under the field that it names, or else as the form's error. */
+  onSave: (settings: Settings) => Promise<void>;
+}
+
+/**
+ * A form over a live document. Fields that the user has not edited follow `values`, so that saving does not
+ * restore what someone else has changed since the form opened.
+ */
+export function useSettingsForm<Values extends FieldValues, Settings extends FieldValues>({
+  schema,
+  values,
+  onSave,
+}: SettingsFormOptions<Values, Settings>): {
+  form: UseFormReturn<Values, unknown, Settings>;
+  submitForm: () => Promise<void>;
+} {
+  const form = useForm<Values, unknown, Settings>({
+    resolver: yupResolver(schema as AnyObjectSchema) as Resolver<Values, unknown, Settings>,
+    defaultValues: values as DefaultValues<Values>,
+    values,
+    resetOptions: {keepDirtyValues: true, keepDirty: true, keepErrors: true, keepIsSubmitted: true},
+  });
+  const submitForm = form.handleSubmit(async settings => {
+    try {
+      await onSave(settings);
+    } catch (error) {
+      const {field, message} = toAppError(error);
+      const isFormField = field !== null && get(settings, field) !== undefined;
+      form.setError(
+        isFormField ? (field as FieldPath<Values>) : 'root',
+        {message},
+        {shouldFocus: isFormField},
+      );
+    }
+  });
+  return {form, submitForm: () => submitForm()};
+}
