@@ -64,6 +64,14 @@ service cloud.firestore {
         }
       }
 
+      match /alertRules/{ruleId} {
+        allow read: if isMember(orgId);
+      }
+
+      match /alerts/{alertId} {
+        allow read: if isMember(orgId);
+      }
+
       // The settings of a site's keys. Their hashes are in /keyHashes, which nobody reads.
       match /ingestKeys/{keyId} {
         allow read: if isManager(orgId);

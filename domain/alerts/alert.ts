@@ -24,7 +24,8 @@ export interface AlertActor {
 export type AlertResolution = 'manual' | 'cleared' | 'withdrawn';
 
 export interface AlertEvent {
-  type: 'opened' | 'acknowledged' | 'resolved';
+  /** `noted`: a member added the note after the alert was resolved. */
+  type: 'opened' | 'acknowledged' | 'resolved' | 'noted';
   ts: EpochMs;
   /** Null for the server. */
   actor: AlertActor | null;

@@ -1,3 +1,5 @@
+import {INITIAL_MONITORING} from 'domain/alerts/rule';
+
 import type {Asset, AssetSettings} from './types';
 
 /** Returns the document of a new asset, which is offline until its first reading. */
@@ -13,6 +15,8 @@ export function buildAsset(
     latestSamples: {},
     expected: null,
     energyToday: null,
+    unresolvedAlerts: [],
+    monitoring: INITIAL_MONITORING,
     calibration: null,
   };
 }

@@ -42,3 +42,17 @@ export function isSilent(
 ): boolean {
   return asset.lastSeenAt === null || now > getOfflineTime(asset, site, asset.lastSeenAt);
 }
+
+/** Returns the time after which continued silence opens an offline alert, or null when none will open. */
+export function getOfflineAlertTime(asset: Asset, site: Coordinates): EpochMs | null {
+  const {sourceId, lastSeenAt, monitoring, unresolvedAlerts} = asset;
+  if (
+    sourceId === '' ||
+    lastSeenAt === null ||
+    monitoring.silenceCountsFrom === null ||
+    unresolvedAlerts.some(({kind}) => kind === 'offline')
+  ) {
+    return null;
+  }
+  return getOfflineTime(asset, site, Math.max(lastSeenAt, monitoring.silenceCountsFrom));
+}

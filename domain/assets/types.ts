@@ -1,3 +1,5 @@
+import type {UnresolvedAlert} from 'domain/alerts/alert';
+import type {AssetMonitoring} from 'domain/alerts/rule';
 import type {Calibration} from 'domain/models/types';
 import type {Metric, Sample} from 'domain/readings/metrics';
 import type {EpochMs, IsoDate} from 'domain/time';
@@ -85,6 +87,8 @@ export interface AssetLiveState {
   latestSamples: Partial<Record<Metric, Sample>>;
   expected: ExpectedPower | null;
   energyToday: AssetEnergyToday | null;
+  unresolvedAlerts: UnresolvedAlert[];
+  monitoring: AssetMonitoring;
 }
 
 /** `organisations/{orgId}/assets/{assetId}` */

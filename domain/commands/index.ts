@@ -1,4 +1,5 @@
 import {accountCommands} from './accounts';
+import {alertCommands, alertRuleCommands} from './alerts';
 import {assetCommands} from './assets';
 import type {InputOf, ResultOf} from './definition';
 import {ingestKeyCommands} from './ingestKeys';
@@ -8,6 +9,8 @@ import {siteCommands} from './sites';
 /** Every change to what an organisation shares. Forms and the server validate with the same schemas. */
 export const commandDefinitions = {
   ...accountCommands,
+  ...alertCommands,
+  ...alertRuleCommands,
   ...assetCommands,
   ...ingestKeyCommands,
   ...memberCommands,

@@ -23,7 +23,7 @@ export interface InputSample {
 /** Returns the latest value at or before `ts`, unless that is older than the series' gap limit. */
 type ValueReader = (ts: EpochMs) => number | undefined;
 
-function createValueReader({times, values}: Series): ValueReader {
+export function createValueReader({times, values}: Series): ValueReader {
   const gapLimitMs = getGapLimitMs(times);
   return ts => {
     let [low, high] = [0, times.length];

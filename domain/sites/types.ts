@@ -68,13 +68,22 @@ export interface SiteSummary {
   worstAsset: {id: string; name: string; status: AssetStatus} | null;
   /** The types on the site without `component`, descending by total capacity. */
   assetTypes: AssetType[];
+  /** Without components. */
   assetCount: number;
   offlineAssetCount: number;
+  /** The unresolved alerts, acknowledged or not, of the site's assets and visits. */
   openAlertCount: number;
+  openVisitAlertCount: number;
   power: SitePower;
   energyToday: SiteEnergyToday | null;
   /** The time of the site's newest reading; null before the first. */
   lastSeenAt: EpochMs | null;
+  /** After this time the summary changes even with no new reading, as when an asset goes offline. */
+  refreshAt: EpochMs | null;
+  /** When an ingest request last wrote the summary. */
+  ingestUpdatedAt: EpochMs | null;
+  /** Makes each write a change, so that it always fails a concurrent writer's update-time precondition. */
+  revision: number;
 }
 
 /** `organisations/{orgId}/sites/{siteId}` */

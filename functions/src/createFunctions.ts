@@ -1,13 +1,16 @@
 import {onDocumentCreated} from 'firebase-functions/firestore';
-import {onCall} from 'firebase-functions/https';
+import {onCall, onRequest} from 'firebase-functions/https';
 import {onSchedule} from 'firebase-functions/scheduler';
 
 import {handleCommandCall} from './commands/handleCommandCall';
 import type {ServerContext} from './context';
+import {createIngestApp} from './ingest/createIngestApp';
 import {runJobById} from './jobs/runJob';
 import {processDueTasks} from './processDueTasks';
 
 const JOB_RUNTIME = {memory: '512MiB', timeoutSeconds: 540} as const;
+/** The runtime reads and inflates a body before any code runs, so only these settings bound the load. */
+const INGEST_RUNTIME = {memory: '1GiB', timeoutSeconds: 300, concurrency: 20, maxInstances: 50} as const;
 
 /**
  * Returns the deployed functions by name. `createContext` is called once, at the first invocation,
@@ -18,6 +21,7 @@ export function createFunctions(createContext: () => ServerContext): Record<stri
   const getContext = (): ServerContext => (context ??= createContext());
 
   return {
+    ingest: onRequest(INGEST_RUNTIME, createIngestApp(getContext)),
     runCommand: onCall({memory: '512MiB'}, request => handleCommandCall(getContext(), request)),
     runJob: onDocumentCreated({...JOB_RUNTIME, document: 'jobs/{jobId}', concurrency: 8}, event =>
       runJobById(getContext(), event.params.jobId),

@@ -1,9 +1,15 @@
 import type {ServerContext} from './context';
 import {runDueJobs} from './jobs/runJob';
+import {refreshSilentSites, refreshStaleSites} from './sites/refreshDueSites';
 import {renewDueSiteOffsets} from './sites/siteOffsets';
 
 /** In running order. Each reads only what is due, and may be repeated without a second effect. */
-const DUE_TASKS: ((context: ServerContext) => Promise<void>)[] = [renewDueSiteOffsets, runDueJobs];
+const DUE_TASKS: ((context: ServerContext) => Promise<void>)[] = [
+  refreshSilentSites,
+  refreshStaleSites,
+  renewDueSiteOffsets,
+  runDueJobs,
+];
 
 /** The scheduled function's work. A failed task does not stop the others. */
 export async function processDueTasks(context: ServerContext): Promise<void> {

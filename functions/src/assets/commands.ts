@@ -1,17 +1,20 @@
 import {buildAsset} from 'domain/assets/buildAsset';
 import type {assetCommands} from 'domain/commands/assets';
 import {CommandError} from 'domain/commands/commandError';
+import {updateBuiltInRules} from 'functions/src/alerts/assetRules';
 import {getAssetCollection} from 'functions/src/collections';
 import type {CommandHandlers} from 'functions/src/commands/handler';
 import {deleteAssets} from 'functions/src/deletion/purgeAssets';
 import {readSite} from 'functions/src/sites/readSite';
+import {runSiteChange} from 'functions/src/sites/runSiteChange';
 
 import {assertUnusedSourceId, assertValidParent, readSubtreeLevels} from './assetTree';
+import {createAssetChange, writeAssetChange} from './assetUpdate';
 import {readAsset} from './readAsset';
 
 export const assetCommandHandlers: CommandHandlers<typeof assetCommands> = {
   createAsset: (context, {assetId, siteId, ...settings}) =>
-    context.runOnce(async transaction => {
+    runSiteChange(context, async transaction => {
       const {firestore, clock, orgId} = context;
       const assets = getAssetCollection(firestore, orgId);
       const asset = buildAsset({id: assetId, orgId, siteId, createdAt: clock.now()}, settings);
@@ -21,12 +24,14 @@ export const assetCommandHandlers: CommandHandlers<typeof assetCommands> = {
       }
       await assertValidParent({assets, transaction}, asset, 1);
       await assertUnusedSourceId({assets, transaction}, asset);
-      transaction.create(assets.doc(assetId), asset);
-      return null;
+      const change = createAssetChange(asset);
+      updateBuiltInRules({context, transaction, change}, null);
+      transaction.create(assets.doc(assetId), change.asset);
+      return siteId;
     }),
 
   updateAsset: (context, {assetId, ...settings}) =>
-    context.runOnce(async transaction => {
+    runSiteChange(context, async transaction => {
       const assets = getAssetCollection(context.firestore, context.orgId);
       const previousAsset = await readAsset(context, transaction, assetId);
       const asset = {...previousAsset, ...settings};
@@ -38,11 +43,16 @@ export const assetCommandHandlers: CommandHandlers<typeof assetCommands> = {
         await assertUnusedSourceId({assets, transaction}, asset);
       }
       transaction.update(assets.doc(assetId), settings);
-      return null;
+      if (asset.type !== previousAsset.type) {
+        const change = createAssetChange(asset);
+        updateBuiltInRules({context, transaction, change}, previousAsset.type);
+        writeAssetChange(context, transaction, change);
+      }
+      return asset.siteId;
     }),
 
   deleteAsset: (context, {assetId}) =>
-    context.runOnce(async transaction => {
+    runSiteChange(context, async transaction => {
       const {firestore, orgId} = context;
       const {siteId} = await readAsset(context, transaction, assetId);
       const levels = await readSubtreeLevels(
@@ -50,6 +60,6 @@ export const assetCommandHandlers: CommandHandlers<typeof assetCommands> = {
         assetId,
       );
       deleteAssets(context, transaction, {orgId, siteId, assetIds: levels.flat()});
-      return null;
+      return siteId;
     }),
 };

@@ -1,5 +1,7 @@
 import type {commandDefinitions} from 'domain/commands';
 import {accountCommandHandlers} from 'functions/src/accounts/commands';
+import {alertCommandHandlers} from 'functions/src/alerts/alertCommands';
+import {alertRuleCommandHandlers} from 'functions/src/alerts/ruleCommands';
 import {assetCommandHandlers} from 'functions/src/assets/commands';
 import {ingestKeyCommandHandlers} from 'functions/src/ingest/keyCommands';
 import {memberCommandHandlers} from 'functions/src/members/commands';
@@ -9,6 +11,8 @@ import type {CommandHandlers} from './handler';
 
 export const commandHandlers: CommandHandlers<typeof commandDefinitions> = {
   ...accountCommandHandlers,
+  ...alertCommandHandlers,
+  ...alertRuleCommandHandlers,
   ...assetCommandHandlers,
   ...ingestKeyCommandHandlers,
   ...memberCommandHandlers,

@@ -1,5 +1,6 @@
 import type {Transaction} from 'firebase-admin/firestore';
 
+import {purgeAssetAlerts} from 'functions/src/alerts/purgeAlerts';
 import {getAssetCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import {enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
@@ -20,6 +21,7 @@ interface DeletedAssets extends Omit<DeletedAsset, 'assetId'> {
 
 /** What goes with an asset, in running order. Each step may be repeated. Visits stay. */
 const PURGE_STEPS: ((context: ServerContext, asset: DeletedAsset) => Promise<unknown>)[] = [
+  purgeAssetAlerts,
   ({firestore}, {orgId, assetId}) =>
     firestore.recursiveDelete(getAssetCollection(firestore, orgId).doc(assetId)),
 ];

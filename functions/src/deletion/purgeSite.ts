@@ -1,3 +1,4 @@
+import {purgeSiteAlerts} from 'functions/src/alerts/purgeAlerts';
 import {getSiteCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import {deleteSiteKeys} from 'functions/src/ingest/keys';
@@ -9,6 +10,7 @@ import {MAX_PURGE_ATTEMPT_COUNT} from './deleteMatches';
 /** What goes with a site, apart from its assets, in running order. Each step may be repeated. Visits stay. */
 const PURGE_STEPS: ((context: ServerContext, site: SiteAddress) => Promise<unknown>)[] = [
   deleteSiteKeys,
+  purgeSiteAlerts,
   ({firestore}, {orgId, siteId}) =>
     firestore.recursiveDelete(getSiteCollection(firestore, orgId).doc(siteId)),
 ];

@@ -1,28 +1,9 @@
 import {randomBytes} from 'node:crypto';
 
-import type {Site, SiteSettings, SiteSummary} from 'domain/sites/types';
+import {EMPTY_SITE_SUMMARY} from 'domain/sites/summary';
+import type {Site, SiteSettings} from 'domain/sites/types';
 
 import {buildSiteOffsets} from './siteOffsets';
-
-const EMPTY_SUMMARY: SiteSummary = {
-  status: 'ok',
-  worstAsset: null,
-  assetTypes: [],
-  assetCount: 0,
-  offlineAssetCount: 0,
-  openAlertCount: 0,
-  power: {
-    generationKw: null,
-    generationKwByType: {},
-    consumptionKw: null,
-    gridKw: null,
-    batteryKw: null,
-    batterySocPct: null,
-    performance: null,
-  },
-  energyToday: null,
-  lastSeenAt: null,
-};
 
 /** Returns the text of a site's check-in code, with 128 random bits. */
 export function generateQrCode(): string {
@@ -39,6 +20,6 @@ export function buildSite(
     ...settings,
     ...identity,
     ...buildSiteOffsets({timezone: settings.timezone, createdAt}, createdAt),
-    summary: EMPTY_SUMMARY,
+    summary: EMPTY_SITE_SUMMARY,
   };
 }

@@ -12,6 +12,7 @@ import {enqueueJob} from 'functions/src/jobs/job';
 
 import {buildSite, generateQrCode} from './buildSite';
 import {readSite} from './readSite';
+import {runSiteChange} from './runSiteChange';
 import {buildSiteOffsets} from './siteOffsets';
 import {isKnownTimezone, listTimezones} from './timezones';
 
@@ -39,15 +40,15 @@ export const siteCommandHandlers: CommandHandlers<typeof siteCommands> = {
   },
 
   updateSite: (context, {siteId, ...input}) => {
-    const {firestore, clock, orgId, runOnce} = context;
+    const {firestore, clock, orgId} = context;
     const settings = normalizeSettings(input);
-    return runOnce(async transaction => {
+    return runSiteChange(context, async transaction => {
       const {createdAt} = await readSite(context, transaction, siteId);
       transaction.update(getSiteCollection(firestore, orgId).doc(siteId), {
         ...settings,
         ...buildSiteOffsets({timezone: settings.timezone, createdAt}, clock.now()),
       });
-      return null;
+      return siteId;
     });
   },
 

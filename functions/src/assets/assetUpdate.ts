@@ -1,0 +1,106 @@
+import {randomUUID} from 'node:crypto';
+import {isDeepStrictEqual} from 'node:util';
+
+import type {Precondition, QueryDocumentSnapshot, Timestamp} from 'firebase-admin/firestore';
+
+import type {Alert} from 'domain/alerts/alert';
+import {buildAlert, type AlertDraft} from 'domain/alerts/buildAlert';
+import type {Asset, AssetLiveState} from 'domain/assets/types';
+import type {Site} from 'domain/sites/types';
+import {openAlert, resolveAlert, type AlertOutcome} from 'functions/src/alerts/lifecycle';
+import {getAssetCollection} from 'functions/src/collections';
+import type {ServerContext} from 'functions/src/context';
+import type {DocumentWriter} from 'functions/src/documentWriter';
+
+/** An asset's next state and the alerts that change with it. They are committed together or not at all. */
+export interface AssetChange {
+  /** A shallow copy of the stored asset: replace its fields, and do not change their contents. */
+  readonly asset: Asset;
+  readonly openedAlerts: Alert[];
+  readonly resolvedAlerts: {id: string; outcome: AlertOutcome}[];
+}
+
+/** A change to an asset that was read outside a transaction. */
+export interface AssetUpdate extends AssetChange {
+  readonly storedAsset: Asset;
+  readonly updateTime: Timestamp;
+}
+
+export type AssetAlertDraft = Omit<AlertDraft, 'id' | 'orgId' | 'siteId' | 'siteName'>;
+
+export function createAssetChange(asset: Asset): AssetChange {
+  return {asset: {...asset}, openedAlerts: [], resolvedAlerts: []};
+}
+
+export function createAssetUpdate(snapshot: QueryDocumentSnapshot<Asset>): AssetUpdate {
+  const storedAsset = snapshot.data();
+  return {...createAssetChange(storedAsset), storedAsset, updateTime: snapshot.updateTime};
+}
+
+/** Opens an alert on the asset, unless its key has an unresolved one. */
+export function addAssetAlert({asset, openedAlerts}: AssetChange, site: Site, draft: AssetAlertDraft): void {
+  const alert = buildAlert({
+    ...draft,
+    id: randomUUID(),
+    orgId: asset.orgId,
+    siteId: site.id,
+    siteName: site.name,
+    assetId: asset.id,
+    assetName: asset.name,
+  });
+  const {id, key, kind, severity, groupId, startedAt, lostEnergyKwh} = alert;
+  if (!asset.unresolvedAlerts.some(unresolvedAlert => unresolvedAlert.key === key)) {
+    openedAlerts.push(alert);
+    asset.unresolvedAlerts = [
+      ...asset.unresolvedAlerts,
+      {id, key, kind, severity, groupId, startedAt, lostEnergyKwh},
+    ];
+  }
+}
+
+/** Resolves the asset's unresolved alert of `key`, if there is one. */
+export function removeAssetAlert(
+  {asset, resolvedAlerts}: AssetChange,
+  key: string,
+  outcome: AlertOutcome,
+): void {
+  const alert = asset.unresolvedAlerts.find(unresolvedAlert => unresolvedAlert.key === key);
+  if (alert !== undefined) {
+    resolvedAlerts.push({id: alert.id, outcome: {lostEnergyKwh: alert.lostEnergyKwh, ...outcome}});
+    asset.unresolvedAlerts = asset.unresolvedAlerts.filter(({id}) => id !== alert.id);
+  }
+}
+
+export function hasChanges({asset, storedAsset}: AssetUpdate): boolean {
+  return !isDeepStrictEqual(asset, storedAsset);
+}
+
+export function writeAssetChange(
+  context: ServerContext,
+  writer: DocumentWriter,
+  {asset, openedAlerts, resolvedAlerts}: AssetChange,
+  precondition: Precondition = {exists: true},
+): void {
+  const {status, lastSeenAt, latestSamples, expected, energyToday, unresolvedAlerts, monitoring} = asset;
+  const liveState: AssetLiveState = {
+    status,
+    lastSeenAt,
+    latestSamples,
+    expected,
+    energyToday,
+    unresolvedAlerts,
+    monitoring,
+  };
+  writer.update(getAssetCollection(context.firestore, asset.orgId).doc(asset.id), liveState, precondition);
+  for (const alert of openedAlerts) {
+    openAlert(context, writer, alert);
+  }
+  for (const {id, outcome} of resolvedAlerts) {
+    resolveAlert(context, writer, {orgId: asset.orgId, id}, outcome);
+  }
+}
+
+/** The commit of `writer` fails if the asset was changed or deleted after it was read. */
+export function writeAssetUpdate(context: ServerContext, writer: DocumentWriter, update: AssetUpdate): void {
+  writeAssetChange(context, writer, update, {lastUpdateTime: update.updateTime});
+}

@@ -1,0 +1,90 @@
+import type {WriteBatch} from 'firebase-admin/firestore';
+
+import type {ReadingDay} from 'domain/readings/readingDay';
+import {hasChanges, writeAssetUpdate, type AssetUpdate} from 'functions/src/assets/assetUpdate';
+import type {ServerContext} from 'functions/src/context';
+import {getReadingDayCollection} from 'functions/src/readings/collections';
+
+import type {AssetDays, LoadedDay} from './assetDays';
+
+/** Firestore refuses a commit of 10 MiB; the rest is a margin for the estimate. */
+const MAX_COMMIT_BYTES = 8_000_000;
+/** Above the size of an asset's live state, of an alert, and of a day's fields beside its packed series. */
+const DOCUMENT_OVERHEAD_BYTES = 20_000;
+
+/** Writes that are committed together. */
+interface WriteGroup {
+  byteCount: number;
+  write(batch: WriteBatch): void;
+}
+
+function estimateByteCount({series, expected}: ReadingDay): number {
+  const columns = [...Object.values(series), ...(expected ? [expected.power] : [])];
+  return columns.reduce((sum, column) => sum + column.byteLength, DOCUMENT_OVERHEAD_BYTES);
+}
+
+function createDayWrite({firestore}: ServerContext, {day, updateTime}: LoadedDay): WriteGroup {
+  const ref = getReadingDayCollection(firestore, day).doc(day.id);
+  return {
+    byteCount: estimateByteCount(day),
+    write: batch =>
+      updateTime === null
+        ? batch.create(ref, day)
+        : batch.update(ref, {...day}, {lastUpdateTime: updateTime}),
+  };
+}
+
+/** Joins consecutive groups for as long as they fit one commit. */
+function packGroups(groups: readonly WriteGroup[]): WriteGroup[] {
+  const packs: {byteCount: number; groups: WriteGroup[]}[] = [];
+  for (const group of groups) {
+    const pack = packs.at(-1);
+    if (pack !== undefined && pack.byteCount + group.byteCount <= MAX_COMMIT_BYTES) {
+      pack.byteCount += group.byteCount;
+      pack.groups.push(group);
+    } else {
+      packs.push({byteCount: group.byteCount, groups: [group]});
+    }
+  }
+  return packs.map(pack => ({
+    byteCount: pack.byteCount,
+    write: batch => pack.groups.forEach(group => group.write(batch)),
+  }));
+}
+
+/** One group, unless the asset's days alone exceed a commit: then the oldest go ahead of the rest. */
+function listAssetWrites(
+  context: ServerContext,
+  update: AssetUpdate,
+  days: AssetDays | undefined,
+): WriteGroup[] {
+  const dayWrites = [...(days?.values() ?? [])]
+    .filter(({isChanged}) => isChanged)
+    .sort((a, b) => (a.day.id < b.day.id ? -1 : 1))
+    .map(day => createDayWrite(context, day));
+  if (dayWrites.length === 0 && !hasChanges(update)) {
+    return [];
+  }
+  // Also when unchanged, the asset's precondition keeps a day from being stored under a deleted asset.
+  const assetWrite: WriteGroup = {
+    byteCount: DOCUMENT_OVERHEAD_BYTES * (1 + update.openedAlerts.length),
+    write: batch => writeAssetUpdate(context, batch, update),
+  };
+  return packGroups([...dayWrites, assetWrite]);
+}
+
+/** Commits in as few batches as Firestore allows. It rejects with a write conflict if a document has changed. */
+export async function commitUpdates(
+  context: ServerContext,
+  updates: readonly AssetUpdate[],
+  daysByAssetId: ReadonlyMap<string, AssetDays>,
+): Promise<void> {
+  const assetWrites = updates.flatMap(update =>
+    listAssetWrites(context, update, daysByAssetId.get(update.asset.id)),
+  );
+  for (const {write} of packGroups(assetWrites)) {
+    const batch = context.firestore.batch();
+    write(batch);
+    await batch.commit();
+  }
+}

@@ -1,0 +1,72 @@
+import type {RuleSample} from 'domain/alerts/evaluateRule';
+import {listLossSteps} from 'domain/alerts/lostEnergy';
+import type {Asset} from 'domain/assets/types';
+import {getPowerSample} from 'domain/energy/liveFlows';
+import {calculateExpectedSeries} from 'domain/models/expectedSeries';
+import type {SiteReadings} from 'domain/models/inputs';
+import {getGapLimitMs} from 'domain/readings/gapLimit';
+import type {Metric, Series} from 'domain/readings/metrics';
+import type {ExpectedSample} from 'domain/readings/packing';
+import {toSamples} from 'domain/readings/series';
+import type {Site} from 'domain/sites/types';
+import {DAY_MS, type EpochMs} from 'domain/time';
+import {evaluateConditions, type NewSamples} from 'functions/src/alerts/evaluateConditions';
+import type {AssetUpdate} from 'functions/src/assets/assetUpdate';
+
+const MAX_EVALUATED_AGE_MS = DAY_MS;
+const EMPTY_SERIES: Series = {times: [], values: []};
+
+export interface SiteEvaluation {
+  site: Site;
+  readings: SiteReadings;
+  /** The series' samples before this time are context from earlier requests. */
+  firstTs: EpochMs;
+  isImport: boolean;
+  now: EpochMs;
+}
+
+/** Only a recent sample that extends its series is evaluated. The rollup gives the others their expectation. */
+export function isEvaluated(storedAsset: Asset, metric: Metric, ts: EpochMs, now: EpochMs): boolean {
+  return ts > (storedAsset.latestSamples[metric]?.ts ?? -Infinity) && now - ts <= MAX_EVALUATED_AGE_MS;
+}
+
+/** Sets the asset's expected power, evaluates its alert conditions, and returns the expectations to store. */
+export function evaluateAsset(
+  update: AssetUpdate,
+  {site, readings, firstTs, isImport, now}: SiteEvaluation,
+): ExpectedSample[] {
+  const {asset, storedAsset} = update;
+  const listNewSamples = (metric: Metric): NewSamples => {
+    const series = readings.seriesByAssetId[asset.id]?.[metric] ?? EMPTY_SERIES;
+    const samples = toSamples(series)
+      .filter(({ts}) => ts >= firstTs && isEvaluated(storedAsset, metric, ts, now))
+      .map(sample => ({...sample, expected: null, isCurtailed: false}));
+    return {samples, gapLimitMs: getGapLimitMs(series.times)};
+  };
+
+  const powerMetric =
+    getPowerSample(asset) === asset.latestSamples.consumption_kw ? 'consumption_kw' : 'power_kw';
+  const {samples, gapLimitMs} = listNewSamples(powerMetric);
+  const expectations = calculateExpectedSeries(
+    {asset, site, calibration: asset.calibration, readings},
+    samples.map(({ts}) => ts),
+  );
+  const powerSamples: RuleSample[] = samples.map((sample, index) => ({...sample, ...expectations[index]}));
+  if (expectations.length > 0) {
+    asset.expected = expectations[expectations.length - 1].expected;
+  }
+
+  if (!isImport) {
+    evaluateConditions(update, {
+      site,
+      getNewSamples: metric =>
+        metric === powerMetric ? {samples: powerSamples, gapLimitMs} : listNewSamples(metric),
+      lossSteps: listLossSteps(
+        powerSamples,
+        storedAsset.latestSamples[powerMetric]?.ts ?? -Infinity,
+        gapLimitMs,
+      ),
+    });
+  }
+  return expectations.flatMap(({expected, isCurtailed}) => (expected ? {...expected, isCurtailed} : []));
+}

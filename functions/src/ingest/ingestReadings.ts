@@ -1,0 +1,64 @@
+import {splitReadings} from 'domain/ingest/splitReadings';
+import type {IngestResult, ParsedReading, RejectedReading} from 'domain/ingest/types';
+import {validateReadings} from 'domain/ingest/validateReadings';
+import {MAX_SAMPLES_PER_DAY} from 'domain/readings/mergeSamples';
+import type {ServerContext} from 'functions/src/context';
+import {retryOnConflict} from 'functions/src/retryOnConflict';
+import {updateSummaryAfterIngest} from 'functions/src/sites/refreshSiteSummary';
+import type {SiteAddress} from 'functions/src/sites/siteAddress';
+import {readSiteState, type SiteState} from 'functions/src/sites/siteState';
+
+import {HttpError} from './httpError';
+import {storeSlice} from './storeSlice';
+
+const OVERFLOW_REASON = `The limit is ${MAX_SAMPLES_PER_DAY} readings of one metric for an asset and day.`;
+
+export interface IngestOptions {
+  /** Readings from a file are history: they open and clear no alert of a rule or a fault code. */
+  isImport: boolean;
+}
+
+async function requireSiteState(context: ServerContext, address: SiteAddress): Promise<SiteState> {
+  const state = await readSiteState(context, address);
+  if (state === null) {
+    throw new HttpError(401, 'The site of this key has been deleted.');
+  }
+  return state;
+}
+
+/**
+ * The one pipeline behind every input format. It resolves once the accepted readings, the live values and
+ * the alerts are stored. If it rejects, some readings may be stored, and calling it again is safe.
+ */
+export async function ingestReadings(
+  context: ServerContext,
+  address: SiteAddress,
+  parsedReadings: readonly ParsedReading[],
+  {isImport}: IngestOptions,
+): Promise<IngestResult> {
+  let state = await requireSiteState(context, address);
+  const assets = state.updates.map(({asset}) => asset);
+  const {acceptedReadings, rejectedReadings} = validateReadings(parsedReadings, assets, context.clock.now());
+
+  const overflowReadings = new Set<unknown>();
+  let isStateUsed = false;
+  for (const slice of splitReadings(acceptedReadings)) {
+    const overflow = await retryOnConflict(async () => {
+      state = isStateUsed ? await requireSiteState(context, address) : state;
+      isStateUsed = true;
+      return storeSlice(context, state, slice, isImport);
+    });
+    overflow.forEach(reading => overflowReadings.add(reading));
+  }
+  if (acceptedReadings.length > 0) {
+    await updateSummaryAfterIngest(context, state);
+  }
+
+  const overflowRejections: RejectedReading[] = parsedReadings.flatMap((reading, index) =>
+    overflowReadings.has(reading) ? {index, reason: OVERFLOW_REASON} : [],
+  );
+  return {
+    acceptedCount: acceptedReadings.length - overflowRejections.length,
+    rejectedReadings: [...rejectedReadings, ...overflowRejections].sort((a, b) => a.index - b.index),
+  };
+}
