@@ -31,7 +31,8 @@ export async function runCommand<Name extends CommandName>(
     userId: caller.userId,
     email: caller.email,
     isEmailVerified: true,
-    authTimeSec: Math.floor(context.clock.now() / SECOND_MS),
+    // The Auth emulator records revocations by the system clock, not by the test's.
+    authTimeSec: Math.floor(Date.now() / SECOND_MS),
     ...account,
   };
   const result = await dispatchCommand(

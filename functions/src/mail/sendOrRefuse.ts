@@ -9,7 +9,7 @@ export async function sendOrRefuse(mailer: Mailer, message: MailMessage, userMes
   try {
     await mailer.send(message);
   } catch (error) {
-    logger.warn('The SMTP server did not accept a message', error);
+    logger.warn(`The SMTP server did not accept a message: ${String(error)}`);
     throw new CommandError('unavailable', userMessage);
   }
 }
