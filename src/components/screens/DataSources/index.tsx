@@ -39,6 +39,7 @@ function DataSources({siteId}: {siteId: string}): ReactElement {
       <Screen
         key="newKey"
         title="Your new key"
+        onBack={() => setNewKey(null)}
         subtitle={site.data?.name}
         footer={<Button label="Done" onPress={() => setNewKey(null)} />}>
         <NewKeyCard newKey={newKey} sourceIds={sourceIds} />

@@ -1,0 +1,14 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+/** Waits until the button is there and enabled. */
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
+}
+
+export async function chooseOption(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('radio', {name}));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
