@@ -34,6 +34,12 @@ const EXPECTED_CALLERS = {
 
   createIngestKey: MANAGERS,
   revokeIngestKey: MANAGERS,
+
+  saveAlertRule: MANAGERS,
+  deleteAlertRule: MANAGERS,
+  previewAlertRule: MANAGERS,
+  acknowledgeAlert: FIELD_MEMBERS,
+  resolveAlert: FIELD_MEMBERS,
 };
 
 /** Access is checked before input, so a permitted caller gets as far as this refusal and changes nothing. */
