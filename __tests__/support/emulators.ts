@@ -1,4 +1,4 @@
-import {getOrigin} from 'dev/endpoints';
+import {eraseProjectData} from 'dev/emulatorData';
 import {readDevEnvironment} from 'dev/environment';
 
 /** Throws without the test runner, where the default environment would be that of `npm run dev`. */
@@ -11,16 +11,6 @@ export function getTestEnvironment() {
   return readDevEnvironment();
 }
 
-export async function clearEmulatorData(projectId: string) {
-  const environment = getTestEnvironment();
-  const urls = [
-    `${getOrigin(environment, 'firestore')}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-    `${getOrigin(environment, 'auth')}/emulator/v1/projects/${projectId}/accounts`,
-  ];
-  for (const url of urls) {
-    const response = await fetch(url, {method: 'DELETE'});
-    if (!response.ok) {
-      throw new Error(`DELETE ${url} failed with status ${response.status}`);
-    }
-  }
+export function clearEmulatorData(projectId: string) {
+  return eraseProjectData(getTestEnvironment(), projectId);
 }

@@ -1,6 +1,9 @@
 import type {ClockState} from 'dev/clockState';
+import type {IngestReply} from 'dev/demo/sendReadings';
+import type {MetricValues} from 'dev/demo/types';
+import type {Metric} from 'domain/readings/metrics';
 
-import type {ReceivedMail} from './types';
+import type {DataSource, ReceivedMail} from './types';
 
 /** Calls the control server. It runs in Node, in the browser and on a phone. */
 export class ControlClient {
@@ -17,6 +20,25 @@ export class ControlClient {
 
   async clearMails(): Promise<void> {
     await this.sendRequest('DELETE', 'mails');
+  }
+
+  /** Resolves when the intervening readings are stored and the due tasks have run. */
+  async advanceClock(durationMs: number): Promise<void> {
+    await this.sendRequest('POST', 'clock/advance', {durationMs});
+  }
+
+  /** Lists the data sources of the organisations that `userId` belongs to. */
+  listDataSources(userId: string): Promise<DataSource[]> {
+    return this.sendRequest('GET', `data-sources/${encodeURIComponent(userId)}`);
+  }
+
+  sendReading(source: DataSource, metric: Metric, value: number): Promise<IngestReply> {
+    return this.sendRequest('POST', 'readings', {source, metric, value});
+  }
+
+  /** The simulator sends `values` for the source from now on; `{}` silences it, and null ends the override. */
+  async setOverride(source: DataSource, values: MetricValues | null): Promise<void> {
+    await this.sendRequest('PUT', 'override', {source, values});
   }
 
   async sendRequest<Result>(method: string, route: string, body?: object): Promise<Result> {

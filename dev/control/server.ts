@@ -20,6 +20,10 @@ export async function startControlServer(environment: DevEnvironment, router: Ro
     .use(express.json())
     .get('/control/clock', (_request, response) => response.json(clock.getState()))
     .get('/control/mails', (_request, response) => response.json(inbox.mails))
+    .get('/control/mails/:id', (request, response) => {
+      const mail = inbox.mails.find(({id}) => id === request.params.id);
+      response.status(mail ? 200 : 404).send(mail?.html);
+    })
     .delete('/control/mails', (_request, response) => response.json(inbox.mails.splice(0)))
     .use(router)
     .use(sendError)

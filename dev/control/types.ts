@@ -12,3 +12,12 @@ export interface ReceivedMail {
   headers: Record<string, string>;
   attachments: {filename: string; sizeBytes: number}[];
 }
+
+/** An asset that has a data source ID. */
+export interface DataSource {
+  orgId: string;
+  siteId: string;
+  assetId: string;
+  sourceId: string;
+  label: string;
+}

@@ -3,9 +3,8 @@
  * process stops its services once the last lease has ended, also when that client was killed.
  */
 import {rmSync} from 'node:fs';
-import path from 'node:path';
 
-import express, {Router} from 'express';
+import {Router} from 'express';
 
 import {FIXED_START_TIME} from 'dev/clockState';
 import {startControlServer} from 'dev/control/server';
@@ -33,7 +32,7 @@ runScript(async () => {
     (error: Error) => error,
   );
 
-  const router = Router().use(express.static(path.join(runtimeDirectory, 'preview')));
+  const router = Router();
   const becameIdle = new Promise(resolve => {
     let leaseCount = 0;
     let idleTimer = setTimeout(resolve, FIRST_LEASE_TIMEOUT_MS);

@@ -7,9 +7,11 @@ import path from 'node:path';
 
 import {getEnvironmentVariables} from 'dev/environment';
 import {readJsonFile} from 'dev/jsonFile';
+import {servePreviewBundle} from 'dev/preview/server';
 
 import {acquireServices, stopKeptServices, type ServiceLease} from './acquireServices';
 import {getLogPath, PROJECT_ROOT} from './paths';
+import {findChromium} from './prerequisites';
 import {runScript} from './runScript';
 
 interface JestResults {
@@ -35,9 +37,15 @@ async function prepareServices(directories: Set<string>, shouldKeep: boolean): P
   if (!hasFunctions && !directories.has('functions') && !directories.has('rules')) {
     return null;
   }
+  if (directories.has('e2e')) {
+    findChromium();
+  }
   console.log(`Preparing the Auth, Firestore${hasFunctions ? ' and Functions' : ''} emulators…`);
   const lease = await acquireServices({name: 'test', hasFunctions, shouldKeep});
   console.log(`Emulator log: ${getLogPath(lease.environment.portOffset)}`);
+  if (directories.has('e2e')) {
+    await servePreviewBundle(lease.environment);
+  }
   return lease;
 }
 

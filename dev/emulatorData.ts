@@ -1,0 +1,46 @@
+import path from 'node:path';
+
+import {getOrigin, PROJECT_ID, type Endpoints} from './endpoints';
+
+const DATABASE = `projects/${PROJECT_ID}/databases/(default)`;
+const EXPORT_NAME = 'firestore';
+
+async function callEmulator(method: string, url: string, body?: object): Promise<void> {
+  const response = await fetch(url, {
+    method,
+    headers: {'Content-Type': 'application/json'},
+    body: body && JSON.stringify(body),
+  });
+  if (!response.ok) {
+    throw new Error(`${method} ${url} failed with status ${response.status}: ${await response.text()}`);
+  }
+}
+
+function getProjectUrl(endpoints: Endpoints, service: 'auth' | 'firestore', projectId = PROJECT_ID): string {
+  return `${getOrigin(endpoints, service)}/emulator/v1/projects/${projectId}`;
+}
+
+/** Deletes every document and account of an emulated project. */
+export async function eraseProjectData(endpoints: Endpoints, projectId = PROJECT_ID): Promise<void> {
+  await callEmulator(
+    'DELETE',
+    `${getProjectUrl(endpoints, 'firestore', projectId)}/databases/(default)/documents`,
+  );
+  await callEmulator('DELETE', `${getProjectUrl(endpoints, 'auth', projectId)}/accounts`);
+}
+
+export function exportDocuments(endpoints: Endpoints, directory: string): Promise<void> {
+  return callEmulator('POST', `${getProjectUrl(endpoints, 'firestore')}:export`, {
+    database: DATABASE,
+    export_directory: directory,
+    export_name: EXPORT_NAME,
+  });
+}
+
+/** Loads what `exportDocuments` wrote to `directory`. */
+export function importDocuments(endpoints: Endpoints, directory: string): Promise<void> {
+  return callEmulator('POST', `${getProjectUrl(endpoints, 'firestore')}:import`, {
+    database: DATABASE,
+    export_directory: path.join(directory, EXPORT_NAME, `${EXPORT_NAME}.overall_export_metadata`),
+  });
+}
