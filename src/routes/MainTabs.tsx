@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 
 import {ReadOnlyNotice} from 'src/components/account/ReadOnlyNotice';
 import {createTabOptions, TabBar} from 'src/components/common';
+import {PortfolioScreen} from 'src/components/screens/Portfolio';
 import {SettingsScreen} from 'src/components/screens/Settings';
 
 import type {MainTabParamList} from './types';
@@ -16,6 +17,11 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export function MainTabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+      <Tab.Screen
+        name="Portfolio"
+        component={PortfolioScreen}
+        options={createTabOptions('Portfolio', 'space-dashboard')}
+      />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

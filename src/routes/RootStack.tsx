@@ -1,12 +1,14 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 
+import {AssetDetailScreen} from 'src/components/screens/AssetDetail';
 import {AssetEditScreen} from 'src/components/screens/AssetEdit';
 import {DataSourcesScreen} from 'src/components/screens/DataSources';
 import {EmailCodeScreen} from 'src/components/screens/EmailCode';
 import {InviteMemberScreen} from 'src/components/screens/InviteMember';
 import {MembersScreen} from 'src/components/screens/Members';
 import {PasswordScreen} from 'src/components/screens/Password';
+import {SiteScreen} from 'src/components/screens/Site';
 import {SiteEditScreen} from 'src/components/screens/SiteEdit';
 import {TourScreen} from 'src/components/screens/Tour';
 
@@ -20,6 +22,8 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Main" component={MainTabs} />
+      <Stack.Screen name="Site" component={SiteScreen} />
+      <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
       <Stack.Screen name="SiteEdit" component={SiteEditScreen} />
       <Stack.Screen name="AssetEdit" component={AssetEditScreen} />
       <Stack.Screen name="DataSources" component={DataSourcesScreen} />

@@ -13,12 +13,18 @@ export type SignedOutStackParamList = {
 };
 
 export type MainTabParamList = {
+  Portfolio: undefined;
   Settings: undefined;
+};
+
+export type AssetTabParamList = {
+  Live: undefined;
 };
 
 export type RootStackParamList = {
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
   Site: {siteId: string};
+  AssetDetail: {siteId: string; assetId: string; screen?: keyof AssetTabParamList};
   SiteEdit: {siteId?: string} | undefined;
   AssetEdit: {siteId: string; assetId?: string; parentId?: string};
   DataSources: {siteId: string};

@@ -12,6 +12,13 @@ import {
 
 const JUST_NOW_MS = 10 * SECOND_MS;
 
+export interface DataTime {
+  now: EpochMs;
+  /** The time that the data describes: `now` while it follows the server, else that of its last update. */
+  asOf: EpochMs;
+  isConnected: boolean;
+}
+
 /** True while a reading taken at `time` may be called live. */
 export function isCurrent(
   time: EpochMs | null,

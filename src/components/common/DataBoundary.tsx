@@ -42,6 +42,35 @@ function describeReadError(error: AppError): string {
   return error.kind === 'permission-denied' ? 'Your role doesn’t give access to this.' : error.message;
 }
 
+interface ConnectionNoticeProps {
+  source: LiveData<unknown> | QueryState<unknown>;
+  isErrorOnly?: boolean;
+}
+
+/** The one-line notice above data that may be out of date. */
+export function ConnectionNotice({source, isErrorOnly = false}: ConnectionNoticeProps): ReactElement | null {
+  const {updatedAt, isConnected, error, refresh} = toLiveData(source);
+  const connection = useConnectionState(isConnected);
+  if (error && connection !== 'offline') {
+    return (
+      <Notice
+        tone="fault"
+        message={describeReadError(error)}
+        action={{label: 'Try again', onPress: refresh}}
+      />
+    );
+  }
+  if (isErrorOnly || connection === 'connected' || connection === 'connecting') {
+    return null;
+  }
+  return (
+    <OfflineNotice
+      cause={connection === 'offline' ? undefined : 'Can’t reach Fieldwatt.'}
+      updatedAt={updatedAt}
+    />
+  );
+}
+
 interface DataBoundaryProps<Data> {
   source: LiveData<Data> | QueryState<Data>;
   /** The shape of the content. */
@@ -61,7 +90,7 @@ export function DataBoundary<Data>({
   isCompact = false,
   children,
 }: DataBoundaryProps<Data>): ReactElement {
-  const {data, updatedAt, isConnected, error, refresh} = toLiveData(source);
+  const {data, isConnected, error, refresh} = toLiveData(source);
   const connection = useConnectionState(isConnected);
 
   if (data === null) {
@@ -95,23 +124,9 @@ export function DataBoundary<Data>({
     );
   }
 
-  let notice: ReactNode = null;
-  if (connection === 'offline') {
-    notice = !isCompact && <OfflineNotice updatedAt={updatedAt} />;
-  } else if (error) {
-    notice = (
-      <Notice
-        tone="fault"
-        message={describeReadError(error)}
-        action={{label: 'Try again', onPress: refresh}}
-      />
-    );
-  } else if (connection === 'unreachable') {
-    notice = !isCompact && <OfflineNotice cause="Can’t reach Fieldwatt." updatedAt={updatedAt} />;
-  }
   return (
     <>
-      {notice}
+      <ConnectionNotice source={source} isErrorOnly={isCompact} />
       {children(data)}
     </>
   );

@@ -1,13 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
 
-import {useOrganisation} from 'src/hooks/useOrganisation';
+import {useIsManager} from 'src/hooks/useIsManager';
 
 import {EmptyState} from './EmptyState';
 import {Screen} from './Screen';
 
 /** Replaces a manager's screen when the user's role changes while it is open. */
 export function ManagerOnly({title, children}: {title: string; children: ReactNode}): ReactElement {
-  return useOrganisation().member.role === 'manager' ? (
+  return useIsManager() ? (
     <>{children}</>
   ) : (
     <Screen title={title}>

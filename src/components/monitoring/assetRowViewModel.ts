@@ -1,0 +1,82 @@
+import {isMonitored} from 'domain/assets/status';
+import type {Asset} from 'domain/assets/types';
+import {indexAssets} from 'domain/energy/flowTree';
+import {ASSET_TYPE_LABELS, STATUS_LABELS} from 'domain/format/labels';
+import {formatNumber, formatPercent, formatQuantity, type Quantity} from 'domain/format/numbers';
+import {toPowerQuantity} from 'domain/format/units';
+import type {UtcOffsets} from 'domain/time';
+import type {DotStatus} from 'src/components/common';
+import {ASSET_APPEARANCE, type Appearance} from 'src/theme/appearance';
+import {formatAge, type DataTime} from 'src/utils/freshness';
+
+import {describeDirection, getAssetState, getDisplayedPowerKw, type AssetState} from './assetState';
+import {compareProblemsFirst} from './ordering';
+
+export interface AssetRowViewModel extends Appearance {
+  id: string;
+  name: string;
+  status: DotStatus;
+  statusLabel: string;
+  /** Null for a component that has no data source. */
+  power: Quantity | null;
+  accessibilityLabel: string;
+}
+
+function describeStatus(state: AssetState, utcOffsets: UtcOffsets, {now}: DataTime): string {
+  const {asset, flow, powerKw, expected, shortfallPct, isOnStandby, getValue} = state;
+  if (asset.status === 'offline') {
+    return `Offline · ${asset.lastSeenAt === null ? 'no readings yet' : formatAge(utcOffsets, asset.lastSeenAt, now)}`;
+  }
+  const shortfall =
+    shortfallPct !== null &&
+    `${formatPercent(shortfallPct)} below ${expected?.source === 'peers' ? 'its peers' : 'expected'}`;
+  if (shortfall && asset.status === 'warning') {
+    return shortfall;
+  }
+  const socPct = getValue('soc_pct');
+  const tempC = asset.type === 'component' ? getValue('temp_c') : null;
+  const activity = isOnStandby ? 'Night standby' : describeDirection(flow, powerKw);
+  const faultCode = getValue('fault_code');
+  return [
+    (asset.status !== 'ok' || activity === null) && STATUS_LABELS[asset.status],
+    activity,
+    faultCode ? `code ${faultCode}` : shortfall,
+    socPct !== null && formatPercent(socPct),
+    tempC !== null && `${formatNumber(tempC)} °C`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function buildAssetRow(state: AssetState, utcOffsets: UtcOffsets, time: DataTime): AssetRowViewModel {
+  const {asset, machineType} = state;
+  const hasData = isMonitored(asset);
+  const statusLabel = hasData ? describeStatus(state, utcOffsets, time) : 'Not monitored';
+  const power = hasData ? toPowerQuantity(getDisplayedPowerKw(state)) : null;
+  const spokenPower = power !== null && state.powerKw !== null && formatQuantity(power);
+  return {
+    id: asset.id,
+    name: asset.name,
+    icon: ASSET_APPEARANCE[asset.type].icon,
+    tone: ASSET_APPEARANCE[machineType].tone,
+    status: hasData ? asset.status : 'neutral',
+    statusLabel,
+    power,
+    accessibilityLabel: [asset.name, ASSET_TYPE_LABELS[asset.type], statusLabel, spokenPower]
+      .filter(Boolean)
+      .join(', '),
+  };
+}
+
+/** Returns a row for each of `assets`, problems first. `siteAssets` supplies their ancestors. */
+export function buildAssetRows(
+  assets: readonly Asset[],
+  siteAssets: readonly Asset[],
+  utcOffsets: UtcOffsets,
+  time: DataTime,
+): AssetRowViewModel[] {
+  const assetsById = indexAssets(siteAssets);
+  return assets
+    .map(asset => buildAssetRow(getAssetState(asset, assetsById, time.asOf), utcOffsets, time))
+    .sort(compareProblemsFirst);
+}

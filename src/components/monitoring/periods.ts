@@ -1,0 +1,20 @@
+import type {ChartPeriod} from 'domain/charts/powerChart';
+import {formatPercent} from 'domain/format/numbers';
+
+/** A chart covers the last 24 hours, 7 days or 30 days, and the totals beside it whole local days up to today. */
+export const PERIODS: Record<ChartPeriod, {dayCount: number; chartLabel: string; totalsLabel: string}> = {
+  '24h': {dayCount: 1, chartLabel: 'the last 24 hours', totalsLabel: 'Today'},
+  '7d': {dayCount: 7, chartLabel: 'the last 7 days', totalsLabel: 'Last 7 days'},
+  '30d': {dayCount: 30, chartLabel: 'the last 30 days', totalsLabel: 'Last 30 days'},
+};
+
+export const PERIOD_KEYS = Object.keys(PERIODS) as ChartPeriod[];
+
+const FULL_COVERAGE_RATIO = 0.98;
+
+/** Returns null when the totals rest on readings for the whole period, or on none. */
+export function describeCoverage(coverageRatio: number | null): string | null {
+  return coverageRatio && coverageRatio < FULL_COVERAGE_RATIO
+    ? `Readings cover ${formatPercent(coverageRatio * 100)} of this period. Gaps are left out.`
+    : null;
+}

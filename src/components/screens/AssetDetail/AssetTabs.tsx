@@ -1,0 +1,21 @@
+import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+
+import {createTabOptions, TabBar} from 'src/components/common';
+import {AssetLiveScreen} from 'src/components/screens/AssetLive';
+import type {AssetTabParamList} from 'src/routes/types';
+
+const Tab = createBottomTabNavigator<AssetTabParamList>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function AssetTabs(): ReactElement {
+  // Back leaves the asset from any tab.
+  return (
+    <Tab.Navigator backBehavior="none" screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+      <Tab.Screen name="Live" component={AssetLiveScreen} options={createTabOptions('Live', 'bolt')} />
+    </Tab.Navigator>
+  );
+}

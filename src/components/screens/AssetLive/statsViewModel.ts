@@ -1,0 +1,150 @@
+import {sumKnown} from 'domain/energy/flowTree';
+import {calculateGenerationValue} from 'domain/energy/generationValue';
+import {calculateEnergyValue, type EnergyValue, type SiteDayEnergy} from 'domain/energy/money';
+import {formatMeasurement, formatNumber} from 'domain/format/numbers';
+import {formatMoney, toEnergyQuantity, toMassQuantity, toPowerQuantity} from 'domain/format/units';
+import type {DayTotals, Totals} from 'domain/rollups/totals';
+import type {Site} from 'domain/sites/types';
+import type {Stat} from 'src/components/common';
+import {MIN_FLOW_KW, type AssetState} from 'src/components/monitoring/assetState';
+
+export interface StatsInput {
+  state: AssetState;
+  site: Site;
+  days: readonly DayTotals[];
+  /** The site's totals on the same dates, which set the price of a generated kWh. Undefined until loaded. */
+  siteDays: readonly SiteDayEnergy[] | undefined;
+}
+
+type OptionalStat = Stat | false;
+
+function sumDays(days: readonly DayTotals[], field: keyof Totals): number | null {
+  return sumKnown(days.map(day => day[field])) ?? null;
+}
+
+function describeMoney(prefix: string, amount: number | null, {currency}: Site): string | null {
+  return amount === null ? null : `${prefix} ${formatMoney(amount, currency)}`;
+}
+
+function buildGenerationStats({
+  state: {asset, machineType},
+  site,
+  days,
+  siteDays,
+}: StatsInput): OptionalStat[] {
+  const calculateValue = (field: 'forwardKwh' | 'lostKwh'): number | null =>
+    siteDays
+      ? calculateGenerationValue(
+          site,
+          siteDays,
+          days.map(day => ({date: day.date, energyKwh: day[field]})),
+        )
+      : null;
+  const generatedKwh = sumDays(days, 'forwardKwh');
+  const lostKwh = sumDays(days, 'lostKwh');
+  const value = calculateValue('forwardKwh');
+  const {co2AvoidedKg} = calculateEnergyValue(
+    site,
+    days.map(({date, forwardKwh}) => ({date, generationKwh: forwardKwh})),
+  );
+  const yieldUnit = machineType === 'solar' ? 'kWh per kWp' : 'full-load hours';
+  return [
+    {
+      label: 'Generated',
+      quantity: toEnergyQuantity(generatedKwh),
+      context:
+        generatedKwh === null ? null : `${formatMeasurement(generatedKwh / asset.capacityKw)} ${yieldUnit}`,
+    },
+    lostKwh !== null && {
+      label: 'Lost',
+      quantity: toEnergyQuantity(lostKwh),
+      color: lostKwh > 0 ? 'warning' : 'primary',
+      context:
+        lostKwh > 0
+          ? (describeMoney('about', calculateValue('lostKwh'), site) ?? 'against expected')
+          : 'output as expected',
+    },
+    value !== null && {
+      label: 'Value',
+      quantity: {value: formatMoney(value, site.currency), unit: ''},
+      context: 'revenue and savings',
+    },
+    co2AvoidedKg !== null && {
+      label: 'CO₂ avoided',
+      quantity: toMassQuantity(co2AvoidedKg),
+      context: 'against grid power',
+    },
+  ];
+}
+
+function buildStorageStats({state: {asset}, days}: StatsInput): OptionalStat[] {
+  const dischargedKwh = sumDays(days, 'forwardKwh');
+  const cycleCount =
+    dischargedKwh !== null && asset.storageCapacityKwh ? dischargedKwh / asset.storageCapacityKwh : null;
+  return [
+    {label: 'Charged', quantity: toEnergyQuantity(sumDays(days, 'reverseKwh')), context: 'into the battery'},
+    {
+      label: 'Discharged',
+      quantity: toEnergyQuantity(dischargedKwh),
+      context: cycleCount === null ? 'out of the battery' : `${formatNumber(cycleCount, 1)} full cycles`,
+    },
+  ];
+}
+
+function priceAsGridFlow({site, days}: StatsInput): EnergyValue {
+  return calculateEnergyValue(
+    site,
+    days.map(({date, forwardKwh, reverseKwh}) => ({date, importKwh: forwardKwh, exportKwh: reverseKwh})),
+  );
+}
+
+function buildGridStats(input: StatsInput): OptionalStat[] {
+  const {importCost, exportRevenue} = priceAsGridFlow(input);
+  return [
+    {
+      label: 'Imported',
+      quantity: toEnergyQuantity(sumDays(input.days, 'forwardKwh')),
+      context: describeMoney('cost', importCost, input.site),
+    },
+    {
+      label: 'Exported',
+      quantity: toEnergyQuantity(sumDays(input.days, 'reverseKwh')),
+      context: describeMoney('earned', exportRevenue, input.site),
+    },
+  ];
+}
+
+function buildLoadStats(input: StatsInput): OptionalStat[] {
+  const {powerKw, getValue} = input.state;
+  const heatKw = getValue('heat_output_kw');
+  const isRunning = powerKw !== null && powerKw >= MIN_FLOW_KW;
+  return [
+    {
+      label: 'Used',
+      quantity: toEnergyQuantity(sumDays(input.days, 'forwardKwh')),
+      context: describeMoney('at grid prices,', priceAsGridFlow(input).importCost, input.site),
+    },
+    heatKw !== null && {
+      label: 'Heat output now',
+      quantity: toPowerQuantity(heatKw),
+      context: isRunning ? `${formatNumber(heatKw / powerKw, 1)}× the power used` : null,
+    },
+  ];
+}
+
+const STAT_BUILDERS = {
+  generation: buildGenerationStats,
+  storage: buildStorageStats,
+  grid: buildGridStats,
+  load: buildLoadStats,
+  consumption: buildLoadStats,
+};
+
+/** Returns the tiles that suit the asset's kind of flow, over `days`. */
+export function buildAssetStats(input: StatsInput): Stat[] {
+  const {flow} = input.state;
+  if (flow === null) {
+    return [{label: 'Energy', quantity: toEnergyQuantity(sumDays(input.days, 'forwardKwh'))}];
+  }
+  return STAT_BUILDERS[flow](input).filter(stat => stat !== false);
+}

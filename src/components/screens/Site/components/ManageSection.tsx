@@ -1,0 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+
+import {Card, ListRow, SectionLabel} from 'src/components/common';
+
+/** The settings of a site that have screens of their own, for managers. */
+export function ManageSection({siteId}: {siteId: string}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionLabel>Manage</SectionLabel>
+      <Card padding="rows">
+        <ListRow
+          icon="sensors"
+          tone="info"
+          title="Data sources"
+          subtitle="Connect loggers and inverters"
+          onPress={() => navigation.navigate('DataSources', {siteId})}
+        />
+      </Card>
+    </>
+  );
+}

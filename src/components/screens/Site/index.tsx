@@ -1,0 +1,83 @@
+import type {ReactElement} from 'react';
+
+import {
+  Button,
+  DataBoundary,
+  IconButton,
+  Row,
+  Screen,
+  Skeleton,
+  SkeletonList,
+  StatusLine,
+} from 'src/components/common';
+import {ConnectSourceCard} from 'src/components/monitoring/ConnectSourceCard';
+import {useDataTime} from 'src/hooks/useDataTime';
+import {useIsManager} from 'src/hooks/useIsManager';
+import {useSite} from 'src/hooks/useSites';
+import type {RootScreenProps} from 'src/routes/types';
+
+import {AssetsSection} from './components/AssetsSection';
+import {EnergyFlowCard} from './components/EnergyFlowCard';
+import {EnergySection} from './components/EnergySection';
+import {LocationSection} from './components/LocationSection';
+import {ManageSection} from './components/ManageSection';
+import {buildFreshness} from './viewModel';
+
+const SKELETON = (
+  <>
+    <Skeleton height={230} />
+    <SkeletonList rowCount={3} />
+  </>
+);
+
+export function SiteScreen({navigation, route}: RootScreenProps<'Site'>): ReactElement {
+  const {siteId} = route.params;
+  const source = useSite(siteId);
+  const time = useDataTime(source);
+  const canEdit = useIsManager() && Boolean(source.data);
+  const freshness = source.data && buildFreshness(source.data, time);
+
+  return (
+    <Screen
+      title={source.data?.name ?? 'Site'}
+      subtitle={freshness && <StatusLine status={freshness.status} label={freshness.label} />}
+      actions={
+        canEdit && (
+          <IconButton
+            icon="edit"
+            label="Edit site"
+            onPress={() => navigation.navigate('SiteEdit', {siteId})}
+          />
+        )
+      }
+      footer={
+        canEdit && (
+          <Row wraps>
+            <Button
+              label="Add asset"
+              icon="add"
+              variant={source.data?.summary.assetCount === 0 ? 'primary' : 'secondary'}
+              isFlexible
+              onPress={() => navigation.navigate('AssetEdit', {siteId})}
+            />
+          </Row>
+        )
+      }>
+      <DataBoundary source={source} skeleton={SKELETON} missing={{message: 'This site has been deleted.'}}>
+        {site => {
+          const hasReadings = site.summary.lastSeenAt !== null;
+          return (
+            <>
+              {hasReadings && <EnergyFlowCard site={site} isLive={Boolean(freshness?.isLive)} />}
+              {!hasReadings && site.summary.assetCount > 0 && <ConnectSourceCard siteId={siteId} />}
+              <AssetsSection site={site} />
+              {hasReadings && <EnergySection site={site} now={time.now} />}
+              <LocationSection site={site} />
+              {canEdit && <ManageSection siteId={siteId} />}
+            </>
+          );
+        }}
+      </DataBoundary>
+    </Screen>
+  );
+}
