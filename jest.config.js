@@ -53,7 +53,11 @@ module.exports = {
   maxWorkers: '50%',
   testTimeout: 120_000,
   projects: [
-    {...nodeOptions, displayName: 'unit', testRegex: '__tests__/(domain|src|dev|indexes)/.*\\.test\\.ts$'},
+    {
+      ...nodeOptions,
+      displayName: 'unit',
+      testRegex: '__tests__/(domain|src|dev|indexes|native)/.*\\.test\\.ts$',
+    },
     {...reactNativeOptions, displayName: 'component', testRegex: '__tests__/(src|dev)/.*\\.test\\.tsx$'},
     {...nodeOptions, displayName: 'server', testRegex: '__tests__/(functions|rules)/.*\\.test\\.ts$'},
     {

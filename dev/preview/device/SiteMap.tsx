@@ -57,6 +57,12 @@ export function SiteMap(props: SiteMapProps): ReactElement {
         viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
         onClick={onPressPosition && handleClick}>
         <MapBackground isMirrored={isMirrored} />
+        <g stroke={tones.accent.text} strokeWidth={3.5} strokeLinejoin="round" strokeLinecap="round">
+          <polyline points={route.map(projectPosition).join(' ')} fill="none" />
+          {route.length > 0 && (
+            <circle transform={`translate(${projectPosition(route[0])})`} r={5} fill={colors.card} />
+          )}
+        </g>
         {center && (
           <g transform={`translate(${projectPosition(center)})`}>
             <circle
@@ -67,16 +73,10 @@ export function SiteMap(props: SiteMapProps): ReactElement {
               strokeOpacity={0.6}
               strokeDasharray="5 4"
             />
-            <path d={PIN_PATH} fill={tones.accent.fill} />
+            <path d={PIN_PATH} fill={tones.accent.fill} stroke={colors.card} strokeWidth={1.5} />
             <circle cy={-22} r={4.5} fill={colors.card} />
           </g>
         )}
-        <g stroke={tones.accent.text} strokeWidth={3.5} strokeLinejoin="round" strokeLinecap="round">
-          <polyline points={route.map(projectPosition).join(' ')} fill="none" />
-          {route.length > 0 && (
-            <circle transform={`translate(${projectPosition(route[0])})`} r={5} fill={colors.card} />
-          )}
-        </g>
         {currentPosition && (
           <g transform={`translate(${projectPosition(currentPosition)})`} fill={tones.info.fill}>
             <circle r={17} opacity={0.25} />
