@@ -1,6 +1,6 @@
 import {getNetPower, isConsumer, unpackAssetFlows, type FlowSource} from 'domain/energy/assetFlows';
 import {holdExpectedSamples} from 'domain/energy/losses';
-import {getMean, splitRange, summariseSteps} from 'domain/energy/steps';
+import {calculateMeans, splitRange, summariseSteps} from 'domain/energy/steps';
 import {unpackExpectedSamples, unpackMetric, type ReadingDay} from 'domain/readings/readingDay';
 import {toSamples} from 'domain/readings/series';
 import type {RollupRow} from 'domain/rollups/rollupDocument';
@@ -49,12 +49,12 @@ export function calculateHourRows(source: FlowSource, day: ReadingDay): RollupRo
   const hours = splitRange({start, end: start + DAY_MS}, HOUR_MS);
   const actual = getNetPower(unpackAssetFlows(source, [day]));
   const expected = holdExpectedSamples(unpackExpectedSamples([day]), () => true);
-  const expectedSummaries = summariseSteps(expected, hours);
+  const expectedMeans = calculateMeans(expected, hours);
   return summariseSteps(actual, hours).flatMap((summary, index) => {
     const totals = {
-      meanPowerKw: getMean(summary),
+      meanPowerKw: summary?.mean,
       maxPowerKw: summary?.max,
-      meanExpectedKw: getMean(expectedSummaries[index]),
+      meanExpectedKw: expectedMeans[index],
     };
     return summary ? [{ts: hours[index].start, totals}] : [];
   });

@@ -108,3 +108,7 @@ export function sumFlow<SiteAsset>(
   );
   return sumKnown(countedNodes.map(({asset}) => getValue(asset)));
 }
+
+export function hasGeneratorBelow({children}: FlowNode): boolean {
+  return listNodes(children).some(({asset}) => isGeneratorType(asset.type));
+}

@@ -1,3 +1,4 @@
+import {calculateDeviationPct} from 'domain/alerts/evaluateRule';
 import {
   GENERATOR_TYPES,
   isGeneratorType,
@@ -15,13 +16,14 @@ import {
   buildFlowTree,
   findCountedNodes,
   findTypedAsset,
+  hasGeneratorBelow,
   indexAssets,
   listNodes,
   sumFlow,
   sumKnown,
   type FlowNode,
 } from './flowTree';
-import {calculateSiteFlows, type DirectedValues} from './siteFlows';
+import {calculateSiteFlows, splitPower, type DirectedValues} from './siteFlows';
 
 /** Returns the newest sample of the asset's own power: `power_kw`, or a consumer's `consumption_kw`. */
 export function getPowerSample({type, meterRole, latestSamples}: Asset): Sample | null {
@@ -63,11 +65,8 @@ function getCurrentExpected(asset: Asset, now: EpochMs): ExpectedPower | undefin
 }
 
 function getCurrentValues({asset, flow}: FlowNode, now: EpochMs): DirectedValues {
-  const powerKw = getCurrentPowerKw(asset, now);
-  const consumption = isConsumer(flow) ? undefined : getCurrentValue(asset, 'consumption_kw', now);
-  return powerKw === undefined
-    ? {consumption}
-    : {forward: Math.max(0, powerKw), reverse: Math.max(0, -powerKw), consumption};
+  const consumptionKw = isConsumer(flow) ? undefined : getCurrentValue(asset, 'consumption_kw', now);
+  return splitPower(getCurrentPowerKw(asset, now), consumptionKw);
 }
 
 function subtractKnown(positive: number | undefined, negative: number | undefined): number | null {
@@ -116,8 +115,12 @@ function calculateSocPct(roots: readonly FlowNode[], now: EpochMs): number | nul
 function calculatePerformance(roots: readonly FlowNode[], now: EpochMs): SitePower['performance'] {
   const generators = findCountedNodes(roots, ({asset, flow}) => {
     const expected = getCurrentExpected(asset, now);
-    const isComparable = expected !== undefined && isPerformanceSource(expected.source);
-    return flow === 'generation' && isComparable && getCurrentPowerKw(asset, now) !== undefined;
+    const powerKw = getCurrentPowerKw(asset, now);
+    return (
+      flow === 'generation' &&
+      powerKw !== undefined &&
+      calculateDeviationPct(powerKw, expected ?? null, asset.capacityKw) !== null
+    );
   }).map(({asset}) => asset);
   const actualKw = sumKnown(generators.map(asset => Math.max(0, getCurrentPowerKw(asset, now) ?? 0)));
   const expectedKw = sumKnown(generators.map(({expected}) => expected?.expectedPowerKw));
@@ -188,8 +191,10 @@ export function deriveParentFlows(
   utcOffsets: UtcOffsets,
   now: EpochMs,
 ): ParentFlows {
-  const {children = [], flow = null} =
-    listNodes(buildFlowTree(siteAssets)).find(({asset}) => asset.id === parent.id) ?? {};
+  const parentNode = listNodes(buildFlowTree(siteAssets)).find(({asset}) => asset.id === parent.id);
+  const {children = [], flow = null} = parentNode ?? {};
+  // The rollup finds the loss of a generator over components with the generator's own model.
+  const hasOwnModel = parentNode && isGeneratorType(parentNode.asset.type) && !hasGeneratorBelow(parentNode);
   const parts = findCountedNodes(
     children,
     node => (flow === null || node.flow === flow) && getCurrentPowerKw(node.asset, now) !== undefined,
@@ -217,7 +222,7 @@ export function deriveParentFlows(
           forwardKwh: sumEnergy('forwardKwh'),
           reverseKwh: sumEnergy('reverseKwh'),
           consumptionKwh: sumEnergy('consumptionKwh'),
-          lostKwh: sumEnergy('lostKwh'),
+          lostKwh: hasOwnModel ? null : sumEnergy('lostKwh'),
         }
       : null,
   };

@@ -2,18 +2,17 @@ import {isPerformanceSource} from 'domain/models/expectedPower';
 import type {ExpectedSample} from 'domain/readings/packing';
 
 import {holdSamples} from './sampleSteps';
-import {combineSteps, mapSteps, type StepFunction} from './steps';
+import {combineSteps, type StepFunction} from './steps';
 
 /** Returns the expected power over time, known only during the samples that `isIncluded` accepts. */
 export function holdExpectedSamples(
   samples: readonly ExpectedSample[],
   isIncluded: (sample: ExpectedSample) => boolean,
 ): StepFunction {
-  const steps = holdSamples({
+  return holdSamples({
     times: samples.map(({ts}) => ts),
     values: samples.map(sample => (isIncluded(sample) ? sample.expectedPowerKw : NaN)),
   });
-  return mapSteps(steps, kw => (Number.isNaN(kw) ? null : kw));
 }
 
 /** Tells whether a sample may enter a loss or a performance figure. */

@@ -5,7 +5,9 @@ import {DAY_MS, getLocalDate, getLocalDayRange, HOUR_MS, type EpochMs, type UtcO
 import {spreadEnergy, type Step} from './steps';
 
 /** The usual interval is taken from this many intervals on each side, so that it follows a change of logger. */
-export const NEIGHBOUR_INTERVAL_COUNT = 3;
+const NEIGHBOUR_INTERVAL_COUNT = 3;
+/** How many samples of a counter on each side of a time decide its energy then. */
+export const CONTEXT_SAMPLE_COUNT = NEIGHBOUR_INTERVAL_COUNT + 1;
 /** An instantaneous value is never held for longer, however sparse its series is. */
 const MAX_HOLD_MS = 4 * HOUR_MS;
 /** An interval longer than this multiple of the usual one has a row missing. */
@@ -40,13 +42,13 @@ function isGap(times: readonly EpochMs[], index: number): boolean {
 
 /**
  * Holds each sample of an instantaneous metric until the next one, unless a gap follows it. Unlike the
- * trapezoidal rule, this is exact for interval means and for loggers that report on change.
+ * trapezoidal rule, this is exact for interval means and for loggers that report on change. NaN is unknown.
  */
 export function holdSamples(series: Series | undefined): Step[] {
   const {times = [], values = []} = series ?? {};
   const steps: Step[] = [];
   for (let index = 0; index < times.length - 1; index++) {
-    if (!isGap(times, index)) {
+    if (!isGap(times, index) && !Number.isNaN(values[index])) {
       steps.push({start: times[index], end: times[index + 1], value: values[index]});
     }
   }

@@ -18,7 +18,13 @@ export interface SiteFlows {
   charge?: number;
 }
 
-function hasGridMeter<SiteAsset>(nodes: readonly FlowNode<SiteAsset>[]): boolean {
+export function splitPower(netKw: number | undefined, consumptionKw: number | undefined): DirectedValues {
+  return netKw === undefined
+    ? {consumption: consumptionKw}
+    : {forward: Math.max(0, netKw), reverse: Math.max(0, -netKw), consumption: consumptionKw};
+}
+
+export function hasGridMeter<SiteAsset>(nodes: readonly FlowNode<SiteAsset>[]): boolean {
   return nodes.some(({flow, children}) => flow === 'grid' || hasGridMeter(children));
 }
 

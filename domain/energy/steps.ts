@@ -85,6 +85,8 @@ export interface StepSummary {
   /** In value-hours: kWh for a power in kW. */
   integral: number;
   knownHours: number;
+  /** Over the time that is known. */
+  mean: number;
   min: number;
   max: number;
 }
@@ -109,14 +111,14 @@ export function summariseSteps(
       max = Math.max(max, value);
     }
     return knownMs > 0
-      ? {integral: integralMs / HOUR_MS, knownHours: knownMs / HOUR_MS, min, max}
+      ? {integral: integralMs / HOUR_MS, knownHours: knownMs / HOUR_MS, mean: integralMs / knownMs, min, max}
       : undefined;
   });
 }
 
-/** Returns the mean over the time that is known. */
-export function getMean(summary: StepSummary | undefined): number | undefined {
-  return summary && summary.integral / summary.knownHours;
+/** Returns the mean in each of the ascending `buckets`, or undefined where the function is unknown. */
+export function calculateMeans(steps: StepFunction, buckets: readonly TimeRange[]): (number | undefined)[] {
+  return steps.length > 0 ? summariseSteps(steps, buckets).map(summary => summary?.mean) : [];
 }
 
 /** Returns the consecutive buckets of `bucketMs` that start within `range`. */

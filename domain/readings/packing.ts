@@ -109,3 +109,17 @@ export function unpackExpectation({power, origins}: PackedExpectation, dayStart:
 export function areBytesEqual(a: Uint8Array | undefined, b: Uint8Array | undefined): boolean {
   return a && b ? a.length === b.length && a.every((byte, index) => byte === b[index]) : a === b;
 }
+
+type Columns = Partial<Record<string, Uint8Array>>;
+
+export function areColumnsEqual(a: Columns, b: Columns): boolean {
+  return Object.keys({...a, ...b}).every(name => areBytesEqual(a[name], b[name]));
+}
+
+export function areExpectationsEqual(a: PackedExpectation | null, b: PackedExpectation | null): boolean {
+  const describeOrigins = (expectation: PackedExpectation | null): string | undefined =>
+    expectation?.origins
+      .map(origin => [origin.source, origin.modelVersion, origin.isCurtailed, origin.sampleCount])
+      .join();
+  return areBytesEqual(a?.power, b?.power) && describeOrigins(a) === describeOrigins(b);
+}

@@ -1,4 +1,5 @@
-import type {EpochMs, TimeRange} from 'domain/time';
+import {groupBy} from 'domain/groupBy';
+import {DAY_MS, getUtcDate, type EpochMs, type IsoDate, type TimeRange} from 'domain/time';
 
 import type {Sample, Series} from './metrics';
 
@@ -19,4 +20,12 @@ export function sliceSeries({times, values}: Series, range: TimeRange): Series {
     times: times.filter(ts => isInRange(range, ts)),
     values: values.filter((_, index) => isInRange(range, times[index])),
   };
+}
+
+export function groupByUtcDate<Item extends {ts: EpochMs}>(items: readonly Item[]): Map<IsoDate, Item[]> {
+  // Formatting a date costs more than all else that is done for each reading, so it is done once a day.
+  const itemsByDayNumber = groupBy(items, ({ts}) => Math.floor(ts / DAY_MS));
+  return new Map(
+    [...itemsByDayNumber].map(([dayNumber, dayItems]) => [getUtcDate(dayNumber * DAY_MS), dayItems]),
+  );
 }

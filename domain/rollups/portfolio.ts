@@ -1,6 +1,6 @@
 import {sumKnown} from 'domain/energy/flowTree';
 import {holdSamples} from 'domain/energy/sampleSteps';
-import {getMean, splitRange, summariseSteps} from 'domain/energy/steps';
+import {calculateMeans, splitRange} from 'domain/energy/steps';
 import type {Metric} from 'domain/readings/metrics';
 import {unpackMetric, type ReadingDay} from 'domain/readings/readingDay';
 import {MINUTE_MS, type EpochMs, type IsoDate, type TimeRange} from 'domain/time';
@@ -27,10 +27,10 @@ export function calculatePortfolioSamples(
 ): PortfolioSample[] {
   const buckets = splitRange(range, PORTFOLIO_SAMPLE_INTERVAL_MS);
   const sumSites = (metric: Metric): (number | null)[] => {
-    const summariesBySite = daysBySite.map(days =>
-      summariseSteps(holdSamples(unpackMetric(days, metric)), buckets),
+    const meansBySite = daysBySite.map(days =>
+      calculateMeans(holdSamples(unpackMetric(days, metric)), buckets),
     );
-    return buckets.map((_, index) => sumKnown(summariesBySite.map(sums => getMean(sums[index]))) ?? null);
+    return buckets.map((_, index) => sumKnown(meansBySite.map(means => means[index])) ?? null);
   };
   const [generation, consumption] = [sumSites('power_kw'), sumSites('consumption_kw')];
   return buckets.map(({start}, index) => ({

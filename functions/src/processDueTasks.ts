@@ -1,11 +1,15 @@
 import type {ServerContext} from './context';
 import {runDueJobs} from './jobs/runJob';
+import {sampleDuePortfolios} from './rollups/portfolio';
+import {runDueRollups} from './rollups/runRollups';
 import {refreshSilentSites, refreshStaleSites} from './sites/refreshDueSites';
 import {renewDueSiteOffsets} from './sites/siteOffsets';
 
 /** In running order. Each reads only what is due, and may be repeated without a second effect. */
 const DUE_TASKS: ((context: ServerContext) => Promise<void>)[] = [
   refreshSilentSites,
+  runDueRollups,
+  sampleDuePortfolios,
   refreshStaleSites,
   renewDueSiteOffsets,
   runDueJobs,

@@ -1,10 +1,12 @@
 import {buildAsset} from 'domain/assets/buildAsset';
 import type {assetCommands} from 'domain/commands/assets';
 import {CommandError} from 'domain/commands/commandError';
+import {doesAssetChangeAffectRollups} from 'domain/rollups/settings';
 import {updateBuiltInRules} from 'functions/src/alerts/assetRules';
 import {getAssetCollection} from 'functions/src/collections';
 import type {CommandHandlers} from 'functions/src/commands/handler';
 import {deleteAssets} from 'functions/src/deletion/purgeAssets';
+import {requestSiteRollup} from 'functions/src/rollups/rollupState';
 import {readSite} from 'functions/src/sites/readSite';
 import {runSiteChange} from 'functions/src/sites/runSiteChange';
 
@@ -48,6 +50,9 @@ export const assetCommandHandlers: CommandHandlers<typeof assetCommands> = {
         updateBuiltInRules({context, transaction, change}, previousAsset.type);
         writeAssetChange(context, transaction, change);
       }
+      if (doesAssetChangeAffectRollups(previousAsset, asset)) {
+        requestSiteRollup(context, transaction, asset);
+      }
       return asset.siteId;
     }),
 
@@ -60,6 +65,7 @@ export const assetCommandHandlers: CommandHandlers<typeof assetCommands> = {
         assetId,
       );
       deleteAssets(context, transaction, {orgId, siteId, assetIds: levels.flat()});
+      requestSiteRollup(context, transaction, {orgId, siteId});
       return siteId;
     }),
 };

@@ -3,6 +3,7 @@ import {getSiteCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import {deleteSiteKeys} from 'functions/src/ingest/keys';
 import type {JobDefinition} from 'functions/src/jobs/job';
+import {markPortfolioStale} from 'functions/src/rollups/portfolio';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 
 import {MAX_PURGE_ATTEMPT_COUNT} from './deleteMatches';
@@ -11,6 +12,7 @@ import {MAX_PURGE_ATTEMPT_COUNT} from './deleteMatches';
 const PURGE_STEPS: ((context: ServerContext, site: SiteAddress) => Promise<unknown>)[] = [
   deleteSiteKeys,
   purgeSiteAlerts,
+  markPortfolioStale,
   ({firestore}, {orgId, siteId}) =>
     firestore.recursiveDelete(getSiteCollection(firestore, orgId).doc(siteId)),
 ];

@@ -5,7 +5,8 @@ import {groupBy} from 'domain/groupBy';
 import type {Metric, Reading, Sample} from 'domain/readings/metrics';
 import type {ExpectedSample} from 'domain/readings/packing';
 import {mergeExpectedSamples, mergeReadingDay, type ReadingDay} from 'domain/readings/readingDay';
-import {DAY_MS, getUtcDate, type EpochMs, type IsoDate} from 'domain/time';
+import {groupByUtcDate} from 'domain/readings/series';
+import type {EpochMs, IsoDate} from 'domain/time';
 import type {ServerContext} from 'functions/src/context';
 import {getReadingDayCollection} from 'functions/src/readings/collections';
 import {getAssetOwner, sortDays} from 'functions/src/readings/readDays';
@@ -19,14 +20,6 @@ export interface LoadedDay {
 
 /** The day documents of one asset that a request has in hand. */
 export type AssetDays = Map<IsoDate, LoadedDay>;
-
-export function groupByUtcDate<Item extends {ts: EpochMs}>(items: readonly Item[]): Map<IsoDate, Item[]> {
-  // Formatting a date costs more than all else that is done for each reading, so it is done once a day.
-  const itemsByDayNumber = groupBy(items, ({ts}) => Math.floor(ts / DAY_MS));
-  return new Map(
-    [...itemsByDayNumber].map(([dayNumber, dayItems]) => [getUtcDate(dayNumber * DAY_MS), dayItems]),
-  );
-}
 
 /** Reads the given dates of each asset in one round trip. The result is keyed by asset id. */
 export async function readAssetDays(

@@ -8,18 +8,12 @@ import {floorTime, getUtcDate, HOUR_MS, listDates, SECOND_MS, type EpochMs, type
 import {clearOfflineAlert} from 'functions/src/alerts/offlineAlerts';
 import type {AssetUpdate} from 'functions/src/assets/assetUpdate';
 import {deriveAssetStates} from 'functions/src/assets/deriveStates';
+import {groupByUtcDate} from 'domain/readings/series';
 import type {ServerContext} from 'functions/src/context';
 import {calculateLiveEnergy} from 'functions/src/readings/liveEnergy';
 import type {SiteState} from 'functions/src/sites/siteState';
 
-import {
-  groupByUtcDate,
-  listDays,
-  mergeExpectations,
-  mergeReadings,
-  readAssetDays,
-  type AssetDays,
-} from './assetDays';
+import {listDays, mergeExpectations, mergeReadings, readAssetDays, type AssetDays} from './assetDays';
 import {commitUpdates} from './commitUpdates';
 import {evaluateAsset, isEvaluated, type SiteEvaluation} from './evaluateAsset';
 import {

@@ -1,7 +1,15 @@
 import {deleteUserDataJob} from 'functions/src/accounts/deleteUserDataJob';
 import {purgeAssetsJob} from 'functions/src/deletion/purgeAssets';
 import {purgeSiteJob} from 'functions/src/deletion/purgeSite';
+import {samplePortfolioJob} from 'functions/src/rollups/portfolio';
+import {rollUpSiteJob} from 'functions/src/rollups/runRollups';
 
 import type {JobDefinition} from './job';
 
-export const jobDefinitions: JobDefinition<unknown>[] = [deleteUserDataJob, purgeAssetsJob, purgeSiteJob];
+export const jobDefinitions: JobDefinition<unknown>[] = [
+  deleteUserDataJob,
+  purgeAssetsJob,
+  purgeSiteJob,
+  rollUpSiteJob,
+  samplePortfolioJob,
+];

@@ -1,7 +1,7 @@
 import type {Firestore, Query} from 'firebase-admin/firestore';
 
 import type {Asset} from 'domain/assets/types';
-import {MAX_ENERGY_INTERVAL_MS, NEIGHBOUR_INTERVAL_COUNT} from 'domain/energy/sampleSteps';
+import {CONTEXT_SAMPLE_COUNT, MAX_ENERGY_INTERVAL_MS} from 'domain/energy/sampleSteps';
 import {ENERGY_METRICS, type EnergyMetric} from 'domain/readings/mergeSamples';
 import type {SeriesByMetric} from 'domain/readings/metrics';
 import {unpackMetric, unpackMetrics, type ReadingDay, type SeriesOwner} from 'domain/readings/readingDay';
@@ -9,9 +9,6 @@ import {sliceSeries, toSamples} from 'domain/readings/series';
 import {DAY_MS, getUtcDate, getUtcDayStart, type IsoDate, type TimeRange} from 'domain/time';
 
 import {getReadingDayCollection} from './collections';
-
-/** How many samples of a counter on each side of a range decide the energy within it. */
-export const CONTEXT_SAMPLE_COUNT = NEIGHBOUR_INTERVAL_COUNT + 1;
 
 export function getAssetOwner({id, orgId, siteId}: Pick<Asset, 'id' | 'orgId' | 'siteId'>): SeriesOwner {
   return {orgId, siteId, assetId: id};
@@ -30,7 +27,7 @@ export function queryReadingDays(
     .orderBy('id');
 }
 
-async function readDays(query: Query<ReadingDay>): Promise<ReadingDay[]> {
+export async function readDays(query: Query<ReadingDay>): Promise<ReadingDay[]> {
   return (await query.get()).docs.map(snapshot => snapshot.data());
 }
 

@@ -2,6 +2,7 @@ import lookUpTimezone from '@photostructure/tz-lookup';
 
 import {CommandError} from 'domain/commands/commandError';
 import type {siteCommands} from 'domain/commands/sites';
+import {doesSiteChangeAffectRollups} from 'domain/rollups/settings';
 import {UNKNOWN_TIMEZONE_MESSAGE} from 'domain/sites/schemas';
 import type {SiteSettings} from 'domain/sites/types';
 import {getAssetCollection, getSiteCollection} from 'functions/src/collections';
@@ -9,6 +10,7 @@ import type {CommandHandlers} from 'functions/src/commands/handler';
 import {deleteAssets} from 'functions/src/deletion/purgeAssets';
 import {purgeSiteJob} from 'functions/src/deletion/purgeSite';
 import {enqueueJob} from 'functions/src/jobs/job';
+import {requestSiteRollup} from 'functions/src/rollups/rollupState';
 
 import {buildSite, generateQrCode} from './buildSite';
 import {readSite} from './readSite';
@@ -43,11 +45,14 @@ export const siteCommandHandlers: CommandHandlers<typeof siteCommands> = {
     const {firestore, clock, orgId} = context;
     const settings = normalizeSettings(input);
     return runSiteChange(context, async transaction => {
-      const {createdAt} = await readSite(context, transaction, siteId);
+      const site = await readSite(context, transaction, siteId);
       transaction.update(getSiteCollection(firestore, orgId).doc(siteId), {
         ...settings,
-        ...buildSiteOffsets({timezone: settings.timezone, createdAt}, clock.now()),
+        ...buildSiteOffsets({timezone: settings.timezone, createdAt: site.createdAt}, clock.now()),
       });
+      if (doesSiteChangeAffectRollups(site, settings)) {
+        requestSiteRollup(context, transaction, {orgId, siteId});
+      }
       return siteId;
     });
   },
