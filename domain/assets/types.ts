@@ -2,6 +2,7 @@ import type {UnresolvedAlert} from 'domain/alerts/alert';
 import type {AssetMonitoring} from 'domain/alerts/rule';
 import type {Calibration} from 'domain/models/types';
 import type {Metric, Sample} from 'domain/readings/metrics';
+import type {ExpectedSample} from 'domain/readings/packing';
 import type {EpochMs, IsoDate} from 'domain/time';
 
 export const GENERATOR_TYPES = ['solar', 'wind', 'hydro'] as const;
@@ -85,7 +86,7 @@ export interface AssetLiveState {
   /** The time of the newest reading; null before the first. */
   lastSeenAt: EpochMs | null;
   latestSamples: Partial<Record<Metric, Sample>>;
-  expected: ExpectedPower | null;
+  expected: ExpectedSample | null;
   energyToday: AssetEnergyToday | null;
   unresolvedAlerts: UnresolvedAlert[];
   monitoring: AssetMonitoring;

@@ -109,6 +109,7 @@ export function sumFlow<SiteAsset>(
   return sumKnown(countedNodes.map(({asset}) => getValue(asset)));
 }
 
-export function hasGeneratorBelow({children}: FlowNode): boolean {
-  return listNodes(children).some(({asset}) => isGeneratorType(asset.type));
+/** Components have no weather model, so a generator made of them is compared as a whole with its own. */
+export function isModelledAsWhole({asset, children}: FlowNode): boolean {
+  return isGeneratorType(asset.type) && !listNodes(children).some(node => isGeneratorType(node.asset.type));
 }

@@ -1,13 +1,7 @@
 import {calculateDeviationPct} from 'domain/alerts/evaluateRule';
-import {
-  GENERATOR_TYPES,
-  isGeneratorType,
-  type Asset,
-  type AssetEnergyToday,
-  type ExpectedPower,
-} from 'domain/assets/types';
-import {isPerformanceSource} from 'domain/models/expectedPower';
+import {GENERATOR_TYPES, isGeneratorType, type Asset, type AssetEnergyToday} from 'domain/assets/types';
 import type {Metric, Sample} from 'domain/readings/metrics';
+import type {ExpectedSample} from 'domain/readings/packing';
 import type {Site, SiteEnergyToday, SitePower} from 'domain/sites/types';
 import {getLocalDate, MINUTE_MS, type EpochMs, type IsoDate, type UtcOffsets} from 'domain/time';
 
@@ -16,13 +10,14 @@ import {
   buildFlowTree,
   findCountedNodes,
   findTypedAsset,
-  hasGeneratorBelow,
   indexAssets,
+  isModelledAsWhole,
   listNodes,
   sumFlow,
   sumKnown,
   type FlowNode,
 } from './flowTree';
+import {isComparable} from './losses';
 import {calculateSiteFlows, splitPower, type DirectedValues} from './siteFlows';
 
 /** Returns the newest sample of the asset's own power: `power_kw`, or a consumer's `consumption_kw`. */
@@ -37,10 +32,12 @@ export function getPowerSample({type, meterRole, latestSamples}: Asset): Sample 
 }
 
 /** A value lapses with the offline timeout, also while the asset goes on reporting other metrics. */
+function hasLapsed({offlineTimeoutMin}: Asset, ts: EpochMs, now: EpochMs): boolean {
+  return now - ts > offlineTimeoutMin * MINUTE_MS;
+}
+
 function isCurrent(asset: Asset, ts: EpochMs, now: EpochMs): boolean {
-  return (
-    asset.sourceId !== '' && asset.status !== 'offline' && now - ts <= asset.offlineTimeoutMin * MINUTE_MS
-  );
+  return asset.sourceId !== '' && asset.status !== 'offline' && !hasLapsed(asset, ts, now);
 }
 
 function getCurrentValue(asset: Asset, metric: Metric, now: EpochMs): number | undefined {
@@ -60,7 +57,7 @@ function getCurrentPowerKw(asset: Asset, now: EpochMs): number | undefined {
   return isOnStandby ? 0 : undefined;
 }
 
-function getCurrentExpected(asset: Asset, now: EpochMs): ExpectedPower | undefined {
+function getCurrentExpected(asset: Asset, now: EpochMs): ExpectedSample | undefined {
   return asset.expected && isCurrent(asset, asset.expected.ts, now) ? asset.expected : undefined;
 }
 
@@ -112,18 +109,30 @@ function calculateSocPct(roots: readonly FlowNode[], now: EpochMs): number | nul
   return totalSize ? batteries.reduce((sum, {socPct, size}) => sum + socPct * (size / totalSize), 0) : null;
 }
 
+/** Returns null for a generator that cannot be compared with its expectation now. */
+function compareGenerator(node: FlowNode, now: EpochMs): SitePower['performance'] {
+  const {asset, flow, children} = node;
+  const actualKw =
+    asset.sourceId === '' && isModelledAsWhole(node)
+      ? sumFlow(children, flow, part => getCurrentPowerKw(part, now))
+      : getCurrentPowerKw(asset, now);
+  const {expected} = asset;
+  const isCompared =
+    flow === 'generation' &&
+    actualKw !== undefined &&
+    expected !== null &&
+    !hasLapsed(asset, expected.ts, now) &&
+    isComparable(expected) &&
+    calculateDeviationPct(actualKw, expected, asset.capacityKw) !== null;
+  return isCompared ? {actualKw: Math.max(0, actualKw), expectedKw: expected.expectedPowerKw} : null;
+}
+
 function calculatePerformance(roots: readonly FlowNode[], now: EpochMs): SitePower['performance'] {
-  const generators = findCountedNodes(roots, ({asset, flow}) => {
-    const expected = getCurrentExpected(asset, now);
-    const powerKw = getCurrentPowerKw(asset, now);
-    return (
-      flow === 'generation' &&
-      powerKw !== undefined &&
-      calculateDeviationPct(powerKw, expected ?? null, asset.capacityKw) !== null
-    );
-  }).map(({asset}) => asset);
-  const actualKw = sumKnown(generators.map(asset => Math.max(0, getCurrentPowerKw(asset, now) ?? 0)));
-  const expectedKw = sumKnown(generators.map(({expected}) => expected?.expectedPowerKw));
+  const generators = findCountedNodes(roots, node => compareGenerator(node, now) !== null).flatMap(
+    node => compareGenerator(node, now) ?? [],
+  );
+  const actualKw = sumKnown(generators.map(generator => generator.actualKw));
+  const expectedKw = sumKnown(generators.map(generator => generator.expectedKw));
   return actualKw === undefined || expectedKw === undefined ? null : {actualKw, expectedKw};
 }
 
@@ -180,7 +189,7 @@ export function calculateSiteEnergyToday(
 
 export interface ParentFlows {
   power: Sample | null;
-  expected: ExpectedPower | null;
+  expected: ExpectedSample | null;
   energyToday: AssetEnergyToday | null;
 }
 
@@ -194,7 +203,7 @@ export function deriveParentFlows(
   const parentNode = listNodes(buildFlowTree(siteAssets)).find(({asset}) => asset.id === parent.id);
   const {children = [], flow = null} = parentNode ?? {};
   // The rollup finds the loss of a generator over components with the generator's own model.
-  const hasOwnModel = parentNode && isGeneratorType(parentNode.asset.type) && !hasGeneratorBelow(parentNode);
+  const hasOwnModel = parentNode && isModelledAsWhole(parentNode);
   const parts = findCountedNodes(
     children,
     node => (flow === null || node.flow === flow) && getCurrentPowerKw(node.asset, now) !== undefined,
@@ -205,7 +214,7 @@ export function deriveParentFlows(
   // The sum is comparable with the power only if every part has an expectation, and is as weak as its weakest.
   const expectations = parts.flatMap(part => getCurrentExpected(part, now) ?? []);
   const expectedPowerKw = sumKnown(expectations.map(expected => expected.expectedPowerKw));
-  const origin = expectations.find(({source}) => !isPerformanceSource(source)) ?? expectations[0];
+  const origin = expectations.find(expected => !isComparable(expected)) ?? expectations[0];
   const isExpectedKnown = expectedPowerKw !== undefined && expectations.length === parts.length;
 
   const date = getLocalDate(utcOffsets, now);

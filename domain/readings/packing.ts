@@ -11,6 +11,7 @@ const SECOND_SIZE = Uint32Array.BYTES_PER_ELEMENT;
 const IS_LITTLE_ENDIAN = true;
 
 export interface ExpectedSample extends ExpectedPower {
+  /** True while a full battery or the export limit holds the output back, which is no loss. */
   isCurtailed: boolean;
 }
 

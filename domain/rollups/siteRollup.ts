@@ -1,6 +1,6 @@
 import {isGeneratorType} from 'domain/assets/types';
 import {calculateAssetFlows, unpackAssetFlows} from 'domain/energy/assetFlows';
-import {buildFlowTree, hasGeneratorBelow, listNodes, type FlowNode} from 'domain/energy/flowTree';
+import {buildFlowTree, isModelledAsWhole, listNodes, type FlowNode} from 'domain/energy/flowTree';
 import {holdExpectedSamples} from 'domain/energy/losses';
 import {restrictSteps} from 'domain/energy/steps';
 import {groupByUtcDate} from 'domain/readings/series';
@@ -94,14 +94,14 @@ function deriveRows(
   }));
 }
 
-/** Components have no weather model, so the generator above them is compared as a whole with its own. */
+/** Evaluates the model of a generator without a data source on the summed power of its parts. */
 function modelGenerator(context: RollupContext, node: FlowNode, {power}: DerivedPower): AssetHistory {
   const {asset, flow} = node;
   const series = {power_kw: toDerivedSeries(power)};
   const flows = calculateAssetFlows({asset, flow, utcOffsets: context.site.utcOffsets}, series);
   const history = {asset, series, flows, expectation: calculateExpectation(context, asset, series)};
   const ownTotals = context.totalsByAssetId.get(asset.id);
-  if (ownTotals && !hasGeneratorBelow(node)) {
+  if (ownTotals && isModelledAsWhole(node)) {
     const days = calculateAssetDayTotals(history, context.site, [], context.days).map((totals, index) =>
       ownTotals.days[index].forwardKwh === undefined
         ? Object.fromEntries(PERFORMANCE_FIELDS.map(field => [field, totals[field]]))

@@ -53,7 +53,8 @@ export function evaluateAsset(
   );
   const powerSamples: RuleSample[] = samples.map((sample, index) => ({...sample, ...expectations[index]}));
   if (expectations.length > 0) {
-    asset.expected = expectations[expectations.length - 1].expected;
+    const {expected, isCurtailed} = expectations[expectations.length - 1];
+    asset.expected = expected && {...expected, isCurtailed};
   }
 
   if (!isImport) {
