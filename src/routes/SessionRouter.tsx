@@ -6,6 +6,7 @@ import {useNetworkSync} from 'src/hooks/useNetworkSync';
 import {useSession} from 'src/hooks/useSession';
 import {useSessionSync} from 'src/hooks/useSessionSync';
 
+import {QueueProvider} from './QueueProvider';
 import {SignedInRouter} from './SignedInRouter';
 import {SignedOutStack} from './SignedOutStack';
 
@@ -20,7 +21,9 @@ export function SessionRouter(): ReactElement {
   if (account !== null) {
     return (
       <AuthReachabilityContext value={isAuthReachable}>
-        <SignedInRouter key={account.userId} account={account} />
+        <QueueProvider key={account.userId} userId={account.userId}>
+          <SignedInRouter account={account} />
+        </QueueProvider>
       </AuthReachabilityContext>
     );
   }

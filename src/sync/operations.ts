@@ -1,0 +1,8 @@
+import type {CommandInput, CommandName} from 'domain/commands';
+
+export type CommandOperation = {
+  [Name in CommandName]: {kind: 'command'; name: Name; input: CommandInput<Name>};
+}[CommandName];
+
+/** What the queue can hold. It is stored as JSON, so a change to a shape needs a migration. */
+export type Operation = CommandOperation;

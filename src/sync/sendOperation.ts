@@ -1,0 +1,42 @@
+import type {Device} from 'src/device';
+import type {Backend} from 'src/networking/backend';
+import {sendCommand} from 'src/networking/commands';
+import {toAppError} from 'src/networking/errors';
+import {AppError} from 'src/utils/appError';
+
+import type {Operation} from './operations';
+import type {QueueItem} from './queueItem';
+import type {SendItem} from './syncQueue';
+
+export interface SenderContext {
+  backend: Backend;
+  device: Device;
+  userId: string;
+  isAuthReachable(): boolean;
+}
+
+async function sendByKind(
+  {backend}: SenderContext,
+  {id, orgId, operation}: QueueItem<Operation>,
+  _onProgress: (sentRatio: number) => void,
+): Promise<void> {
+  switch (operation.kind) {
+    case 'command':
+      await sendCommand(backend, {name: operation.name, input: operation.input, commandId: id, orgId});
+      break;
+  }
+}
+
+/** Returns a sender that acts only while Firebase Auth has `userId` signed in. */
+export function createOperationSender(context: SenderContext): SendItem<Operation> {
+  const {auth} = context.backend;
+  return async (item, onProgress) => {
+    await auth.authStateReady();
+    if (auth.currentUser?.uid !== context.userId || !context.isAuthReachable()) {
+      throw new AppError('offline');
+    }
+    await sendByKind(context, item, onProgress).catch(error => {
+      throw toAppError(error);
+    });
+  };
+}
