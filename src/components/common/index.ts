@@ -23,7 +23,6 @@ export * from './IconContainer';
 export * from './Input';
 export * from './ListRow';
 export * from './Logo';
-export * from './ManagerOnly';
 export * from './Notice';
 export * from './OfflineNotice';
 export * from './option';

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 
 import type {Asset} from 'domain/assets/types';
-import {FormLoader, ManagerOnly} from 'src/components/common';
+import {FormLoader} from 'src/components/common';
 import {useAsset, useSiteAssets} from 'src/hooks/useAssets';
 import type {RootScreenProps} from 'src/routes/types';
 
@@ -18,17 +18,15 @@ export function AssetEditScreen({route}: RootScreenProps<'AssetEdit'>): ReactEle
   const title = assetId === undefined ? 'New asset' : 'Edit asset';
   const assets = useSiteAssets(siteId);
   return (
-    <ManagerOnly title={title}>
-      <FormLoader title={title} source={assets}>
-        {siteAssets =>
-          assetId === undefined ? (
-            <NewAsset siteId={siteId} siteAssets={siteAssets} parentId={parentId} />
-          ) : (
-            <StoredAsset siteId={siteId} siteAssets={siteAssets} assetId={assetId} />
-          )
-        }
-      </FormLoader>
-    </ManagerOnly>
+    <FormLoader title={title} source={assets}>
+      {siteAssets =>
+        assetId === undefined ? (
+          <NewAsset siteId={siteId} siteAssets={siteAssets} parentId={parentId} />
+        ) : (
+          <StoredAsset siteId={siteId} siteAssets={siteAssets} assetId={assetId} />
+        )
+      }
+    </FormLoader>
   );
 }
 

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 
-import {Button, DataBoundary, ManagerOnly, Screen} from 'src/components/common';
+import {Button, DataBoundary, Screen} from 'src/components/common';
 import {useSiteAssets} from 'src/hooks/useAssets';
 import {useIngestKeys} from 'src/hooks/useIngestKeys';
 import {useOfflineReason} from 'src/hooks/useOfflineReason';
@@ -14,17 +14,8 @@ import {NewKeyCard} from './components/NewKeyCard';
 import {SourceIdsSection} from './components/SourceIdsSection';
 import {listSourceAssets, type NewKey} from './viewModel';
 
-const TITLE = 'Data sources';
-
 export function DataSourcesScreen({route}: RootScreenProps<'DataSources'>): ReactElement {
-  return (
-    <ManagerOnly title={TITLE}>
-      <DataSources siteId={route.params.siteId} />
-    </ManagerOnly>
-  );
-}
-
-function DataSources({siteId}: {siteId: string}): ReactElement {
+  const {siteId} = route.params;
   const site = useSite(siteId);
   const keys = useIngestKeys(siteId);
   const assets = useSiteAssets(siteId);
@@ -48,7 +39,7 @@ function DataSources({siteId}: {siteId: string}): ReactElement {
   }
   return (
     <Screen
-      title={TITLE}
+      title="Data sources"
       subtitle={site.data?.name}
       footer={
         site.data && (

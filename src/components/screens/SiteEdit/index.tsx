@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 
-import {FormLoader, ManagerOnly} from 'src/components/common';
+import {FormLoader} from 'src/components/common';
 import {useSite, useSites} from 'src/hooks/useSites';
 import type {RootScreenProps} from 'src/routes/types';
 
@@ -9,11 +9,7 @@ import {createSiteValues, toSiteValues} from './viewModel';
 
 export function SiteEditScreen({route}: RootScreenProps<'SiteEdit'>): ReactElement {
   const siteId = route.params?.siteId;
-  return (
-    <ManagerOnly title="Site">
-      {siteId === undefined ? <NewSite /> : <StoredSite siteId={siteId} />}
-    </ManagerOnly>
-  );
+  return siteId === undefined ? <NewSite /> : <StoredSite siteId={siteId} />;
 }
 
 function NewSite(): ReactElement {

@@ -1,0 +1,31 @@
+import {screen} from '@testing-library/react-native';
+
+import {resetAppServer} from '__tests__/support/appServer';
+import {runCommand} from '__tests__/support/commands';
+import {pressButton} from '__tests__/support/interactions';
+import {createTestOrganisation} from '__tests__/support/organisations';
+import {renderApp} from '__tests__/support/renderApp';
+import {createTestAsset, createTestSite} from '__tests__/support/sites';
+import {getAssetCollection, getSiteCollection} from 'functions/src/collections';
+
+/** Signs a manager in to an organisation whose one site has `assets`, and opens that site. */
+export async function openTestSite({assets = [], device = {}} = {}) {
+  const server = await resetAppServer();
+  const {context} = server;
+  const {orgId, manager} = await createTestOrganisation(context);
+  const site = await createTestSite(context, orgId);
+  await Promise.all(assets.map(asset => createTestAsset(context, site, asset)));
+  const app = await renderApp(server, {user: manager, device});
+  await pressButton(/Test Site/);
+  await screen.findByRole('button', {name: 'Add asset'});
+  return {
+    app,
+    server,
+    site,
+    manager,
+    runAsManager: (name, input) => runCommand(context, manager, name, input),
+    readSite: async () => (await getSiteCollection(context.firestore, orgId).doc(site.id).get()).data(),
+    listAssets: async () =>
+      (await getAssetCollection(context.firestore, orgId).get()).docs.map(asset => asset.data()),
+  };
+}
