@@ -15,8 +15,8 @@ export function calculateMedian(values: readonly number[]): number {
 }
 
 /** Returns the smallest of the non-empty `values` at or below which lies half of the total weight. */
-export function calculateWeightedMedian(values: readonly number[], weights: readonly number[]): number {
-  const sortedValues = Float64Array.from(values).sort();
+export function calculateWeightedMedian(values: Float64Array, weights: Float64Array): number {
+  const sortedValues = values.slice().sort();
   const halfWeight = weights.reduce((sum, weight) => sum + weight) / 2;
   let [low, high] = [0, sortedValues.length - 1];
   while (low < high) {
@@ -28,19 +28,4 @@ export function calculateWeightedMedian(values: readonly number[], weights: read
     [low, high] = lowerWeight < halfWeight ? [middle + 1, high] : [low, middle];
   }
   return sortedValues[low];
-}
-
-/** Returns the groups of `items` that share a key, in the order of their first item. */
-export function groupBy<Item>(items: readonly Item[], getKey: (item: Item) => string | number): Item[][] {
-  const groups = new Map<string | number, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group === undefined) {
-      groups.set(key, [item]);
-    } else {
-      group.push(item);
-    }
-  }
-  return [...groups.values()];
 }

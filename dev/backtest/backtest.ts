@@ -13,12 +13,12 @@ import {
   type SeriesRow,
 } from 'dev/seriesFile';
 import {GENERATOR_TYPES} from 'domain/assets/types';
+import {groupBy} from 'domain/groupBy';
 import {validateReadings} from 'domain/ingest/validateReadings';
 import type {InputAsset} from 'domain/models/inputs';
 import type {SeriesByMetric} from 'domain/readings/metrics';
 import {toSeries} from 'domain/readings/series';
 import {coordinatesSchema} from 'domain/sites/schemas';
-import {groupBy} from 'domain/statistics';
 import {MINUTE_MS} from 'domain/time';
 import {getTimezoneOffsets} from 'functions/src/sites/timezones';
 
@@ -54,7 +54,10 @@ function toAcceptedSeries(asset: InputAsset, rows: readonly SeriesRow[]): Series
   const readings = rows.flatMap(row => toReadings(asset.sourceId, row));
   const {acceptedReadings} = validateReadings(readings, [asset], Infinity);
   return Object.fromEntries(
-    groupBy(acceptedReadings, ({metric}) => metric).map(group => [group[0].metric, toSeries(group)]),
+    [...groupBy(acceptedReadings, ({metric}) => metric)].map(([metric, samples]) => [
+      metric,
+      toSeries(samples),
+    ]),
   );
 }
 
@@ -80,6 +83,7 @@ runScript(async () => {
     sourceId: ASSET_ID,
     parentId: null,
     meterRole: null,
+    unresolvedAlerts: [],
   };
   const utcOffsets = getTimezoneOffsets(timezone, orderedRows.at(-1)?.ts ?? 0);
   const site = {lat, lng, utcOffsets, isOffGrid: false, exportLimitKw: null};

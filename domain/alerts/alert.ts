@@ -3,7 +3,15 @@ import type {EpochMs} from 'domain/time';
 
 import type {AlertRuleSettings, Severity} from './types';
 
-export const ASSET_ALERT_KINDS = ['threshold', 'deviation', 'outage', 'fault', 'offline'] as const;
+/** `degradation` is a lasting fall against the fixed reference; it has no rule and is judged nightly. */
+export const ASSET_ALERT_KINDS = [
+  'threshold',
+  'deviation',
+  'outage',
+  'fault',
+  'offline',
+  'degradation',
+] as const;
 export const VISIT_ALERT_KINDS = ['overdue', 'tracking_lost'] as const;
 export type AlertKind = (typeof ASSET_ALERT_KINDS)[number] | (typeof VISIT_ALERT_KINDS)[number];
 
@@ -33,7 +41,7 @@ export interface AlertEvent {
 
 /** The measurement at which an alert opened. */
 export interface AlertEvidence {
-  /** The rule's metric; the actual power in kW for a deviation or outage; the code for a fault. */
+  /** The rule's metric; the actual power in kW for a deviation or outage; the code for a fault; the fall in % for a degradation. */
   value: number;
   expectedKw: number | null;
   expectationSource: ExpectationSource | null;

@@ -9,7 +9,7 @@ export const BUILT_IN_RULES: Record<BuiltInRuleKind, AlertRuleSettings> = {
   deviation: {
     metric: 'power_kw',
     operator: 'deviation_pct',
-    threshold: 20,
+    threshold: 18,
     durationMin: 90,
     severity: 'warning',
     enabled: true,

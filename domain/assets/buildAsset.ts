@@ -18,5 +18,6 @@ export function buildAsset(
     unresolvedAlerts: [],
     monitoring: INITIAL_MONITORING,
     calibration: null,
+    calibrationResetAt: null,
   };
 }

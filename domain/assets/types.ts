@@ -99,6 +99,8 @@ export interface Asset extends AssetSettings, AssetLiveState {
   siteId: string;
   /** Null until the first fit, and after a reset. */
   calibration: Calibration | null;
+  /** Calibration and the fixed reference use only what follows a manager's last reset. */
+  calibrationResetAt: EpochMs | null;
   createdAt: EpochMs;
 }
 

@@ -1,6 +1,7 @@
 import {accountCommands} from './accounts';
 import {alertCommands, alertRuleCommands} from './alerts';
 import {assetCommands} from './assets';
+import {calibrationCommands} from './calibration';
 import type {InputOf, ResultOf} from './definition';
 import {ingestKeyCommands} from './ingestKeys';
 import {memberCommands} from './members';
@@ -12,6 +13,7 @@ export const commandDefinitions = {
   ...alertCommands,
   ...alertRuleCommands,
   ...assetCommands,
+  ...calibrationCommands,
   ...ingestKeyCommands,
   ...memberCommands,
   ...siteCommands,

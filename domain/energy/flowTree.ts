@@ -109,7 +109,7 @@ export function sumFlow<SiteAsset>(
   return sumKnown(countedNodes.map(({asset}) => getValue(asset)));
 }
 
-/** Components have no weather model, so a generator made of them is compared as a whole with its own. */
+/** A generator that is made of components is compared as a whole with its own model. */
 export function isModelledAsWhole({asset, children}: FlowNode): boolean {
   return isGeneratorType(asset.type) && !listNodes(children).some(node => isGeneratorType(node.asset.type));
 }

@@ -30,6 +30,11 @@ export function getRecentDates(utcOffsets: UtcOffsets, now: EpochMs, dayCount: n
   return {firstDate: addDays(today, 1 - dayCount), lastDate: today};
 }
 
+/** Returns every date up to today on which a reading can have been stored. */
+export function getAllDates(utcOffsets: UtcOffsets, now: EpochMs): DateRange {
+  return {firstDate: '2000-01-01', lastDate: getLocalDate(utcOffsets, now)};
+}
+
 /** Returns the current month up to today. */
 export function getMonthDates(utcOffsets: UtcOffsets, now: EpochMs): DateRange {
   const today = getLocalDate(utcOffsets, now);

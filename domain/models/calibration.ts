@@ -1,6 +1,7 @@
+import {groupBy} from 'domain/groupBy';
 import {getGapLimitMs} from 'domain/readings/gapLimit';
 import {isInRange} from 'domain/readings/series';
-import {calculateMedian, groupBy} from 'domain/statistics';
+import {calculateMedian} from 'domain/statistics';
 import {DAY_MS, MINUTE_MS, type EpochMs, type TimeRange} from 'domain/time';
 
 import type {CalibrationSample} from './calibrationSamples';
@@ -33,7 +34,7 @@ function selectHealthyDays(
   observations: Observation[],
   previous: Correction | null,
 ): Observation[][] {
-  const days = groupBy(observations, ({ts}) => Math.floor(ts / DAY_MS + site.lng / 360));
+  const days = [...groupBy(observations, ({ts}) => Math.floor(ts / DAY_MS + site.lng / 360)).values()];
   const limitKw = getPowerLimitKw(asset);
   const dayRatios = days.map(day => {
     const actualSum = day.reduce((sum, {actualKw}) => sum + actualKw, 0);
@@ -99,5 +100,7 @@ export function fitCalibration(
       ? findLongestIdleMin(healthySamples, asset.capacityKw)
       : (previous?.longestIdleMin ?? null),
   };
-  return Object.values(parts).some(part => part !== null) ? {...parts, fittedAt: now} : null;
+  const isRefitted =
+    hasWeek || parts.weather !== (previous?.weather ?? null) || parts.peers !== (previous?.peers ?? null);
+  return isRefitted ? {...parts, fittedAt: now} : previous;
 }

@@ -1,4 +1,4 @@
-import {calculateWeightedMedian, groupBy} from 'domain/statistics';
+import {calculateWeightedMedian} from 'domain/statistics';
 import {DAY_MS, type EpochMs} from 'domain/time';
 
 import {FEATURE_SETTINGS, FEATURES, type Feature} from './features';
@@ -8,26 +8,34 @@ const MIN_BIN_SAMPLE_COUNT = 3;
 /** Features are correlated, so each curve is fitted a second time against the others. */
 const FIT_PASS_COUNT = 2;
 
-/** A measured power beside the nameplate estimate for the same time. Both are above 0. */
+/** A factor stays above 0, so that the fit can divide by it. */
+const MIN_FACTOR = 0.01;
+
+/** A measured power beside the nameplate estimate for the same time, which is above 0. */
 export interface Observation extends NameplateEstimate {
   ts: EpochMs;
   actualKw: number;
 }
 
-/** An observation along one feature. */
-interface FitPoint {
-  position: number;
-  recency: number;
-  /** This feature's current factor. */
-  factor: number;
-  /** Shared by the observation's points: its actual power, and its estimate times all current factors. */
-  fit: {actualKw: number; fittedKw: number};
+/** The observations in one bin of one feature, as parallel columns. */
+interface Bin {
+  observationIndexes: number[];
+  positions: number[];
+  recencies: number[];
+  /** The feature's current factor for each observation. */
+  factors: number[];
 }
 
 function interpolateFactor({positions, factors}: FactorCurve, position: number): number {
-  const upper = positions.findIndex(candidate => candidate > position);
-  if (upper <= 0) {
-    return factors[upper === 0 ? 0 : factors.length - 1];
+  if (position <= positions[0]) {
+    return factors[0];
+  }
+  let upper = 1;
+  while (upper < positions.length && positions[upper] <= position) {
+    upper++;
+  }
+  if (upper === positions.length) {
+    return factors[upper - 1];
   }
   const fraction = (position - positions[upper - 1]) / (positions[upper] - positions[upper - 1]);
   return factors[upper - 1] + fraction * (factors[upper] - factors[upper - 1]);
@@ -36,8 +44,10 @@ function interpolateFactor({positions, factors}: FactorCurve, position: number):
 /** Returns the corrected power in kW. */
 export function applyCorrection({powerKw, features}: NameplateEstimate, correction: Correction): number {
   let correctedKw = powerKw;
-  for (const feature of Object.keys(correction) as Feature[]) {
-    const [curve, position] = [correction[feature], features[feature]];
+  let feature: Feature;
+  for (feature in features) {
+    const curve = correction[feature];
+    const position = features[feature];
     if (curve !== undefined && position !== undefined) {
       correctedKw *= interpolateFactor(curve, position);
     }
@@ -45,42 +55,65 @@ export function applyCorrection({powerKw, features}: NameplateEstimate, correcti
   return correctedKw;
 }
 
+/** Returns the bins of each feature by their index. */
+function binObservations(observations: readonly Observation[], now: EpochMs): Map<Feature, Map<number, Bin>> {
+  const binsByFeature = new Map(FEATURES.map(feature => [feature, new Map<number, Bin>()]));
+  observations.forEach(({ts, features}, observationIndex) => {
+    let feature: Feature;
+    for (feature in features) {
+      const position = features[feature];
+      const bins = binsByFeature.get(feature);
+      if (position === undefined || bins === undefined) {
+        continue;
+      }
+      const {binWidth, halfLifeDays} = FEATURE_SETTINGS[feature];
+      const binIndex = Math.round(position / binWidth);
+      let bin = bins.get(binIndex);
+      if (bin === undefined) {
+        bin = {observationIndexes: [], positions: [], recencies: [], factors: []};
+        bins.set(binIndex, bin);
+      }
+      bin.observationIndexes.push(observationIndex);
+      bin.positions.push(position);
+      bin.recencies.push(Math.exp((-Math.LN2 * (now - ts)) / (halfLifeDays * DAY_MS)));
+      bin.factors.push(1);
+    }
+  });
+  return binsByFeature;
+}
+
 /** The median of actual over fitted power, weighted by power, minimises the bin's absolute error in kW. */
-function fitBin(feature: Feature, points: readonly FitPoint[]): {position: number; factor: number} {
-  const ratios = points.map(({fit, factor}) => (fit.actualKw * factor) / fit.fittedKw);
-  const weights = points.map(({fit, factor, recency}) => (recency * fit.fittedKw) / factor);
-  const totalWeight = weights.reduce((sum, weight) => sum + weight);
-  const sampleCount = points.reduce((sum, {recency}) => sum + recency, 0);
-  const confidence = sampleCount / (sampleCount + FEATURE_SETTINGS[feature].priorSampleCount);
+function fitBin(
+  bin: Bin,
+  priorSampleCount: number,
+  actualKw: Float64Array,
+  fittedKw: Float64Array,
+): {position: number; factor: number} {
+  const ratios = new Float64Array(bin.positions.length);
+  const weights = new Float64Array(bin.positions.length);
+  let [sampleCount, weightSum, weightedPositionSum] = [0, 0, 0];
+  for (let index = 0; index < ratios.length; index++) {
+    const kwByOtherCurves = fittedKw[bin.observationIndexes[index]] / bin.factors[index];
+    ratios[index] = actualKw[bin.observationIndexes[index]] / kwByOtherCurves;
+    weights[index] = bin.recencies[index] * kwByOtherCurves;
+    sampleCount += bin.recencies[index];
+    weightSum += weights[index];
+    weightedPositionSum += weights[index] * bin.positions[index];
+  }
+  const confidence = sampleCount / (sampleCount + priorSampleCount);
   return {
-    position: points.reduce((sum, {position}, index) => sum + position * weights[index], 0) / totalWeight,
-    factor: 1 + (calculateWeightedMedian(ratios, weights) - 1) * confidence,
+    position: weightedPositionSum / weightSum,
+    factor: Math.max(MIN_FACTOR, 1 + (calculateWeightedMedian(ratios, weights) - 1) * confidence),
   };
 }
 
-function listPoints(
-  feature: Feature,
-  observations: readonly Observation[],
-  fits: FitPoint['fit'][],
-  now: EpochMs,
-): FitPoint[] {
-  const halfLifeMs = FEATURE_SETTINGS[feature].halfLifeDays * DAY_MS;
-  const points: FitPoint[] = [];
-  observations.forEach(({ts, features}, index) => {
-    const position = features[feature];
-    if (position !== undefined) {
-      points.push({position, recency: 0.5 ** ((now - ts) / halfLifeMs), factor: 1, fit: fits[index]});
-    }
-  });
-  return points;
-}
-
-/** Returns the bins that have enough points, ascending by position. */
-function listBins(feature: Feature, points: readonly FitPoint[]): FitPoint[][] {
-  const {binWidth} = FEATURE_SETTINGS[feature];
-  return groupBy(points, ({position}) => Math.round(position / binWidth))
-    .filter(bin => bin.length >= MIN_BIN_SAMPLE_COUNT)
-    .sort((a, b) => a[0].position - b[0].position);
+/** Replaces the feature's factors in `bin` and in `fittedKw` by those of `curve`. */
+function applyCurve(bin: Bin, curve: FactorCurve, fittedKw: Float64Array): void {
+  for (let index = 0; index < bin.positions.length; index++) {
+    const factor = interpolateFactor(curve, bin.positions[index]);
+    fittedKw[bin.observationIndexes[index]] *= factor / bin.factors[index];
+    bin.factors[index] = factor;
+  }
 }
 
 /**
@@ -88,27 +121,25 @@ function listBins(feature: Feature, points: readonly FitPoint[]): FitPoint[][] {
  * 1990): in turn, each curve takes up what the others leave. Returns null when no bin has enough samples.
  */
 export function fitCorrection(observations: readonly Observation[], now: EpochMs): Correction | null {
-  const fits = observations.map(({actualKw, powerKw}) => ({actualKw, fittedKw: powerKw}));
-  const terms = FEATURES.map(feature => {
-    const points = listPoints(feature, observations, fits, now);
-    return {feature, points, bins: listBins(feature, points)};
-  }).filter(({bins}) => bins.length > 0);
-
+  const actualKw = new Float64Array(observations.map(observation => observation.actualKw));
+  const fittedKw = new Float64Array(observations.map(observation => observation.powerKw));
+  const binsByFeature = binObservations(observations, now);
   const correction: Correction = {};
   for (let pass = 0; pass < FIT_PASS_COUNT; pass++) {
-    for (const {feature, points, bins} of terms) {
-      const knots = bins.map(bin => fitBin(feature, bin));
-      const curve = {
-        positions: knots.map(({position}) => position),
-        factors: knots.map(({factor}) => factor),
-      };
-      for (const point of points) {
-        const factor = interpolateFactor(curve, point.position);
-        point.fit.fittedKw *= factor / point.factor;
-        point.factor = factor;
+    binsByFeature.forEach((bins, feature) => {
+      const knots = [...bins.values()]
+        .filter(({positions}) => positions.length >= MIN_BIN_SAMPLE_COUNT)
+        .map(bin => fitBin(bin, FEATURE_SETTINGS[feature].priorSampleCount, actualKw, fittedKw))
+        .sort((a, b) => a.position - b.position);
+      if (knots.length > 0) {
+        const curve = {
+          positions: knots.map(({position}) => position),
+          factors: knots.map(({factor}) => factor),
+        };
+        bins.forEach(bin => applyCurve(bin, curve, fittedKw));
+        correction[feature] = curve;
       }
-      correction[feature] = curve;
-    }
+    });
   }
-  return terms.length > 0 ? correction : null;
+  return Object.keys(correction).length > 0 ? correction : null;
 }

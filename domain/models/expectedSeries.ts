@@ -2,9 +2,9 @@ import type {ExpectedPower} from 'domain/assets/types';
 import type {EpochMs} from 'domain/time';
 
 import type {CurtailmentSettings} from './curtailment';
-import {calculateExpectedPower, calculateReferencePowerKw} from './expectedPower';
-import {createInputReader, type InputAsset, type SiteReadings} from './inputs';
-import type {Calibration, ModelSite} from './types';
+import {calculateExpectedPower} from './expectedPower';
+import {createInputReader, findSolarArray, type InputAsset, type SiteReadings} from './inputs';
+import type {Calibration, ModelSite, PowerModel} from './types';
 
 export interface ExpectationContext {
   asset: InputAsset;
@@ -17,21 +17,33 @@ export interface Expectation {
   expected: ExpectedPower | null;
   /** A curtailed sample enters no deviation or outage rule and no calibration. */
   isCurtailed: boolean;
-  /** The same source's estimate without calibration, which a slow loss cannot move. Null when not comparable. */
-  referenceKw: number | null;
 }
 
-/** Returns one expectation for each of `times`. Ingest, the rollup and the backtest all call this. */
+/** A component of a solar array is modelled as a share of that array. */
+export function createPowerModel(
+  asset: InputAsset & Pick<PowerModel, 'calibration'>,
+  site: ModelSite,
+  siteAssets: readonly InputAsset[],
+): PowerModel {
+  const {calibration} = asset;
+  const array = findSolarArray(asset, siteAssets);
+  if (array === undefined) {
+    return {asset, site, calibration};
+  }
+  const acLimitKw = array.acLimitKw === null ? null : (array.acLimitKw * asset.capacityKw) / array.capacityKw;
+  return {asset: {...array, capacityKw: asset.capacityKw, acLimitKw}, site, calibration};
+}
+
+/** Returns one expectation for each of `times`. */
 export function calculateExpectedSeries(
   context: ExpectationContext,
   times: readonly EpochMs[],
 ): Expectation[] {
-  const readInputs = createInputReader(context.asset, context.site, context.readings);
+  const {asset, site, calibration, readings} = context;
+  const model = createPowerModel({...asset, calibration}, site, readings.assets);
+  const readInputs = createInputReader(asset, site, readings);
   return times.map(ts => {
     const {inputs, isCurtailed} = readInputs(ts);
-    const expected = calculateExpectedPower(context, ts, inputs);
-    const referenceKw =
-      expected && !isCurtailed ? calculateReferencePowerKw(context, expected, inputs) : null;
-    return {expected, isCurtailed, referenceKw};
+    return {expected: calculateExpectedPower(model, ts, inputs), isCurtailed};
   });
 }

@@ -1,13 +1,14 @@
 import {isGeneratorType, type Asset} from 'domain/assets/types';
 import {getGapLimitMs} from 'domain/readings/gapLimit';
-import {WEATHER_METRICS, type Metric, type Series, type SeriesByMetric} from 'domain/readings/metrics';
+import type {Metric, Series, SeriesByMetric} from 'domain/readings/metrics';
 import type {EpochMs} from 'domain/time';
 
 import {isCurtailed, type CurtailmentSettings} from './curtailment';
 import {calculatePeerCapacityFactor, findPeers, listAncestors} from './peers';
 import {INPUT_METRICS, type InputMetric, type ModelAsset, type ModelInputs} from './types';
 
-export type InputAsset = ModelAsset & Pick<Asset, 'id' | 'parentId' | 'sourceId' | 'meterRole'>;
+export type InputAsset = ModelAsset &
+  Pick<Asset, 'id' | 'parentId' | 'sourceId' | 'meterRole' | 'unresolvedAlerts'>;
 
 /** A site's assets, and the stored series of those that the models of one of them read. */
 export interface SiteReadings {
@@ -53,19 +54,38 @@ function hasOtherOrientation(asset: ModelAsset, other: ModelAsset): boolean {
   );
 }
 
+/** Returns the solar asset that a component is part of. */
+export function findSolarArray(asset: InputAsset, siteAssets: readonly InputAsset[]): InputAsset | undefined {
+  const owner =
+    asset.type === 'component'
+      ? listAncestors(asset, siteAssets).find(({type}) => type !== 'component')
+      : undefined;
+  return owner?.type === 'solar' ? owner : undefined;
+}
+
+/** Returns the time from which an alert says that the asset's power is no guide for its peers. */
+function getImpairmentStart({unresolvedAlerts}: InputAsset): EpochMs {
+  const alerts = unresolvedAlerts.filter(
+    ({kind}) => kind === 'deviation' || kind === 'outage' || kind === 'fault',
+  );
+  return Math.min(...alerts.map(({startedAt}) => startedAt));
+}
+
 /** Returns the assets whose `metric` applies to `asset`, best first: itself, its ancestors, then the rest. */
 function listInputSources(
   asset: InputAsset,
   siteAssets: readonly InputAsset[],
   metric: InputMetric,
 ): InputAsset[] {
-  if (!WEATHER_METRICS.some(weatherMetric => weatherMetric === metric)) {
-    return [asset];
+  // The temperature of a component, such as an inverter, is not that of the modules.
+  const array = findSolarArray(asset, siteAssets) ?? asset;
+  if (metric === 'temp_c' || metric === 'expected_power_kw') {
+    return [metric === 'temp_c' ? array : asset];
   }
   const nearIds = [asset, ...listAncestors(asset, siteAssets)].map(({id}) => id);
   const others = siteAssets.filter(({id}) => !nearIds.includes(id)).sort((a, b) => (a.id < b.id ? -1 : 1));
   return [...nearIds.flatMap(nearId => siteAssets.filter(({id}) => id === nearId)), ...others].filter(
-    source => metric !== 'poa_irradiance_w_m2' || !hasOtherOrientation(asset, source),
+    source => metric !== 'poa_irradiance_w_m2' || !hasOtherOrientation(array, source),
   );
 }
 
@@ -109,13 +129,14 @@ export function createInputReader(
   })).filter(({readers}) => readers.length > 0);
   const peerReaders = findPeers(asset, readings.assets).map(peer => ({
     capacityKw: peer.capacityKw,
+    impairedFrom: getImpairmentStart(peer),
     readers: createValueReaders(readings, [peer], 'power_kw'),
   }));
   const readCurtailment = createCurtailmentReader(site, readings);
 
   return ts => {
-    const peers = peerReaders.flatMap(({capacityKw, readers}) =>
-      readValues(readers, ts).map(powerKw => ({powerKw, capacityKw})),
+    const peers = peerReaders.flatMap(({capacityKw, impairedFrom, readers}) =>
+      ts < impairedFrom ? readValues(readers, ts).map(powerKw => ({powerKw, capacityKw})) : [],
     );
     const inputs: ModelInputs = {peerCapacityFactor: calculatePeerCapacityFactor(peers)};
     for (const {metric, readers} of metricReaders) {

@@ -17,7 +17,10 @@ export function hasOutput({powerKw, capacityKw}: PeerPower): boolean {
   return powerKw > capacityKw * NO_OUTPUT_CAPACITY_FACTOR;
 }
 
-export function listAncestors(asset: TreeAsset, siteAssets: readonly TreeAsset[]): TreeAsset[] {
+export function listAncestors<SiteAsset extends TreeAsset>(
+  asset: TreeAsset,
+  siteAssets: readonly SiteAsset[],
+): SiteAsset[] {
   const parent = siteAssets.find(({id}) => id === asset.parentId);
   return parent ? [parent, ...listAncestors(parent, siteAssets)] : [];
 }
@@ -38,7 +41,7 @@ export function findPeers<SiteAsset extends TreeAsset>(
     const isInGenerator = ancestors.some(({type}) => isGeneratorType(type));
     return isInGenerator ? candidates.filter(({parentId}) => parentId === asset.parentId) : [];
   }
-  const isUnrelated = (candidate: TreeAsset): boolean =>
+  const isUnrelated = (candidate: SiteAsset): boolean =>
     !ancestors.includes(candidate) && !listAncestors(candidate, siteAssets).some(({id}) => id === asset.id);
   return isGeneratorType(asset.type) ? candidates.filter(isUnrelated) : [];
 }

@@ -4,6 +4,7 @@ import type {Site} from 'domain/sites/types';
 import type {EpochMs} from 'domain/time';
 
 import type {Feature} from './features';
+import type {MODEL_FIELDS} from './settings';
 
 /** The metrics that a model reads. `temp_c` of a solar asset is taken as its module temperature. */
 export const INPUT_METRICS = [
@@ -19,10 +20,7 @@ export interface ModelInputs extends Partial<Record<InputMetric, number>> {
   peerCapacityFactor?: number;
 }
 
-export type ModelAsset = Pick<
-  AssetSettings,
-  'type' | 'capacityKw' | 'tiltDeg' | 'azimuthDeg' | 'acLimitKw' | 'hubHeightM' | 'rotorDiameterM' | 'headM'
->;
+export type ModelAsset = Pick<AssetSettings, (typeof MODEL_FIELDS)[number]>;
 export type ModelSite = Pick<Site, 'lat' | 'lng' | 'utcOffsets'>;
 
 /** A piecewise linear function through the points (`positions[i]`, `factors[i]`), constant beyond its ends. */

@@ -5,6 +5,7 @@ import {
   calculateReferencePowerKw,
   getModelVersion,
 } from 'domain/models/expectedPower';
+import {createPowerModel} from 'domain/models/expectedSeries';
 import {createInputReader} from 'domain/models/inputs';
 import {convertGhiToPoa} from 'domain/models/solar';
 import type {ModelInputs} from 'domain/models/types';
@@ -74,7 +75,7 @@ export function calculateExpectation(
     return result;
   }
   const readInputs = createInputReader(asset, site, readings);
-  const model = {asset, site, calibration: asset.calibration};
+  const model = createPowerModel(asset, site, readings.assets);
   const replaceableVersions = [getModelVersion(model), getModelVersion({...model, calibration: null})];
   const storedByTime = new Map(
     unpackExpectedSamples(daysByAssetId.get(asset.id) ?? []).map(sample => [sample.ts, sample]),

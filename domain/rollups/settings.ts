@@ -1,4 +1,5 @@
 import type {AssetSettings} from 'domain/assets/types';
+import {MODEL_FIELDS} from 'domain/models/settings';
 import type {SiteSettings} from 'domain/sites/types';
 
 /** Prices and the CO₂ factor are applied when a figure is shown, so they are not among these. */
@@ -6,17 +7,10 @@ const SITE_FIELDS = ['timezone', 'lat', 'lng', 'isOffGrid', 'exportLimitKw'] as 
 
 const ASSET_FIELDS = [
   'parentId',
-  'type',
   'meterRole',
   'counterKind',
-  'capacityKw',
   'isNightStandbyEnabled',
-  'tiltDeg',
-  'azimuthDeg',
-  'acLimitKw',
-  'hubHeightM',
-  'rotorDiameterM',
-  'headM',
+  ...MODEL_FIELDS,
 ] as const;
 
 export function doesSiteChangeAffectRollups(before: SiteSettings, after: SiteSettings): boolean {

@@ -1,3 +1,4 @@
+import {startDueCalibrations} from './calibration/startDueCalibrations';
 import type {ServerContext} from './context';
 import {runDueJobs} from './jobs/runJob';
 import {sampleDuePortfolios} from './rollups/portfolio';
@@ -12,6 +13,7 @@ const DUE_TASKS: ((context: ServerContext) => Promise<void>)[] = [
   sampleDuePortfolios,
   refreshStaleSites,
   renewDueSiteOffsets,
+  startDueCalibrations,
   runDueJobs,
 ];
 

@@ -35,6 +35,7 @@ const EXPECTED_CALLERS = {
   createIngestKey: MANAGERS,
   revokeIngestKey: MANAGERS,
 
+  resetCalibration: MANAGERS,
   saveAlertRule: MANAGERS,
   deleteAlertRule: MANAGERS,
   previewAlertRule: MANAGERS,

@@ -12,7 +12,7 @@ const DEFAULT_WIND_SPEED_M_S = 1;
 /** Cloud enhancement stays below this, so a higher reading is a sensor fault. */
 const MAX_IRRADIANCE_W_M2 = 1600;
 /** Above this share of the clear-sky irradiance, objects cast shadows on the array. */
-const MIN_SUNNY_CLEAR_SKY_RATIO = 0.6;
+const MIN_SUNNY_CLEAR_SKY_RATIO = 0.4;
 
 /** An array of unknown orientation is assumed to face the equator at a usual tilt. */
 function getOrientation({tiltDeg, azimuthDeg}: ModelAsset, {lat}: Coordinates): ArrayOrientation {

@@ -1,8 +1,10 @@
 import {buildAsset} from 'domain/assets/buildAsset';
 import type {assetCommands} from 'domain/commands/assets';
 import {CommandError} from 'domain/commands/commandError';
+import {hasModelChanged} from 'domain/models/settings';
 import {doesAssetChangeAffectRollups} from 'domain/rollups/settings';
 import {updateBuiltInRules} from 'functions/src/alerts/assetRules';
+import {scheduleCalibration} from 'functions/src/calibration/schedule';
 import {getAssetCollection} from 'functions/src/collections';
 import type {CommandHandlers} from 'functions/src/commands/handler';
 import {deleteAssets} from 'functions/src/deletion/purgeAssets';
@@ -49,6 +51,10 @@ export const assetCommandHandlers: CommandHandlers<typeof assetCommands> = {
         const change = createAssetChange(asset);
         updateBuiltInRules({context, transaction, change}, previousAsset.type);
         writeAssetChange(context, transaction, change);
+      }
+      if (hasModelChanged(previousAsset, asset)) {
+        transaction.update(assets.doc(assetId), {calibration: null});
+        scheduleCalibration(context, transaction, asset);
       }
       if (doesAssetChangeAffectRollups(previousAsset, asset)) {
         requestSiteRollup(context, transaction, asset);

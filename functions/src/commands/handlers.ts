@@ -3,6 +3,7 @@ import {accountCommandHandlers} from 'functions/src/accounts/commands';
 import {alertCommandHandlers} from 'functions/src/alerts/alertCommands';
 import {alertRuleCommandHandlers} from 'functions/src/alerts/ruleCommands';
 import {assetCommandHandlers} from 'functions/src/assets/commands';
+import {calibrationCommandHandlers} from 'functions/src/calibration/commands';
 import {ingestKeyCommandHandlers} from 'functions/src/ingest/keyCommands';
 import {memberCommandHandlers} from 'functions/src/members/commands';
 import {siteCommandHandlers} from 'functions/src/sites/commands';
@@ -14,6 +15,7 @@ export const commandHandlers: CommandHandlers<typeof commandDefinitions> = {
   ...alertCommandHandlers,
   ...alertRuleCommandHandlers,
   ...assetCommandHandlers,
+  ...calibrationCommandHandlers,
   ...ingestKeyCommandHandlers,
   ...memberCommandHandlers,
   ...siteCommandHandlers,

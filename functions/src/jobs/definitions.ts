@@ -1,4 +1,5 @@
 import {deleteUserDataJob} from 'functions/src/accounts/deleteUserDataJob';
+import {calibrateAssetsJob} from 'functions/src/calibration/calibrateAssets';
 import {purgeAssetsJob} from 'functions/src/deletion/purgeAssets';
 import {purgeSiteJob} from 'functions/src/deletion/purgeSite';
 import {samplePortfolioJob} from 'functions/src/rollups/portfolio';
@@ -7,6 +8,7 @@ import {rollUpSiteJob} from 'functions/src/rollups/runRollups';
 import type {JobDefinition} from './job';
 
 export const jobDefinitions: JobDefinition<unknown>[] = [
+  calibrateAssetsJob,
   deleteUserDataJob,
   purgeAssetsJob,
   purgeSiteJob,

@@ -1,6 +1,7 @@
 import type {Query} from 'firebase-admin/firestore';
 
-import {SECOND_MS} from 'domain/time';
+import {DAY_MS, getUtcDate, SECOND_MS} from 'domain/time';
+import {scheduleCalibration} from 'functions/src/calibration/schedule';
 import type {ServerContext} from 'functions/src/context';
 import {enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
 import {retryOnConflict} from 'functions/src/retryOnConflict';
@@ -19,7 +20,8 @@ const TIME_LIMIT_MS = 20 * SECOND_MS;
  * Moves the dirty marks of all the site's days, due or not, into its pending work, so that its assets are
  * rolled up together. The days are read only afterwards, and a later reading sets a new mark.
  */
-async function claimDirtyDays({firestore, clock}: ServerContext, address: SiteAddress): Promise<void> {
+async function claimDirtyDays(context: ServerContext, address: SiteAddress): Promise<void> {
+  const {firestore, clock} = context;
   const {docs} = await firestore
     .collectionGroup('readingDays')
     .where('orgId', '==', address.orgId)
@@ -34,6 +36,10 @@ async function claimDirtyDays({firestore, clock}: ServerContext, address: SiteAd
     days.forEach(({ref}) => batch.update(ref, {rollupDueAt: null}));
     const dates = [...new Set(days.map(({id}) => id))];
     addRollupWork(firestore, batch, address, dates, clock.now() + ROLLUP_TIMEOUT_MS);
+    const isBackfill = dates.some(date => date < getUtcDate(clock.now() - DAY_MS));
+    if (isBackfill) {
+      scheduleCalibration(context, batch, address);
+    }
     await batch.commit();
   }
 }

@@ -5,6 +5,7 @@ import type {siteCommands} from 'domain/commands/sites';
 import {doesSiteChangeAffectRollups} from 'domain/rollups/settings';
 import {UNKNOWN_TIMEZONE_MESSAGE} from 'domain/sites/schemas';
 import type {SiteSettings} from 'domain/sites/types';
+import {getNextNightTime, scheduleCalibration} from 'functions/src/calibration/schedule';
 import {getAssetCollection, getSiteCollection} from 'functions/src/collections';
 import type {CommandHandlers} from 'functions/src/commands/handler';
 import {deleteAssets} from 'functions/src/deletion/purgeAssets';
@@ -28,7 +29,8 @@ function normalizeSettings(settings: SiteSettings): SiteSettings {
 }
 
 export const siteCommandHandlers: CommandHandlers<typeof siteCommands> = {
-  createSite: ({firestore, clock, orgId, runOnce}, {siteId, ...settings}) => {
+  createSite: (context, {siteId, ...settings}) => {
+    const {firestore, clock, orgId, runOnce} = context;
     const identity = {id: siteId, orgId, qrCode: generateQrCode(), createdAt: clock.now()};
     const site = buildSite(identity, normalizeSettings(settings));
     return runOnce(async transaction => {
@@ -37,6 +39,12 @@ export const siteCommandHandlers: CommandHandlers<typeof siteCommands> = {
         throw new CommandError('already-exists', 'This site is already saved. Open it to change it.');
       }
       transaction.create(siteRef, site);
+      scheduleCalibration(
+        context,
+        transaction,
+        {orgId, siteId},
+        getNextNightTime(site.utcOffsets, site.createdAt),
+      );
       return null;
     });
   },
