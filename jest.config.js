@@ -24,16 +24,15 @@ const nodeOptions = {
 
 const reactNativeOptions = {
   ...sharedOptions,
+  // Projects with one id share a transform cache.
+  id: 'fieldwatt-react-native',
   preset: '@react-native/jest-preset',
   testEnvironment: 'node',
   testEnvironmentOptions: {customExportConditions: ['node', 'require', 'react-native']},
   resolver: `${SUPPORT}/resolver.js`,
   transform: {
     [`node_modules/(${ES_MODULE_PATHS}).*(?<!\\.png)$`]: ESBUILD_TRANSFORMER,
-    '\\.(m?js|tsx?)$': [
-      'babel-jest',
-      {plugins: [`${__dirname}/__tests__/support/jest/dynamicImportPlugin.js`]},
-    ],
+    '\\.(m?js|tsx?)$': `${SUPPORT}/babelTransformer.js`,
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [

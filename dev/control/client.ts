@@ -1,6 +1,7 @@
 import type {ClockState} from 'dev/clockState';
 import type {IngestReply} from 'dev/demo/sendReadings';
 import type {MetricValues} from 'dev/demo/types';
+import {getOrigin, type Endpoints} from 'dev/endpoints';
 import type {Metric} from 'domain/readings/metrics';
 
 import type {DataSource, ReceivedMail} from './types';
@@ -52,4 +53,11 @@ export class ControlClient {
     }
     return (await response.json()) as Result;
   }
+}
+
+export function isControlServerRunning(endpoints: Endpoints): Promise<boolean> {
+  return new ControlClient(getOrigin(endpoints, 'control')).getClockState().then(
+    () => true,
+    () => false,
+  );
 }

@@ -61,7 +61,10 @@ async function seedSite(services: DemoServices, site: DemoSite): Promise<void> {
 export async function seedDemo(services: DemoServices): Promise<void> {
   await seedOrganisation(services, DEMO_ORGANISATION);
   await seedOrganisation(services, EMPTY_ORGANISATION);
-  await Promise.all(DEMO_SITES.map(site => seedSite(services, site)));
+  // One at a time: the emulator locks a whole collection for a transaction's query.
+  for (const site of DEMO_SITES) {
+    await seedSite(services, site);
+  }
   const now = services.context.clock.now();
   await sendSimulatedReadings(services, {start: now - HISTORY_MS, end: now});
   await services.runDueTasks();

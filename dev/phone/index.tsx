@@ -4,16 +4,16 @@ import {AppRegistry, DevSettings} from 'react-native';
 import {ControlClient} from 'dev/control/client';
 import {createDevBackend} from 'dev/createDevBackend';
 import {DEMO_ENGINEER, TEST_LOGINS} from 'dev/demo/testLogins';
-import {getOrigin, LOOPBACK_HOST} from 'dev/endpoints';
+import {getOrigin} from 'dev/endpoints';
 import {createFakeSingleSignOn} from 'dev/fakes/singleSignOn';
 import {App} from 'src/App';
 import {createNativeDevice} from 'src/device/native';
 
 import {name as appName} from '../../app.json';
+import {getMetroEndpoints} from './metroEndpoints';
 import {createSharedClock} from './sharedClock';
 
-/** The iOS simulator shares the computer's loopback interface; Android reaches it through `adb reverse`. */
-const endpoints = {host: LOOPBACK_HOST, portOffset: 0};
+const endpoints = getMetroEndpoints();
 
 const device = createNativeDevice({
   clock: createSharedClock(new ControlClient(getOrigin(endpoints, 'control'))),

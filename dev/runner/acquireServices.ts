@@ -5,7 +5,7 @@ import {request, type IncomingMessage} from 'node:http';
 import path from 'node:path';
 import {text} from 'node:stream/consumers';
 
-import {ControlClient} from 'dev/control/client';
+import {isControlServerRunning} from 'dev/control/client';
 import {getOrigin, LOOPBACK_HOST} from 'dev/endpoints';
 import {getEnvironmentVariables, type DevEnvironment} from 'dev/environment';
 import {readJsonFile, writeJsonFile} from 'dev/jsonFile';
@@ -41,16 +41,11 @@ function getKeptPath(name: ServiceRequest['name']): string {
   return path.join(PROJECT_ROOT, 'build', 'services', `${name}.json`);
 }
 
-function isHostRunning(environment: DevEnvironment): Promise<boolean> {
-  return new ControlClient(getOrigin(environment, 'control')).getClockState().then(
-    () => true,
-    () => false,
-  );
-}
-
 async function findKeptServices(name: ServiceRequest['name']): Promise<KeptServices | null> {
   const kept = readJsonFile<KeptServices>(getKeptPath(name));
-  return kept && existsSync(kept.environment.dataDirectory) && (await isHostRunning(kept.environment))
+  return kept &&
+    existsSync(kept.environment.dataDirectory) &&
+    (await isControlServerRunning(kept.environment))
     ? kept
     : null;
 }
@@ -71,7 +66,9 @@ async function startHost(hasFunctions: boolean): Promise<DevEnvironment> {
     stdio: ['ignore', log, log],
     detached: true,
   });
-  await waitUntil(() => host.exitCode !== null || isHostRunning(environment), {timeoutMs: 2 * MINUTE_MS});
+  await waitUntil(() => host.exitCode !== null || isControlServerRunning(environment), {
+    timeoutMs: 2 * MINUTE_MS,
+  });
   if (host.exitCode !== null) {
     throw new Error(`The service host exited with code ${host.exitCode}; see ${logPath}`);
   }
@@ -91,7 +88,7 @@ async function openLease(environment: DevEnvironment, idleTimeoutMs: number): Pr
     async release() {
       leaseRequest.destroy();
       if (idleTimeoutMs === 0) {
-        await waitUntil(async () => !(await isHostRunning(environment)));
+        await waitUntil(async () => !(await isControlServerRunning(environment)));
       }
     },
   };

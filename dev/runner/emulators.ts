@@ -17,7 +17,7 @@ export interface EmulatorOptions {
   hasFunctions: boolean;
   /** The data is imported from this directory if it exists, and exported to it on `stop`. */
   exportDirectory?: string;
-  maxHeapMb: number;
+  javaOptions: string;
   onLogLine?(line: string): void;
 }
 
@@ -75,7 +75,7 @@ export async function startEmulators(
       ...process.env,
       ...getEnvironmentVariables(environment),
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
-      JAVA_TOOL_OPTIONS: `-Xmx${options.maxHeapMb}m -XX:+UseSerialGC`,
+      JAVA_TOOL_OPTIONS: options.javaOptions,
       NO_UPDATE_NOTIFIER: '1',
       TMPDIR: temporaryDirectory,
     },

@@ -1,7 +1,7 @@
 import {existsSync, readFileSync, statSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {build} from 'esbuild';
+import {build, context, type BuildOptions, type BuildResult} from 'esbuild';
 
 import {getFunctionsUrl, type Endpoints} from 'dev/endpoints';
 import {writeJsonFile} from 'dev/jsonFile';
@@ -17,19 +17,32 @@ function getBundlePath({portOffset}: Endpoints): string {
   return path.join(getRuntimeDirectory(portOffset), 'functions', 'index.js');
 }
 
-/** Bundles the dev entry point. The emulator reloads when the file is written, so an unchanged one is not. */
-export async function buildDevFunctions(endpoints: Endpoints): Promise<void> {
-  const bundlePath = getBundlePath(endpoints);
-  const {outputFiles} = await build({
-    ...getBundleOptions('dev/functions/index.ts', bundlePath),
-    write: false,
-  });
-  const [{text}] = outputFiles;
-  if (!existsSync(bundlePath) || readFileSync(bundlePath, 'utf8') !== text) {
-    const {dependencies} = functionsPackage;
-    writeJsonFile(path.join(path.dirname(bundlePath), 'package.json'), {main: 'index.js', dependencies});
-    writeFileSync(bundlePath, text);
+/** The emulator restarts every function when the file is written, so an unchanged bundle is not written. */
+function writeChangedBundle({outputFiles = []}: BuildResult): void {
+  for (const {path: bundlePath, text} of outputFiles) {
+    if (!existsSync(bundlePath) || readFileSync(bundlePath, 'utf8') !== text) {
+      const {dependencies} = functionsPackage;
+      writeJsonFile(path.join(path.dirname(bundlePath), 'package.json'), {main: 'index.js', dependencies});
+      writeFileSync(bundlePath, text);
+    }
   }
+}
+
+function getDevBundleOptions(endpoints: Endpoints): BuildOptions {
+  return {
+    ...getBundleOptions('dev/functions/index.ts', getBundlePath(endpoints)),
+    write: false,
+    plugins: [{name: 'write-changed-bundle', setup: ({onEnd}) => onEnd(writeChangedBundle)}],
+  };
+}
+
+export async function buildDevFunctions(endpoints: Endpoints): Promise<void> {
+  await build(getDevBundleOptions(endpoints));
+}
+
+/** Builds again after each change to the source, until this process exits. */
+export async function watchDevFunctions(endpoints: Endpoints): Promise<void> {
+  await (await context(getDevBundleOptions(endpoints))).watch();
 }
 
 /** Resolves when the emulator runs the bundle that is on disk. It prints "ready" also when loading failed. */

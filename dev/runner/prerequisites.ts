@@ -29,3 +29,9 @@ export function findChromium(): string {
   }
   return executablePath;
 }
+
+export function warnOfOptionalPrerequisites(): void {
+  if (!findExecutable('pdftoppm')) {
+    console.warn('pdftoppm is not on PATH, so the preview cannot show PDF pages. It is part of Poppler.');
+  }
+}

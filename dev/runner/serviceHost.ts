@@ -25,7 +25,8 @@ runScript(async () => {
   new SharedClock(environment.dataDirectory).setState({fixedTime: FIXED_START_TIME});
   const emulators = await startEmulators(environment, {
     hasFunctions: process.argv.includes('--functions'),
-    maxHeapMb: 1024,
+    // The optimising compiler costs a short-lived JVM more time than it saves.
+    javaOptions: '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
   });
   const startError = emulators.ready.then(
     () => null,

@@ -1,6 +1,5 @@
 import {useCallback, useState, type ReactElement} from 'react';
 
-import {METRIC_LABELS} from 'domain/format/labels';
 import {METRICS, type Metric} from 'domain/readings/metrics';
 
 import {ActionRow, Select} from '../controls';
@@ -9,7 +8,7 @@ import {usePolledValue} from '../usePolledValue';
 
 const METRIC_OPTIONS = METRICS.map(metric => ({
   value: metric,
-  label: `${METRIC_LABELS[metric]} (${metric})`,
+  label: metric,
 }));
 
 function ReadingControls({phone, control}: SectionProps): ReactElement {

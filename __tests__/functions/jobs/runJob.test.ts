@@ -1,0 +1,105 @@
+import {registerCleanup} from '__tests__/support/cleanup';
+import {createTestServer} from '__tests__/support/testServer';
+import {waitUntil} from 'dev/waitUntil';
+import {HOUR_MS, MINUTE_MS} from 'domain/time';
+import {jobDefinitions} from 'functions/src/jobs/definitions';
+import {enqueueJob, getJobCollection, JOB_LEASE_MS} from 'functions/src/jobs/job';
+import {runDueJobs, runJobById} from 'functions/src/jobs/runJob';
+
+const PAYLOAD = {reportId: 'report-1'};
+
+async function setUpJobs({delayMs = 0, jobCount = 1} = {}) {
+  const {context, clock} = await createTestServer();
+  const definition = {
+    type: 'test',
+    maxAttemptCount: 2,
+    run: jest.fn().mockResolvedValue(undefined),
+    handleFailure: jest.fn().mockResolvedValue(undefined),
+  };
+  jobDefinitions.push(definition);
+  registerCleanup(() => jobDefinitions.pop());
+  const batch = context.firestore.batch();
+  for (let index = 0; index < jobCount; index++) {
+    enqueueJob(context, batch, definition, PAYLOAD, clock.now() + delayMs);
+  }
+  await batch.commit();
+  return {
+    context,
+    ...definition,
+    listJobIds: async () => (await getJobCollection(context.firestore).get()).docs.map(({id}) => id),
+    runJobsAfter(durationMs: number) {
+      clock.advance(durationMs);
+      return runDueJobs(context);
+    },
+  };
+}
+
+it('runs a due job with its payload and deletes it', async () => {
+  const {run, runJobsAfter, listJobIds} = await setUpJobs();
+
+  await runJobsAfter(0);
+
+  expect(run.mock.calls.map(([, payload]) => payload)).toEqual([PAYLOAD]);
+  expect(await listJobIds()).toEqual([]);
+});
+
+it('runs more due jobs than fit in one page', async () => {
+  const {run, runJobsAfter} = await setUpJobs({jobCount: 45});
+
+  await runJobsAfter(0);
+
+  expect(run).toHaveBeenCalledTimes(45);
+});
+
+it('does not let the trigger start a delayed job', async () => {
+  const {context, run, listJobIds} = await setUpJobs({delayMs: HOUR_MS});
+
+  await runJobById(context, (await listJobIds())[0]);
+
+  expect(run).not.toHaveBeenCalled();
+});
+
+it('runs a job once when the trigger and the schedule race', async () => {
+  const {context, run, listJobIds} = await setUpJobs();
+  const [jobId] = await listJobIds();
+
+  await Promise.all([runJobById(context, jobId), runJobById(context, jobId), runDueJobs(context)]);
+
+  expect(run).toHaveBeenCalledTimes(1);
+});
+
+it('starts a stalled job again only when its lease has expired', async () => {
+  const {run, runJobsAfter} = await setUpJobs();
+  run.mockReturnValueOnce(new Promise(() => {}));
+  runJobsAfter(0);
+  await waitUntil(() => run.mock.calls.length === 1);
+
+  await runJobsAfter(JOB_LEASE_MS - 1);
+  expect(run).toHaveBeenCalledTimes(1);
+  await runJobsAfter(1);
+  expect(run).toHaveBeenCalledTimes(2);
+});
+
+it('retries a failed job after one minute', async () => {
+  const {run, runJobsAfter} = await setUpJobs();
+  run.mockRejectedValueOnce('Unavailable');
+  await runJobsAfter(0);
+
+  await runJobsAfter(MINUTE_MS - 1);
+  expect(run).toHaveBeenCalledTimes(1);
+  await runJobsAfter(1);
+  expect(run).toHaveBeenCalledTimes(2);
+});
+
+it('calls handleFailure and deletes the job after maxAttemptCount failures', async () => {
+  const {run, handleFailure, runJobsAfter, listJobIds} = await setUpJobs();
+  run.mockRejectedValue('Unavailable');
+
+  for (let index = 0; index < 4; index++) {
+    await runJobsAfter(HOUR_MS);
+  }
+
+  expect(run).toHaveBeenCalledTimes(2);
+  expect(handleFailure).toHaveBeenCalledTimes(1);
+  expect(await listJobIds()).toEqual([]);
+});
