@@ -12,3 +12,5 @@ for (const ownerPath of [`${ORG_PATH}/sites/site`, `${ORG_PATH}/assets/asset`]) 
 }
 
 describeAccess({path: `${ORG_PATH}/portfolioDays/2026-06-16`, allowed: READ_BY_MEMBERS});
+describeAccess({path: `${ORG_PATH}/portfolioStates/current`, allowed: {}});
+describeAccess({path: `${ORG_PATH}/sites/site/rollupStates/current`, allowed: {}});

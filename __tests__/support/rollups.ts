@@ -18,3 +18,9 @@ export async function readTotalsByDate(site, assetId) {
   const days = await readDayTotals(site.context.firestore, {...site.address, assetId}, dates);
   return Object.fromEntries(days.map(({date, ...totals}) => [date, totals]));
 }
+
+/** Sends `readings`, which may be lists, to a monitored site in one request and runs the due tasks. */
+export async function rollUp(site, ...readings) {
+  await site.ingest(readings.flat());
+  await site.runDueTasks();
+}

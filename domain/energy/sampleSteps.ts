@@ -4,10 +4,18 @@ import {DAY_MS, getLocalDate, getLocalDayRange, HOUR_MS, type EpochMs, type UtcO
 
 import {spreadEnergy, type Step} from './steps';
 
-/** The usual interval is taken from this many intervals on each side, so that it follows a change of logger. */
-const NEIGHBOUR_INTERVAL_COUNT = 3;
+/** The intervals on one side of a sample that tell its usual interval. */
+interface Neighbourhood {
+  intervalCount: number;
+  maxDistanceMs: number;
+}
+
+/** A side with fewer intervals shows no pattern of its own. */
+const MIN_SIDE_INTERVAL_COUNT = 3;
+const POWER_NEIGHBOURHOOD: Neighbourhood = {intervalCount: 12, maxDistanceMs: 8 * HOUR_MS};
+const ENERGY_NEIGHBOURHOOD: Neighbourhood = {intervalCount: MIN_SIDE_INTERVAL_COUNT, maxDistanceMs: Infinity};
 /** How many samples of a counter on each side of a time decide its energy then. */
-export const CONTEXT_SAMPLE_COUNT = NEIGHBOUR_INTERVAL_COUNT + 1;
+export const CONTEXT_SAMPLE_COUNT = ENERGY_NEIGHBOURHOOD.intervalCount + 1;
 /** An instantaneous value is never held for longer, however sparse its series is. */
 const MAX_HOLD_MS = 4 * HOUR_MS;
 /** An interval longer than this multiple of the usual one has a row missing. */
@@ -17,27 +25,53 @@ export const MAX_ENERGY_INTERVAL_MS = 32 * DAY_MS;
 /** A local day is 23 to 25 hours long. */
 const DAY_LENGTH_TOLERANCE_MS = 2 * HOUR_MS;
 
-/** Returns the lower median of the intervals around the one after `times[index]`, or null if there are none. */
-function getUsualIntervalMs(times: readonly EpochMs[], index: number, maxDistanceMs: number): number | null {
+/** Returns the intervals from `times[index]` onwards in `direction`. */
+function listSideIntervalsMs(
+  times: readonly EpochMs[],
+  index: number,
+  direction: 1 | -1,
+  {intervalCount, maxDistanceMs}: Neighbourhood,
+): number[] {
   const intervalsMs: number[] = [];
-  const firstIndex = Math.max(0, index - NEIGHBOUR_INTERVAL_COUNT);
-  const lastIndex = Math.min(times.length - 2, index + NEIGHBOUR_INTERVAL_COUNT);
-  for (let other = firstIndex; other <= lastIndex; other++) {
-    const distanceMs = other < index ? times[index] - times[other] : times[other + 1] - times[index + 1];
-    if (other !== index && distanceMs <= maxDistanceMs) {
-      intervalsMs.push(times[other + 1] - times[other]);
+  for (let next = index + direction; next >= 0 && next < times.length; next += direction) {
+    if (intervalsMs.length === intervalCount || Math.abs(times[next] - times[index]) > maxDistanceMs) {
+      break;
     }
+    intervalsMs.push(Math.abs(times[next] - times[next - direction]));
   }
-  return intervalsMs.sort((a, b) => a - b)[Math.floor((intervalsMs.length - 1) / 2)] ?? null;
+  return intervalsMs;
+}
+
+/** Lost readings only lengthen intervals, so a logger's own interval is among the shorter ones. */
+function getLowerQuartile(values: readonly number[]): number {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 4)];
+}
+
+/**
+ * Returns the usual interval around the one after `times[index]`, or null without neighbours. Each side is
+ * judged by itself, so that hourly history stays whole up to where a faster logger takes over.
+ */
+function getUsualIntervalMs(
+  times: readonly EpochMs[],
+  index: number,
+  neighbourhood: Neighbourhood,
+): number | null {
+  const sides = [
+    listSideIntervalsMs(times, index, -1, neighbourhood),
+    listSideIntervalsMs(times, index + 1, 1, neighbourhood),
+  ];
+  const fullSides = sides.filter(side => side.length >= MIN_SIDE_INTERVAL_COUNT);
+  const patterns = fullSides.length > 0 ? fullSides : [sides.flat()];
+  return patterns[0].length > 0 ? Math.max(...patterns.map(getLowerQuartile)) : null;
 }
 
 function isGap(times: readonly EpochMs[], index: number): boolean {
   const intervalMs = times[index + 1] - times[index];
-  return (
-    intervalMs > MIN_GAP_LIMIT_MS &&
-    intervalMs >
-      Math.min(MAX_HOLD_MS, calculateGapLimitMs(getUsualIntervalMs(times, index, MAX_HOLD_MS) ?? 0))
-  );
+  if (intervalMs <= MIN_GAP_LIMIT_MS) {
+    return false;
+  }
+  const usualIntervalMs = getUsualIntervalMs(times, index, POWER_NEIGHBOURHOOD) ?? 0;
+  return intervalMs > Math.min(MAX_HOLD_MS, calculateGapLimitMs(usualIntervalMs));
 }
 
 /**
@@ -60,7 +94,8 @@ function getIntervalEnd(times: readonly EpochMs[], index: number, utcOffsets: Ut
   const start = times[index];
   const nextStart = times[index + 1] ?? Infinity;
   const usualMs = Math.min(
-    getUsualIntervalMs(times, index, Infinity) ?? (nextStart - start <= HOUR_MS ? HOUR_MS : MIN_GAP_LIMIT_MS),
+    getUsualIntervalMs(times, index, ENERGY_NEIGHBOURHOOD) ??
+      (nextStart - start <= HOUR_MS ? HOUR_MS : MIN_GAP_LIMIT_MS),
     MAX_ENERGY_INTERVAL_MS,
   );
   if (nextStart - start <= Math.min(usualMs * MISSING_ROW_INTERVAL_RATIO, MAX_ENERGY_INTERVAL_MS)) {

@@ -1,4 +1,4 @@
-import {listReadings, readTotalsByDate} from '__tests__/support/rollups';
+import {listReadings, readTotalsByDate, rollUp} from '__tests__/support/rollups';
 import {createMonitoredSite} from '__tests__/support/monitoredSite';
 import {MONTH_LAYOUT, unpackRows} from 'domain/rollups/rollupDocument';
 import {aggregateTotals} from 'domain/rollups/totals';
@@ -10,11 +10,6 @@ import {readSeries} from 'functions/src/readings/readDays';
 const NOON = {start: '2026-06-10T11:00Z', end: '2026-06-10T13:00Z'};
 const DATE = '2026-06-10';
 const GRID_METER = {type: 'meter', meterRole: 'grid', capacityKw: 20};
-
-async function rollUp(site, ...readings) {
-  await site.ingest(readings.flat());
-  await site.runDueTasks();
-}
 
 function createReading(sourceId, metric, time, value) {
   return {sourceId, metric, ts: Date.parse(time), value};
