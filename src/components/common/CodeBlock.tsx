@@ -42,6 +42,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   code: {
     flex: 1,
+    minWidth: 0,
     alignSelf: 'center',
     paddingVertical: SPACING.md,
     fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace',

@@ -24,7 +24,7 @@ export function FormFooter<Values extends FieldValues, Output>({
   const {errors, isSubmitting} = useFormState({control});
   const offlineReason = useOfflineReason();
   const hasFieldError = Object.keys(errors).some(name => name !== 'root');
-  const message = errors.root?.message ?? (hasFieldError ? 'Check the fields marked in red.' : null);
+  const message = errors.root?.message ?? (hasFieldError ? 'Some fields above need a correction.' : null);
   return (
     <>
       {message !== null && <Notice tone="fault" message={message} />}

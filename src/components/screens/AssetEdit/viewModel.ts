@@ -15,6 +15,7 @@ import {ASSET_TYPE_LABELS} from 'domain/format/labels';
 import {formatCount} from 'domain/format/numbers';
 import {MINUTE_MS} from 'domain/time';
 import type {Option} from 'src/components/common/option';
+import {ASSET_APPEARANCE} from 'src/theme/appearance';
 
 /** The settings while they are being entered: the capacity is null until it is typed. */
 export interface AssetValues extends Omit<AssetSettings, 'capacityKw'> {
@@ -120,12 +121,13 @@ export function listParentOptions(
   const candidates = listSubtrees(siteAssets, null, assetId)
     .filter(({ancestorNames}) => ancestorNames.length + 1 < MAX_COMPONENT_DEPTH)
     .map(({asset, ancestorNames}) => ({
+      ...ASSET_APPEARANCE[asset.type],
       value: asset.id,
       label: asset.name,
       description:
         ancestorNames.length > 0 ? `In ${ancestorNames.join(' › ')}` : ASSET_TYPE_LABELS[asset.type],
     }));
-  return [{value: null, label: 'Nothing: it stands alone'}, ...candidates];
+  return [{value: null, label: 'Nothing: it stands alone', icon: 'place'}, ...candidates];
 }
 
 export function listRemovedItems(assetId: string, siteAssets: readonly TreeAsset[]): string[] {

@@ -31,12 +31,16 @@ export function buildCurlExample(
   const ts = new Date(now).toISOString().replace(/\.\d+Z$/, 'Z');
   const readings = (sourceIds.length > 0 ? sourceIds : [PLACEHOLDER_SOURCE_ID])
     .slice(0, MAX_EXAMPLE_READING_COUNT)
-    .map(sourceId => ({sourceId, ts, metric: 'power_kw', value: 0}));
+    .map(
+      sourceId =>
+        `{"sourceId": ${JSON.stringify(sourceId)},\n "ts": "${ts}",\n "metric": "power_kw", "value": 0}`,
+    );
+  const body = `{"readings": [\n${readings.join(',\n')}]}`;
   return [
     `curl ${quoteShellArgument(readingsUrl)}`,
     `-H ${quoteShellArgument(`Authorization: Bearer ${key}`)}`,
     `-H 'Content-Type: application/json'`,
-    `-d ${quoteShellArgument(JSON.stringify({readings}))}`,
+    `-d ${quoteShellArgument(body)}`,
   ].join(' \\\n  ');
 }
 
@@ -50,5 +54,5 @@ export function describeKey(
 }
 
 export function describeLastReading({lastSeenAt}: Asset, utcOffsets: UtcOffsets, now: EpochMs): string {
-  return lastSeenAt === null ? 'No readings yet' : `Last reading ${formatAge(utcOffsets, lastSeenAt, now)}`;
+  return lastSeenAt === null ? 'no readings yet' : formatAge(utcOffsets, lastSeenAt, now);
 }

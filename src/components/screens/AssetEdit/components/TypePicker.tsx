@@ -1,10 +1,13 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {ASSET_TYPES, type AssetType} from 'domain/assets/types';
 import {ASSET_TYPE_LABELS} from 'domain/format/labels';
 import {FieldFrame, Icon, PressableScale, Text} from 'src/components/common';
 import {ASSET_APPEARANCE, createThemedStyles, RADII, SPACING, useTheme} from 'src/theme';
+
+/** Fits the longest label. Four tiles share a row, or fewer on a narrow screen or with large text. */
+const MIN_TILE_WIDTH = 78;
 
 interface TypePickerProps {
   value: AssetType;
@@ -14,6 +17,7 @@ interface TypePickerProps {
 export function TypePicker({value, onChange}: TypePickerProps): ReactElement {
   const {tones} = useTheme();
   const styles = useStyles();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <FieldFrame label="Type">
       <View role="radiogroup" aria-label="Type" style={styles.grid}>
@@ -29,6 +33,7 @@ export function TypePicker({value, onChange}: TypePickerProps): ReactElement {
               onPress={() => onChange(type)}
               style={[
                 styles.tile,
+                {minWidth},
                 isSelected && {borderColor: tones[tone].text, backgroundColor: tones[tone].tint},
               ]}>
               <Icon name={icon} size={26} color={tone} />
@@ -49,10 +54,9 @@ export function TypePicker({value, onChange}: TypePickerProps): ReactElement {
 
 const useStyles = createThemedStyles(({colors}) => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  // Four to a row, or fewer where a narrow screen or large text leaves a label no room.
   tile: {
     flexGrow: 1,
-    minWidth: '22%',
+    flexBasis: '22%',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,

@@ -21,7 +21,7 @@ export function CurlExample({
     <>
       <Text variant="bodySmall" color="secondary">
         {sourceIds.length > 0
-          ? 'Paste this into a terminal to send a reading of 0 kW. Your logger sends the same, with its own times and values.'
+          ? 'Paste this into a terminal to send a reading of 0\u00a0kW. Your logger sends the same, with its own times and values.'
           : 'Add an asset first, then put its data source ID in this command.'}
       </Text>
       <CodeBlock code={buildCurlExample({key: keyText, readingsUrl}, sourceIds, now)} name="example" />
