@@ -1,6 +1,14 @@
 import {calculateGapLimitMs, MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
 import type {Series} from 'domain/readings/metrics';
-import {DAY_MS, getLocalDate, getLocalDayRange, HOUR_MS, type EpochMs, type UtcOffsets} from 'domain/time';
+import {
+  DAY_MS,
+  getLocalDate,
+  getLocalDayRange,
+  HOUR_MS,
+  MINUTE_MS,
+  type EpochMs,
+  type UtcOffsets,
+} from 'domain/time';
 
 import {spreadEnergy, type Step} from './steps';
 
@@ -16,6 +24,7 @@ const POWER_NEIGHBOURHOOD: Neighbourhood = {intervalCount: 12, maxDistanceMs: 8 
 const ENERGY_NEIGHBOURHOOD: Neighbourhood = {intervalCount: MIN_SIDE_INTERVAL_COUNT, maxDistanceMs: Infinity};
 /** How many samples of a counter on each side of a time decide its energy then. */
 export const CONTEXT_SAMPLE_COUNT = ENERGY_NEIGHBOURHOOD.intervalCount + 1;
+const REGULAR_TOLERANCE_MS = MINUTE_MS;
 /** An instantaneous value is never held for longer, however sparse its series is. */
 const MAX_HOLD_MS = 4 * HOUR_MS;
 /** An interval longer than this multiple of the usual one has a row missing. */
@@ -65,13 +74,23 @@ function getUsualIntervalMs(
   return patterns[0].length > 0 ? Math.max(...patterns.map(getLowerQuartile)) : null;
 }
 
+/** Tells whether the interval after `times[index]` is one of three in a row that are equally long. */
+function isRegular(times: readonly EpochMs[], index: number): boolean {
+  const intervalMs = times[index + 1] - times[index];
+  const isEqual = (offset: number): boolean =>
+    Math.abs(times[index + offset + 1] - times[index + offset] - intervalMs) <= REGULAR_TOLERANCE_MS;
+  return (isEqual(-1) && (isEqual(-2) || isEqual(1))) || (isEqual(1) && isEqual(2));
+}
+
 function isGap(times: readonly EpochMs[], index: number): boolean {
   const intervalMs = times[index + 1] - times[index];
   if (intervalMs <= MIN_GAP_LIMIT_MS) {
     return false;
   }
-  const usualIntervalMs = getUsualIntervalMs(times, index, POWER_NEIGHBOURHOOD) ?? 0;
-  return intervalMs > Math.min(MAX_HOLD_MS, calculateGapLimitMs(usualIntervalMs));
+  const usualIntervalMs = isRegular(times, index)
+    ? intervalMs
+    : getUsualIntervalMs(times, index, POWER_NEIGHBOURHOOD);
+  return intervalMs > Math.min(MAX_HOLD_MS, calculateGapLimitMs(usualIntervalMs ?? 0));
 }
 
 /**
