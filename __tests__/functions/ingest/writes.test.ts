@@ -3,6 +3,7 @@ import {WriteBatch} from 'firebase-admin/firestore';
 import {createMonitoredSite, toReadings} from '__tests__/support/monitoredSite';
 import {MAX_READINGS_PER_REQUEST} from 'domain/ingest/types';
 import {MAX_SAMPLES_PER_DAY} from 'domain/readings/mergeSamples';
+import {METRICS} from 'domain/readings/metrics';
 import {DAY_MS, MINUTE_MS, SECOND_MS} from 'domain/time';
 
 const VALUES = {
@@ -125,6 +126,18 @@ describe('large requests', () => {
     await site.ingest(readings, {isImport: true});
 
     expect((await site.getStoredSeries('east', 'energy_kwh')).times).toHaveLength(600);
+  });
+
+  it('stores more bytes of one asset than one commit holds', async () => {
+    const site = await createMonitoredSite({east: {}});
+    const values = {east: Object.fromEntries(METRICS.map(metric => [metric, 1]))};
+    const minuteCount = 15 * 24 * 60;
+    const readings = Array.from({length: minuteCount}, (_, index) =>
+      toReadings(values, site.clock.now() - 5 * DAY_MS - index * MINUTE_MS),
+    ).flat();
+    await site.ingest(readings, {isImport: true});
+
+    expect((await site.getStoredSeries('east')).times).toHaveLength(minuteCount);
   });
 
   it('rejects by index the interval energy that does not fit its day', async () => {

@@ -7,10 +7,11 @@ import {getReadingDayCollection} from 'functions/src/readings/collections';
 
 import type {AssetDays, LoadedDay} from './assetDays';
 
-/** Firestore refuses a commit of 10 MiB; the rest is a margin for the estimate. */
-const MAX_COMMIT_BYTES = 8_000_000;
+/** Firestore refuses a commit of 10 MiB, and its emulator one of 4 MiB. The rest is a margin for the estimate. */
+const MAX_COMMIT_BYTES = 3_500_000;
 /** Above the size of an asset's live state, of an alert, and of a day's fields beside its packed series. */
-const DOCUMENT_OVERHEAD_BYTES = 20_000;
+const DOCUMENT_OVERHEAD_BYTES = 10_000;
+const EXPECTATION_ORIGIN_BYTES = 120;
 
 /** Writes that are committed together. */
 interface WriteGroup {
@@ -20,7 +21,8 @@ interface WriteGroup {
 
 function estimateByteCount({series, expected}: ReadingDay): number {
   const columns = [...Object.values(series), ...(expected ? [expected.power] : [])];
-  return columns.reduce((sum, column) => sum + column.byteLength, DOCUMENT_OVERHEAD_BYTES);
+  const fieldByteCount = DOCUMENT_OVERHEAD_BYTES + (expected?.origins.length ?? 0) * EXPECTATION_ORIGIN_BYTES;
+  return columns.reduce((sum, column) => sum + column.byteLength, fieldByteCount);
 }
 
 function createDayWrite({firestore}: ServerContext, {day, updateTime}: LoadedDay): WriteGroup {
