@@ -19,6 +19,7 @@ export type MainTabParamList = {
 
 export type AssetTabParamList = {
   Live: undefined;
+  Condition: undefined;
 };
 
 export type RootStackParamList = {

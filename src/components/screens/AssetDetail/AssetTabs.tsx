@@ -2,6 +2,7 @@ import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigatio
 import type {ReactElement} from 'react';
 
 import {createTabOptions, TabBar} from 'src/components/common';
+import {AssetConditionScreen} from 'src/components/screens/AssetCondition';
 import {AssetLiveScreen} from 'src/components/screens/AssetLive';
 import type {AssetTabParamList} from 'src/routes/types';
 
@@ -16,6 +17,11 @@ export function AssetTabs(): ReactElement {
   return (
     <Tab.Navigator backBehavior="none" screenOptions={{headerShown: false}} tabBar={renderTabBar}>
       <Tab.Screen name="Live" component={AssetLiveScreen} options={createTabOptions('Live', 'bolt')} />
+      <Tab.Screen
+        name="Condition"
+        component={AssetConditionScreen}
+        options={createTabOptions('Condition', 'monitor-heart')}
+      />
     </Tab.Navigator>
   );
 }
