@@ -7,21 +7,19 @@ import {CommandError} from 'domain/commands/commandError';
 import {createAssetChange, removeAssetAlert, writeAssetChange} from 'functions/src/assets/assetUpdate';
 import {getAssetCollection} from 'functions/src/collections';
 import type {CommandHandlers, MemberCommandContext} from 'functions/src/commands/handler';
+import {readRequired} from 'functions/src/commands/readRequired';
 import {runSiteChange} from 'functions/src/sites/runSiteChange';
 
 import {getAlertCollection} from './collections';
 import {resolveAlert, type AlertOutcome} from './lifecycle';
 
-async function readAlert(
+function readAlert(
   {firestore, orgId}: MemberCommandContext,
   transaction: Transaction,
   alertId: string,
 ): Promise<Alert> {
-  const alert = (await transaction.get(getAlertCollection(firestore, orgId).doc(alertId))).data();
-  if (alert === undefined) {
-    throw new CommandError('not-found', 'This alert no longer exists.');
-  }
-  return alert;
+  const ref = getAlertCollection(firestore, orgId).doc(alertId);
+  return readRequired(transaction, ref, 'This alert no longer exists.');
 }
 
 function getActor({member: {userId, displayName}}: MemberCommandContext): AlertActor {

@@ -6,6 +6,7 @@ import {CommandError} from 'domain/commands/commandError';
 import {createAssetChange, writeAssetChange} from 'functions/src/assets/assetUpdate';
 import {readAsset} from 'functions/src/assets/readAsset';
 import type {CommandHandlers} from 'functions/src/commands/handler';
+import {readRequired} from 'functions/src/commands/readRequired';
 import {runSiteChange} from 'functions/src/sites/runSiteChange';
 
 import {deleteRule, saveRule} from './assetRules';
@@ -54,10 +55,7 @@ export const alertRuleCommandHandlers: CommandHandlers<typeof alertRuleCommands>
   deleteAlertRule: (context, {ruleId}) =>
     runSiteChange(context, async transaction => {
       const rules = getAlertRuleCollection(context.firestore, context.orgId);
-      const rule = (await transaction.get(rules.doc(ruleId))).data();
-      if (rule === undefined) {
-        throw new CommandError('not-found', 'This rule has been deleted already.');
-      }
+      const rule = await readRequired(transaction, rules.doc(ruleId), 'This rule has been deleted already.');
       if (rule.builtInKind !== null) {
         throw new CommandError(
           'failed-precondition',

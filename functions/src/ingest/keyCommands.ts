@@ -1,8 +1,8 @@
 import {CommandError} from 'domain/commands/commandError';
 import type {ingestKeyCommands} from 'domain/commands/ingestKeys';
 import {MAX_KEYS_PER_SITE} from 'domain/ingest/types';
-import {getSiteCollection} from 'functions/src/collections';
 import type {CommandHandlers} from 'functions/src/commands/handler';
+import {readSite} from 'functions/src/sites/readSite';
 
 import {generateKey, getIngestKeyCollection, getKeyHashCollection, hashKey} from './keys';
 
@@ -10,16 +10,14 @@ const KEY_SUFFIX_LENGTH = 4;
 const KEY_EXISTS_MESSAGE = 'This key was made already and can’t be shown again. Revoke it and make another.';
 
 export const ingestKeyCommandHandlers: CommandHandlers<typeof ingestKeyCommands> = {
-  async createIngestKey({firestore, clock, functionsUrl, orgId, runOnce}, {id, siteId, name}) {
+  async createIngestKey(context, {id, siteId, name}) {
+    const {firestore, clock, functionsUrl, orgId, runOnce} = context;
     const key = generateKey();
     const hash = hashKey(key);
     const readingsUrl = `${functionsUrl}/ingest/v1/readings`;
     const keys = getIngestKeyCollection(firestore, orgId);
     const storedHash = await runOnce(async transaction => {
-      const site = await transaction.get(getSiteCollection(firestore, orgId).doc(siteId));
-      if (!site.exists) {
-        throw new CommandError('not-found', 'This site has been deleted.');
-      }
+      await readSite(context, transaction, siteId);
       if ((await transaction.get(keys.doc(id))).exists) {
         throw new CommandError('already-exists', KEY_EXISTS_MESSAGE);
       }

@@ -1,19 +1,16 @@
 import type {Transaction} from 'firebase-admin/firestore';
 
-import {CommandError} from 'domain/commands/commandError';
 import type {Site} from 'domain/sites/types';
 import {getSiteCollection} from 'functions/src/collections';
 import type {MemberCommandContext} from 'functions/src/commands/handler';
+import {readRequired} from 'functions/src/commands/readRequired';
 
 /** Returns the site of the caller's organisation, or refuses the command. */
-export async function readSite(
+export function readSite(
   {firestore, orgId}: MemberCommandContext,
   transaction: Transaction,
   siteId: string,
 ): Promise<Site> {
-  const site = (await transaction.get(getSiteCollection(firestore, orgId).doc(siteId))).data();
-  if (site === undefined) {
-    throw new CommandError('not-found', 'This site has been deleted.');
-  }
-  return site;
+  const ref = getSiteCollection(firestore, orgId).doc(siteId);
+  return readRequired(transaction, ref, 'This site has been deleted.');
 }
