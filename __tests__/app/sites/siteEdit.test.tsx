@@ -63,7 +63,7 @@ describe('a new site', () => {
   it('takes a position from the map', async () => {
     const {saveSite} = await openNewSite();
 
-    await pressButton('Pick on map');
+    await pressButton('Use map');
     fireEvent(screen.getByTestId('site-map'), 'pressPosition', HELSINKI);
     await pressButton('Use this position');
 

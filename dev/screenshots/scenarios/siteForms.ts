@@ -35,7 +35,7 @@ export const scenarios: Scenario[] = [
       await clickButton(page, /use my location/);
       await capture('site-edit--location-denied');
 
-      await clickButton(page, 'Pick on map');
+      await clickButton(page, 'Use map');
       await capture('site-edit--map-without-position');
       await clickButton(page, 'Close');
 
@@ -75,7 +75,7 @@ export const scenarios: Scenario[] = [
       await clickButton(page, 'Edit site');
       await capture('site-edit--stored');
 
-      await clickButton(page, 'Pick on map');
+      await clickButton(page, 'Use map');
       await capture('site-edit--map');
       await clickButton(page, 'Close');
 

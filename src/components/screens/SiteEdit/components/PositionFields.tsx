@@ -63,14 +63,7 @@ export function PositionFields({form}: {form: SiteFormHandle}): ReactElement {
               isBusy={status === 'locating'}
               onPress={locate}
             />
-            <Button
-              label="Pick on map"
-              icon="map"
-              variant="secondary"
-              isCompact
-              isFlexible
-              onPress={openMap}
-            />
+            <Button label="Use map" icon="map" variant="secondary" isCompact isFlexible onPress={openMap} />
           </Row>
         </Stack>
       </FieldFrame>
