@@ -40,9 +40,13 @@ function usePeriodEnergy(
     const {data: days, updatedAt: readAt, isPlaceholder} = stored;
     // The days of other years would give a total that is too low.
     const isAvailable = days !== undefined && readAt !== undefined && !isPlaceholder;
-    const data = isAvailable
-      ? summarisePeriod({days, readAt}, liveDay, {firstDate, lastDate}, utcOffsets)
-      : undefined;
+    // The live day needs no rollup, so it is shown at once and offline.
+    const isLiveDayOnly = firstDate === lastDate && firstDate === liveDay?.date;
+    const rollups = isAvailable ? {days, readAt} : {days: [], readAt: 0};
+    const data =
+      isAvailable || isLiveDayOnly
+        ? summarisePeriod(rollups, liveDay, {firstDate, lastDate}, utcOffsets)
+        : undefined;
     return {...stored, data, isPlaceholder: false};
   }, [stored, liveDay, firstDate, lastDate, utcOffsets]);
 }

@@ -13,7 +13,7 @@ interface ChartLegendProps {
   actualLabel: string;
   /** Null when the chart has no second line. */
   expectedLabel: string | null;
-  hasShortfall: boolean;
+  shortfallLabel: string | null;
   note: string | null;
 }
 
@@ -21,7 +21,7 @@ export function ChartLegend({
   tone,
   actualLabel,
   expectedLabel,
-  hasShortfall,
+  shortfallLabel,
   note,
 }: ChartLegendProps): ReactElement {
   const {text, tones} = useTheme();
@@ -37,9 +37,9 @@ export function ChartLegend({
           />
         </>
       )}
-      {hasShortfall && (
+      {shortfallLabel !== null && (
         <LegendItem
-          label="Shortfall"
+          label={shortfallLabel}
           marker={
             <Rect
               x={3}

@@ -12,7 +12,7 @@ import type {Box, ChartPoint, ValueDomain} from './types';
 
 export const SHORTFALL_OPACITY = 0.32;
 const TICK_SPACING = 52;
-const TICK_LABEL_HALF_WIDTH = 26;
+const TICK_CHARACTER_WIDTH = 6.5;
 const TICK_LABEL_OFFSET = 20;
 
 interface ChartUnderlayProps {
@@ -69,7 +69,7 @@ export const ChartUnderlay = memo(function ChartUnderlay({
       {ticks.map(({ts, label}) => (
         <SvgText
           key={ts}
-          x={Math.min(getX(ts), width - TICK_LABEL_HALF_WIDTH)}
+          x={Math.min(getX(ts), width - (label.length * TICK_CHARACTER_WIDTH) / 2)}
           y={plot.y + plot.height + TICK_LABEL_OFFSET}
           textAnchor="middle"
           fontFamily={FONTS.regular}

@@ -30,6 +30,7 @@ interface TimeSeriesChartProps extends ChartContent {
   actualLabel?: string;
   /** Tints the area by which `actual` falls below `expected`. */
   hasShortfall?: boolean;
+  shortfallLabel?: string;
   /** Marks the last point, for data that is live. */
   hasLatestMarker?: boolean;
   /** False for a quantity with no meaningful zero, such as temperature: no area, and a fitted axis. */
@@ -195,7 +196,7 @@ export function TimeSeriesChart(props: TimeSeriesChartProps): ReactElement {
         tone={tone}
         actualLabel={actualLabel}
         expectedLabel={hasExpected ? expectedLabel : null}
-        hasShortfall={hasShortfall}
+        shortfallLabel={hasShortfall ? (props.shortfallLabel ?? 'Shortfall') : null}
         note={hasTimeOfDay ? describeSiteTime(utcOffsets, phoneUtcOffsets, range.end) : null}
       />
     </View>

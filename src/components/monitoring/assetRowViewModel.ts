@@ -1,5 +1,5 @@
 import {isMonitored} from 'domain/assets/status';
-import type {Asset} from 'domain/assets/types';
+import {ASSET_TYPES, type Asset, type AssetStatus} from 'domain/assets/types';
 import {indexAssets} from 'domain/energy/flowTree';
 import {ASSET_TYPE_LABELS, STATUS_LABELS} from 'domain/format/labels';
 import {formatNumber, formatPercent, formatQuantity, type Quantity} from 'domain/format/numbers';
@@ -15,6 +15,7 @@ import {compareProblemsFirst} from './ordering';
 export interface AssetRowViewModel extends Appearance {
   id: string;
   name: string;
+  typeRank: number;
   status: DotStatus;
   statusLabel: string;
   /** Null for a component that has no data source. */
@@ -22,15 +23,22 @@ export interface AssetRowViewModel extends Appearance {
   accessibilityLabel: string;
 }
 
+/** A component has no built-in rule, so its own shortfall is what points to it as the cause. */
+function getDisplayedStatus({asset, shortfallPct}: AssetState): AssetStatus {
+  return asset.type === 'component' && asset.status === 'ok' && shortfallPct !== null
+    ? 'warning'
+    : asset.status;
+}
+
 function describeStatus(state: AssetState, utcOffsets: UtcOffsets, {now}: DataTime): string {
-  const {asset, flow, powerKw, expected, shortfallPct, isOnStandby, getValue} = state;
+  const {asset, flow, powerKw, expected, shortfallPct, isHeldBack, isOnStandby, getValue} = state;
   if (asset.status === 'offline') {
     return `Offline · ${asset.lastSeenAt === null ? 'no readings yet' : formatAge(utcOffsets, asset.lastSeenAt, now)}`;
   }
   const shortfall =
     shortfallPct !== null &&
     `${formatPercent(shortfallPct)} below ${expected?.source === 'peers' ? 'its peers' : 'expected'}`;
-  if (shortfall && asset.status === 'warning') {
+  if (shortfall && getDisplayedStatus(state) === 'warning') {
     return shortfall;
   }
   const socPct = getValue('soc_pct');
@@ -41,6 +49,7 @@ function describeStatus(state: AssetState, utcOffsets: UtcOffsets, {now}: DataTi
     (asset.status !== 'ok' || activity === null) && STATUS_LABELS[asset.status],
     activity,
     faultCode ? `code ${faultCode}` : shortfall,
+    isHeldBack && 'held back',
     socPct !== null && formatPercent(socPct),
     tempC !== null && `${formatNumber(tempC)} °C`,
   ]
@@ -59,7 +68,8 @@ function buildAssetRow(state: AssetState, utcOffsets: UtcOffsets, time: DataTime
     name: asset.name,
     icon: ASSET_APPEARANCE[asset.type].icon,
     tone: ASSET_APPEARANCE[machineType].tone,
-    status: hasData ? asset.status : 'neutral',
+    typeRank: ASSET_TYPES.indexOf(asset.type),
+    status: hasData ? getDisplayedStatus(state) : 'neutral',
     statusLabel,
     power,
     accessibilityLabel: [asset.name, ASSET_TYPE_LABELS[asset.type], statusLabel, spokenPower]
@@ -68,7 +78,7 @@ function buildAssetRow(state: AssetState, utcOffsets: UtcOffsets, time: DataTime
   };
 }
 
-/** Returns a row for each of `assets`, problems first. `siteAssets` supplies their ancestors. */
+/** Returns a row for each of `assets`, problems first and then generators. `siteAssets` supplies their ancestors. */
 export function buildAssetRows(
   assets: readonly Asset[],
   siteAssets: readonly Asset[],

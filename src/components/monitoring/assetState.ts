@@ -1,9 +1,10 @@
 import {calculateDeviationPct} from 'domain/alerts/evaluateRule';
 import {isMonitored} from 'domain/assets/status';
-import type {Asset, AssetType, ExpectedPower} from 'domain/assets/types';
+import type {Asset, AssetType} from 'domain/assets/types';
 import {findTypedAsset, getFlowKind, type FlowKind} from 'domain/energy/flowTree';
 import {getPowerSample} from 'domain/energy/liveFlows';
 import type {Metric} from 'domain/readings/metrics';
+import type {ExpectedSample} from 'domain/readings/packing';
 import type {EpochMs} from 'domain/time';
 import {isCurrent} from 'src/utils/freshness';
 
@@ -19,9 +20,11 @@ export interface AssetState {
   machineType: AssetType;
   flow: FlowKind | null;
   powerKw: number | null;
-  expected: ExpectedPower | null;
+  expected: ExpectedSample | null;
   /** The shortfall of a generator in percent, when it is worth pointing out. */
   shortfallPct: number | null;
+  /** Below its expectation because of a full battery or the export limit, which is no shortfall. */
+  isHeldBack: boolean;
   /** Silent at night, as its manager said it would be. */
   isOnStandby: boolean;
   getValue(metric: Metric): number | null;
@@ -41,6 +44,8 @@ export function getAssetState(
     flow === 'generation' && powerKw !== null
       ? calculateDeviationPct(Math.max(0, powerKw), expected, asset.capacityKw)
       : null;
+  const isLow = deviationPct !== null && deviationPct >= MIN_NOTABLE_DEVIATION_PCT;
+  const isHeldBack = isLow && Boolean(expected?.isCurtailed);
   const isOnStandby =
     powerKw === null && asset.isNightStandbyEnabled && asset.status !== 'offline' && isMonitored(asset);
   return {
@@ -49,7 +54,8 @@ export function getAssetState(
     flow,
     powerKw: isOnStandby ? 0 : powerKw,
     expected,
-    shortfallPct: deviationPct !== null && deviationPct >= MIN_NOTABLE_DEVIATION_PCT ? deviationPct : null,
+    shortfallPct: isLow && !isHeldBack ? deviationPct : null,
+    isHeldBack,
     isOnStandby,
     getValue: metric => keepCurrent(asset.latestSamples[metric])?.value ?? null,
   };

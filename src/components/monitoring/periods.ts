@@ -1,5 +1,6 @@
 import type {ChartPeriod} from 'domain/charts/powerChart';
 import {formatPercent} from 'domain/format/numbers';
+import {formatEnergy} from 'domain/format/units';
 
 /** A chart covers the last 24 hours, 7 days or 30 days, and the totals beside it whole local days up to today. */
 export const PERIODS: Record<ChartPeriod, {dayCount: number; chartLabel: string; totalsLabel: string}> = {
@@ -9,6 +10,11 @@ export const PERIODS: Record<ChartPeriod, {dayCount: number; chartLabel: string;
 };
 
 export const PERIOD_KEYS = Object.keys(PERIODS) as ChartPeriod[];
+
+/** `dayCount` counts the days that have a value. Returns null for a single day. */
+export function describeDailyRate(energyKwh: number | null, dayCount: number): string | null {
+  return energyKwh === null || dayCount < 2 ? null : `${formatEnergy(energyKwh / dayCount)} a day`;
+}
 
 const FULL_COVERAGE_RATIO = 0.98;
 

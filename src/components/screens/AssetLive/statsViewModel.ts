@@ -2,11 +2,15 @@ import {sumKnown} from 'domain/energy/flowTree';
 import {calculateGenerationValue} from 'domain/energy/generationValue';
 import {calculateEnergyValue, type EnergyValue, type SiteDayEnergy} from 'domain/energy/money';
 import {formatMeasurement, formatNumber} from 'domain/format/numbers';
-import {formatMoney, toEnergyQuantity, toMassQuantity, toPowerQuantity} from 'domain/format/units';
+import {formatMoney, toEnergyQuantity, toMassQuantity} from 'domain/format/units';
 import type {DayTotals, Totals} from 'domain/rollups/totals';
 import type {Site} from 'domain/sites/types';
 import type {Stat} from 'src/components/common';
-import {MIN_FLOW_KW, type AssetState} from 'src/components/monitoring/assetState';
+import type {AssetState} from 'src/components/monitoring/assetState';
+import {describeDailyRate} from 'src/components/monitoring/periods';
+
+/** A loss below this share of the generated energy is within the error of the models, and is not amber. */
+const MIN_NOTABLE_LOSS_RATIO = 0.02;
 
 export interface StatsInput {
   state: AssetState;
@@ -58,7 +62,7 @@ function buildGenerationStats({
     lostKwh !== null && {
       label: 'Lost',
       quantity: toEnergyQuantity(lostKwh),
-      color: lostKwh > 0 ? 'warning' : 'primary',
+      color: lostKwh > (generatedKwh ?? 0) * MIN_NOTABLE_LOSS_RATIO ? 'warning' : 'primary',
       context:
         lostKwh > 0
           ? (describeMoney('about', calculateValue('lostKwh'), site) ?? 'against expected')
@@ -115,19 +119,18 @@ function buildGridStats(input: StatsInput): OptionalStat[] {
 }
 
 function buildLoadStats(input: StatsInput): OptionalStat[] {
-  const {powerKw, getValue} = input.state;
-  const heatKw = getValue('heat_output_kw');
-  const isRunning = powerKw !== null && powerKw >= MIN_FLOW_KW;
+  const usedKwh = sumDays(input.days, 'forwardKwh');
+  const {importCost} = priceAsGridFlow(input);
   return [
     {
       label: 'Used',
-      quantity: toEnergyQuantity(sumDays(input.days, 'forwardKwh')),
-      context: describeMoney('at grid prices,', priceAsGridFlow(input).importCost, input.site),
+      quantity: toEnergyQuantity(usedKwh),
+      context: describeDailyRate(usedKwh, input.days.length),
     },
-    heatKw !== null && {
-      label: 'Heat output now',
-      quantity: toPowerQuantity(heatKw),
-      context: isRunning ? `${formatNumber(heatKw / powerKw, 1)}× the power used` : null,
+    importCost !== null && {
+      label: 'Cost',
+      quantity: {value: formatMoney(importCost, input.site.currency), unit: ''},
+      context: 'at your import price',
     },
   ];
 }

@@ -1,12 +1,23 @@
 import {isGeneratorType, type Asset, type AssetType, type ExpectationSource} from 'domain/assets/types';
 import {formatRecentTime} from 'domain/format/dates';
 import {METRIC_LABELS, STATUS_LABELS, toMetricQuantity} from 'domain/format/labels';
-import {formatPercent, formatQuantity, formatSetting, type Quantity} from 'domain/format/numbers';
+import {
+  formatNumber,
+  formatPercent,
+  formatQuantity,
+  formatSetting,
+  type Quantity,
+} from 'domain/format/numbers';
 import {formatPower, toPowerQuantity} from 'domain/format/units';
 import {isPerformanceSource} from 'domain/models/expectedPower';
 import {METRICS, type Metric} from 'domain/readings/metrics';
-import type {UtcOffsets} from 'domain/time';
-import {describeDirection, getDisplayedPowerKw, type AssetState} from 'src/components/monitoring/assetState';
+import type {Site} from 'domain/sites/types';
+import {
+  describeDirection,
+  getDisplayedPowerKw,
+  MIN_FLOW_KW,
+  type AssetState,
+} from 'src/components/monitoring/assetState';
 import type {Tone} from 'src/theme/colors';
 import {formatAge, isCurrent, type DataTime} from 'src/utils/freshness';
 
@@ -18,7 +29,8 @@ export interface PowerViewModel {
   explanation: string | null;
   socPct: number | null;
   expectedLabel: string;
-  hasShortfall: boolean;
+  /** Names the area under the expectation; null when the expectation is too rough to tint it. */
+  shortfallLabel: string | null;
   /** Says what the sign of the chart's line means. */
   signNote: string | null;
 }
@@ -50,8 +62,8 @@ const SIGN_NOTES: Partial<Record<NonNullable<AssetState['flow']>, string>> = {
   grid: 'Above zero is importing, below is exporting.',
 };
 
-/** The metrics that the power card and the totals already show. */
-const MAIN_METRICS: readonly Metric[] = ['power_kw', 'expected_power_kw', 'soc_pct'];
+/** The metrics that the power card already shows. */
+const MAIN_METRICS: readonly Metric[] = ['power_kw', 'expected_power_kw', 'soc_pct', 'heat_output_kw'];
 
 function describeExpectation({expected, machineType, asset}: AssetState): string | null {
   if (expected === null) {
@@ -72,8 +84,20 @@ function describeExpectation({expected, machineType, asset}: AssetState): string
   }
 }
 
+function describePower(state: AssetState, powerKw: number, {isOffGrid}: Site): string | null {
+  if (state.isHeldBack) {
+    const availablePower = formatPower(state.expected?.expectedPowerKw ?? null);
+    return `Held back by ${isOffGrid ? 'a full battery' : 'the export limit'} · ${availablePower} available`;
+  }
+  const heatKw = state.getValue('heat_output_kw');
+  if (heatKw !== null && powerKw >= MIN_FLOW_KW) {
+    return `Giving ${formatPower(heatKw)} of heat · ${formatNumber(heatKw / powerKw, 1)}× the power used`;
+  }
+  return describeExpectation(state);
+}
+
 function selectBadge(
-  {asset, shortfallPct, isOnStandby}: AssetState,
+  {asset, shortfallPct, isHeldBack, isOnStandby}: AssetState,
   isLive: boolean,
 ): PowerViewModel['badge'] {
   if (asset.status === 'offline' || asset.status === 'fault') {
@@ -85,32 +109,31 @@ function selectBadge(
   if (asset.status === 'warning') {
     return {label: STATUS_LABELS.warning, tone: 'warning'};
   }
-  if (isOnStandby) {
-    return {label: 'Night standby', tone: 'neutral'};
+  if (isOnStandby || isHeldBack) {
+    return {label: isHeldBack ? 'Held back' : 'Night standby', tone: 'neutral'};
   }
   return isLive ? {label: 'Live', tone: 'ok'} : null;
 }
 
-export function buildPower(
-  state: AssetState,
-  utcOffsets: UtcOffsets,
-  {now, isConnected}: DataTime,
-): PowerViewModel {
+export function buildPower(state: AssetState, site: Site, {now, isConnected}: DataTime): PowerViewModel {
   const {asset, flow, powerKw} = state;
   const {lastSeenAt} = asset;
+  const {utcOffsets, isOffGrid, exportLimitKw} = site;
   const isLive = isConnected && isCurrent(lastSeenAt, now);
   const isCurrentPower = isLive || powerKw === null || lastSeenAt === null || state.isOnStandby;
   const when = isCurrentPower ? 'now' : `at ${formatRecentTime(utcOffsets, lastSeenAt, now)}`;
   const lastReading = lastSeenAt === null ? null : `Last reading ${formatAge(utcOffsets, lastSeenAt, now)}`;
   const source = asset.expected?.source;
+  const isComparable = flow === 'generation' && source !== undefined && isPerformanceSource(source);
+  const shortfallLabel = isOffGrid || exportLimitKw !== null ? 'Shortfall or held back' : 'Shortfall';
   return {
     heading: `${describeDirection(flow, powerKw) ?? (flow === 'load' || flow === 'consumption' ? 'Using' : 'Power')} ${when}`,
     power: toPowerQuantity(getDisplayedPowerKw(state)),
     badge: selectBadge(state, isLive),
-    explanation: powerKw === null || state.isOnStandby ? lastReading : describeExpectation(state),
+    explanation: powerKw === null || state.isOnStandby ? lastReading : describePower(state, powerKw, site),
     socPct: state.getValue('soc_pct'),
     expectedLabel: (source && EXPECTED_LABELS[source]) ?? 'Expected',
-    hasShortfall: flow === 'generation' && source !== undefined && isPerformanceSource(source),
+    shortfallLabel: isComparable ? shortfallLabel : null,
     signNote: (flow && SIGN_NOTES[flow]) ?? null,
   };
 }

@@ -93,7 +93,7 @@ export function buildFlow(site: Site): FlowViewModel {
     const isFlowing = powerKw >= MIN_FLOW_KW;
     return {
       ...identity,
-      power: {value: isEstimated && isFlowing ? `~${value}` : value, unit},
+      power: {value: isEstimated && isFlowing ? `≈${value}` : value, unit},
       direction: isFlowing ? direction : 'none',
       weight: powerKw / largestKw,
     };

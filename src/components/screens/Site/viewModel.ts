@@ -5,6 +5,7 @@ import {formatPercent} from 'domain/format/numbers';
 import {formatEnergy, formatMoney, toEnergyQuantity, toMassQuantity} from 'domain/format/units';
 import type {Site} from 'domain/sites/types';
 import type {DotStatus, Stat} from 'src/components/common';
+import {describeDailyRate} from 'src/components/monitoring/periods';
 import {formatAge, isCurrent, type DataTime} from 'src/utils/freshness';
 
 export interface FreshnessViewModel {
@@ -53,12 +54,15 @@ export function buildSiteStats(site: Site, days: readonly SiteDayEnergy[]): Stat
       context:
         generationKwh && selfConsumedKwh
           ? `${formatPercent((selfConsumedKwh / generationKwh) * 100)} used on site`
-          : null,
+          : describeDailyRate(generationKwh, days.length),
     },
     consumptionKwh !== null && {
       label: 'Consumed',
       quantity: toEnergyQuantity(consumptionKwh),
-      context: importKwh === null ? null : `${formatEnergy(importKwh)} imported`,
+      context:
+        importKwh === null
+          ? describeDailyRate(consumptionKwh, days.length)
+          : `${formatEnergy(importKwh)} imported`,
     },
     exportRevenue !== null &&
       !site.isOffGrid && {

@@ -46,7 +46,7 @@ export function PowerCard({site, state, time, period, onChangePeriod}: PowerCard
       data?.points.map(({ts, actualKw, expectedKw}) => ({ts, actual: actualKw, expected: expectedKw})) ?? [],
     [data],
   );
-  const power = buildPower(state, site.utcOffsets, time);
+  const power = buildPower(state, site, time);
   const {tone} = ASSET_APPEARANCE[state.machineType];
 
   return (
@@ -89,7 +89,8 @@ export function PowerCard({site, state, time, period, onChangePeriod}: PowerCard
             formatValue={formatPower}
             tone={tone}
             expectedLabel={power.expectedLabel}
-            hasShortfall={power.hasShortfall}
+            hasShortfall={power.shortfallLabel !== null}
+            shortfallLabel={power.shortfallLabel ?? undefined}
             hasLatestMarker={state.powerKw !== null}
             isStale={chart.isPlaceholder}
           />
