@@ -47,7 +47,7 @@ const reactNativeOptions = {
 const serialOptions = {runner: `${SUPPORT}/serialRunner.js`};
 
 module.exports = {
-  // The Firestore client keeps a back-off timer running after it is terminated.
+  // A timer or socket that a library leaves open must not keep the emulators running.
   forceExit: true,
   maxWorkers: '50%',
   testTimeout: 120_000,

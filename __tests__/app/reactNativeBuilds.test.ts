@@ -11,7 +11,14 @@ import {createTestOrganisation} from '__tests__/support/organisations';
 import {createTestClient} from '__tests__/support/testClient';
 import {waitUntil} from 'dev/waitUntil';
 
-Object.assign(globalThis, {XMLHttpRequest});
+/** Firestore passes an empty body to its GET requests, and xhr2 logs a warning for each. */
+class QuietXmlHttpRequest extends XMLHttpRequest {
+  send(body) {
+    super.send(body || undefined);
+  }
+}
+
+Object.assign(globalThis, {XMLHttpRequest: QuietXmlHttpRequest});
 
 it("writes and follows a document with Firestore's React Native build", async () => {
   const server = await resetAppServer();

@@ -106,6 +106,10 @@ export async function startEmulators(
     ready: options.hasFunctions ? started.then(() => waitForFunctions(environment)) : started,
     exited,
     async stop() {
+      if (options.exportDirectory) {
+        // An export during start-up would replace the saved data with a part of it.
+        await Promise.allSettled([started]);
+      }
       cli.kill('SIGINT');
       await exited;
     },

@@ -26,6 +26,7 @@ const JEST_PATH = require.resolve('jest/bin/jest');
 function listSelectedDirectories(jestArguments: string[]): Set<string> {
   const output = execFileSync(process.execPath, [JEST_PATH, ...jestArguments, '--listTests', '--json'], {
     encoding: 'utf8',
+    stdio: 'pipe',
   });
   const testPaths = JSON.parse(output.slice(output.indexOf('['))) as string[];
   const testRoot = path.join(PROJECT_ROOT, '__tests__');
@@ -65,7 +66,8 @@ runScript(async () => {
     process.execPath,
     [JEST_PATH, ...jestArguments, '--json', `--outputFile=${resultsPath}`],
     {
-      env: {...process.env, ...(lease && getEnvironmentVariables(lease.environment))},
+      // Vite sets NODE_ENV in this process when it builds the preview.
+      env: {...process.env, NODE_ENV: 'test', ...(lease && getEnvironmentVariables(lease.environment))},
       stdio: 'inherit',
     },
   );

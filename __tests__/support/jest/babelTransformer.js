@@ -26,6 +26,13 @@ module.exports = {
   getCacheKey: (sourceText, sourcePath, {config, instrument}) =>
     toolchainHash
       .copy()
-      .update(JSON.stringify([path.relative(config.rootDir, sourcePath), instrument, sourceText]))
+      .update(
+        JSON.stringify([
+          path.relative(config.rootDir, sourcePath),
+          instrument,
+          process.env.NODE_ENV,
+          sourceText,
+        ]),
+      )
       .digest('hex'),
 };
