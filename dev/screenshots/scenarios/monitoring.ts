@@ -1,5 +1,3 @@
-import type {Page} from 'playwright-core';
-
 import {DEFAULT_ASSET_SETTINGS} from 'domain/assets/schemas';
 import {DEFAULT_SITE_SETTINGS} from 'domain/sites/schemas';
 import {HOUR_MS, MINUTE_MS} from 'domain/time';
@@ -13,40 +11,8 @@ import {
   EMPTY_ORGANISATION,
 } from 'dev/demo/testLogins';
 
+import {openAsset, openSite, pressButton, scrollToHeading, waitUntilLoaded} from '../navigation';
 import type {Scenario} from '../scenario';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page
-    .getByRole('button', {name: new RegExp(`^${name}`)})
-    .last()
-    .click();
-}
-
-async function waitUntilLoaded(page: Page, text: string): Promise<void> {
-  await page.getByText(text).filter({visible: true}).first().waitFor();
-  await page.getByLabel('Loading').filter({visible: true}).first().waitFor({state: 'hidden'});
-  await page.waitForTimeout(500);
-}
-
-/** The list renders only the cards near the viewport, so a site is opened through the search. */
-async function openSite(page: Page, name: string): Promise<void> {
-  await pressButton(page, 'Search');
-  await page.getByLabel('Search sites').fill(name);
-  await pressButton(page, name);
-  await waitUntilLoaded(page, 'Assets');
-}
-
-async function openAsset(page: Page, name: string): Promise<void> {
-  await pressButton(page, `${name},`);
-  await waitUntilLoaded(page, '24h');
-}
-
-async function scrollToHeading(page: Page, name: string): Promise<void> {
-  await page
-    .getByRole('heading', {name, exact: true})
-    .last()
-    .evaluate(heading => heading.scrollIntoView());
-}
 
 function createAssetScenario(
   siteName: string,

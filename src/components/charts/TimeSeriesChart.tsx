@@ -40,6 +40,8 @@ interface TimeSeriesChartProps extends ChartContent {
   highlightedRange?: TimeRange;
   /** Dims the chart while the next range loads. */
   isStale?: boolean;
+  /** Each point stands for one or more whole days, so no time of day is shown. */
+  isDaily?: boolean;
   height?: number;
 }
 
@@ -124,7 +126,7 @@ export function TimeSeriesChart(props: TimeSeriesChartProps): ReactElement {
 
   const hasExpected = data.some(({expected}) => expected !== null);
   const hasShortfall = hasExpected && Boolean(props.hasShortfall);
-  const hasTimeOfDay = spanMs <= MAX_TIME_OF_DAY_SPAN_MS;
+  const hasTimeOfDay = !props.isDaily && spanMs <= MAX_TIME_OF_DAY_SPAN_MS;
   return (
     <View accessible role="img" aria-label={describeChart(props)} style={props.isStale && styles.stale}>
       <View onLayout={onLayout} aria-hidden style={[styles.canvas, {height}]}>
