@@ -4,7 +4,7 @@ import type {Metric, Series, SeriesByMetric} from 'domain/readings/metrics';
 import type {EpochMs} from 'domain/time';
 
 import {isCurtailed, type CurtailmentSettings} from './curtailment';
-import {calculatePeerCapacityFactor, findPeers, listAncestors} from './peers';
+import {calculatePeerCapacityFactor, findPeers, listAncestors, type PeerPower} from './peers';
 import {INPUT_METRICS, type InputMetric, type ModelAsset, type ModelInputs} from './types';
 
 export type InputAsset = ModelAsset &
@@ -21,16 +21,26 @@ export interface InputSample {
   isCurtailed: boolean;
 }
 
+/** More peers barely move their median, and would make a site's work grow with the square of its assets. */
+const MAX_PEER_COUNT = 12;
+
 /** Returns the latest value at or before `ts`, unless that is older than the series' gap limit. */
 type ValueReader = (ts: EpochMs) => number | undefined;
 
 export function createValueReader({times, values}: Series): ValueReader {
-  const gapLimitMs = getGapLimitMs(times);
+  // Most readers of a large site are never called, because a better source comes first.
+  let gapLimitMs: number | undefined;
   return ts => {
-    let [low, high] = [0, times.length];
+    gapLimitMs ??= getGapLimitMs(times);
+    let low = 0;
+    let high = times.length;
     while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      [low, high] = times[middle] <= ts ? [middle + 1, high] : [low, middle];
+      const middle = (low + high) >>> 1;
+      if (times[middle] <= ts) {
+        low = middle + 1;
+      } else {
+        high = middle;
+      }
     }
     return low > 0 && ts - times[low - 1] <= gapLimitMs ? values[low - 1] : undefined;
   };
@@ -46,6 +56,25 @@ function createValueReaders(
 
 function readValues(readers: readonly ValueReader[], ts: EpochMs): number[] {
   return readers.flatMap(readValue => readValue(ts) ?? []);
+}
+
+function readFirstValue(readers: readonly ValueReader[], ts: EpochMs): number | undefined {
+  for (const readValue of readers) {
+    const value = readValue(ts);
+    if (value !== undefined) {
+      return value;
+    }
+  }
+  return undefined;
+}
+
+/** Returns the peers that report power, or of many an even selection, the same on every call. */
+function selectPeers(asset: InputAsset, {assets, seriesByAssetId}: SiteReadings): InputAsset[] {
+  const peers = findPeers(asset, assets)
+    .filter(({id}) => seriesByAssetId[id]?.power_kw)
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
+  const stride = Math.ceil(peers.length / MAX_PEER_COUNT);
+  return peers.filter((_, index) => index % stride === 0);
 }
 
 function hasOtherOrientation(asset: ModelAsset, other: ModelAsset): boolean {
@@ -127,7 +156,7 @@ export function createInputReader(
     metric,
     readers: createValueReaders(readings, listInputSources(asset, readings.assets, metric), metric),
   })).filter(({readers}) => readers.length > 0);
-  const peerReaders = findPeers(asset, readings.assets).map(peer => ({
+  const peerReaders = selectPeers(asset, readings).map(peer => ({
     capacityKw: peer.capacityKw,
     impairedFrom: getImpairmentStart(peer),
     readers: createValueReaders(readings, [peer], 'power_kw'),
@@ -135,12 +164,16 @@ export function createInputReader(
   const readCurtailment = createCurtailmentReader(site, readings);
 
   return ts => {
-    const peers = peerReaders.flatMap(({capacityKw, impairedFrom, readers}) =>
-      ts < impairedFrom ? readValues(readers, ts).map(powerKw => ({powerKw, capacityKw})) : [],
-    );
+    const peers: PeerPower[] = [];
+    for (const {capacityKw, impairedFrom, readers} of peerReaders) {
+      const powerKw = ts < impairedFrom ? readFirstValue(readers, ts) : undefined;
+      if (powerKw !== undefined) {
+        peers.push({powerKw, capacityKw});
+      }
+    }
     const inputs: ModelInputs = {peerCapacityFactor: calculatePeerCapacityFactor(peers)};
     for (const {metric, readers} of metricReaders) {
-      inputs[metric] = readValues(readers, ts)[0];
+      inputs[metric] = readFirstValue(readers, ts);
     }
     return {inputs, isCurtailed: readCurtailment(ts)};
   };

@@ -83,8 +83,8 @@ function getSizeBytes({document}: RollupWrite): number {
   return Object.values(columns ?? {}).reduce((sum, bytes) => sum + (bytes?.length ?? 0), 0);
 }
 
-/** Well within Firestore's 10 MiB for a request. */
-const MAX_BATCH_SIZE_BYTES = 4_000_000;
+/** Firestore takes 10 MiB in a request, and its emulator 4 MiB. */
+const MAX_BATCH_SIZE_BYTES = 3_000_000;
 const MAX_BATCH_WRITE_COUNT = 400;
 
 /** Returns at least one batch. */
