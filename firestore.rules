@@ -28,6 +28,27 @@ service cloud.firestore {
       return value is string && value.size() >= minLength && value.size() <= maxLength;
     }
 
+    function hasExactly(data, fieldNames) {
+      return data.keys().hasAll(fieldNames) && data.keys().hasOnly(fieldNames);
+    }
+
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+    }
+
+    function isBetween(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    // Milliseconds since the epoch, in the years 2000 to 2099.
+    function isTime(value) {
+      return isBetween(value, 946684800000, 4102444800000);
+    }
+
+    function hasCoordinates(data) {
+      return isBetween(data.lat, -90, 90) && isBetween(data.lng, -180, 180);
+    }
+
     // A user finds their organisations by a collection-group query on userId.
     match /{parentPath=**}/members/{memberId} {
       allow list: if isUser(resource.data.userId);
@@ -70,6 +91,106 @@ service cloud.firestore {
 
       match /alerts/{alertId} {
         allow read: if isMember(orgId);
+      }
+
+      // domain/visits/types.ts says who writes each field, and domain/visits/limits.ts names the limits.
+      match /visits/{visitId} {
+        function isOwnerOf(visit) {
+          return isUser(visit.userId) && hasRole(orgId, ['engineer', 'manager']);
+        }
+
+        // As it is after the request, because the first route point is written together with the visit.
+        function getVisitAfterWrite() {
+          return getAfter(/databases/$(database)/documents/organisations/$(orgId)/visits/$(visitId)).data;
+        }
+
+        function isVisitOwner() {
+          return request.auth != null
+            && isOwnerOf(get(/databases/$(database)/documents/organisations/$(orgId)/visits/$(visitId)).data);
+        }
+
+        function isValidCheckIn(visit) {
+          return visit.id == visitId && visit.orgId == orgId && isId(visit.siteId)
+            && isText(visit.siteName, 1, 160) && isText(visit.userName, 1, 160)
+            && hasExactly(visit.geofence, ['lat', 'lng', 'radiusM'])
+            && hasCoordinates(visit.geofence) && isBetween(visit.geofence.radiusM, 1, 100000)
+            && isBetween(visit.utcOffsetMin, -720, 840)
+            && visit.checkInMethod in ['qr', 'proximity', 'none']
+            && isTime(visit.checkInAt)
+            && (visit.scannedQrCode == null || isText(visit.scannedQrCode, 1, 200))
+            && visit.isTracked is bool && (visit.isTracked || visit.checkInMethod == 'none')
+            && (visit.alertId == null || isId(visit.alertId));
+        }
+
+        // Up to the moment at which the visit is overdue.
+        function isDuring(visit, time) {
+          return isBetween(time, visit.checkInAt, visit.plannedEndAt + 30 * 60000);
+        }
+
+        function isValidProgress(visit) {
+          let checkOut = visit.reportedCheckOut;
+          return isBetween(visit.plannedEndAt, visit.checkInAt + 1, visit.checkInAt + 24 * 3600000)
+            && isDuring(visit, visit.lastFixAt)
+            && (visit.trackingResumedAt == null || isDuring(visit, visit.trackingResumedAt))
+            && (checkOut == null || (hasExactly(checkOut, ['ts', 'reason']) && isDuring(visit, checkOut.ts)
+              && checkOut.reason in ['manual', 'left_site', 'overdue']));
+        }
+
+        function isValidSummary(visit) {
+          return isText(visit.workDone, 0, 20000) && isTime(visit.summarySavedAt)
+            && visit.assetIds is list && visit.assetNames is list
+            && visit.assetIds.size() <= 200 && visit.assetNames.size() == visit.assetIds.size()
+            && visit.assetIds.join('').size() <= 200 * 128 && visit.assetNames.join('').size() <= 200 * 200;
+        }
+
+        function isNewVisit(visit) {
+          let initialValues = {
+            'assetIds': [], 'assetNames': [], 'workDone': '', 'summarySavedAt': null,
+            'state': 'active', 'checkOutAt': null, 'checkOutReason': null, 'verification': null, 'receivedAt': null,
+            'alertOpenedAt': null, 'trackingLoss': null, 'events': [], 'reviewDueAt': 0
+          };
+          let phoneFields = [
+            'id', 'orgId', 'siteId', 'siteName', 'geofence', 'utcOffsetMin', 'userId', 'userName', 'checkInMethod',
+            'checkInAt', 'scannedQrCode', 'isTracked', 'alertId',
+            'plannedEndAt', 'lastFixAt', 'trackingResumedAt', 'reportedCheckOut'
+          ];
+          return visit.diff(initialValues).affectedKeys() == phoneFields.toSet()
+            && isValidCheckIn(visit) && isValidProgress(visit);
+        }
+
+        // Times only move forward, and the check-out ends that.
+        function isProgressUpdate(visit) {
+          return changesOnly(['plannedEndAt', 'lastFixAt', 'trackingResumedAt', 'reportedCheckOut'])
+            && resource.data.reportedCheckOut == null
+            && visit.plannedEndAt >= resource.data.plannedEndAt && visit.lastFixAt >= resource.data.lastFixAt
+            && isValidProgress(visit);
+        }
+
+        function isSummaryUpdate(visit) {
+          return changesOnly(['assetIds', 'assetNames', 'workDone', 'summarySavedAt']) && isValidSummary(visit);
+        }
+
+        allow read: if isMember(orgId);
+        allow create: if isOwnerOf(request.resource.data) && isNewVisit(request.resource.data);
+        allow update: if isOwnerOf(resource.data)
+          && (changesOnly([]) || isProgressUpdate(request.resource.data) || isSummaryUpdate(request.resource.data));
+
+        match /routePoints/{pointId} {
+          // The fix of the check-in is up to a minute older than the visit.
+          function isValidPoint(point, visit) {
+            return hasExactly(point, ['id', 'visitId', 'ts', 'lat', 'lng', 'accuracyM'])
+              && point.id == pointId && point.visitId == visitId
+              && hasCoordinates(point) && isBetween(point.accuracyM, 0, 100)
+              && visit.isTracked
+              && (pointId == 'check-in' ? isBetween(point.ts, visit.checkInAt - 60000, visit.checkInAt)
+                : isDuring(visit, point.ts));
+          }
+
+          allow read: if isManager(orgId) || isVisitOwner();
+          allow create: if request.auth != null && isOwnerOf(getVisitAfterWrite())
+            && isValidPoint(request.resource.data, getVisitAfterWrite());
+          allow update: if isVisitOwner() && changesOnly([]);
+        }
       }
 
       // The settings of a site's keys. Their hashes are in /keyHashes, which nobody reads.

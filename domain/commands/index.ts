@@ -6,6 +6,7 @@ import type {InputOf, ResultOf} from './definition';
 import {ingestKeyCommands} from './ingestKeys';
 import {memberCommands} from './members';
 import {siteCommands} from './sites';
+import {visitCommands} from './visits';
 
 /** Every change to what an organisation shares. Forms and the server validate with the same schemas. */
 export const commandDefinitions = {
@@ -17,6 +18,7 @@ export const commandDefinitions = {
   ...ingestKeyCommands,
   ...memberCommands,
   ...siteCommands,
+  ...visitCommands,
 };
 
 export type CommandName = keyof typeof commandDefinitions;

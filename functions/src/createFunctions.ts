@@ -1,12 +1,15 @@
-import {onDocumentCreated} from 'firebase-functions/firestore';
+import {onDocumentCreated, onDocumentWritten} from 'firebase-functions/firestore';
 import {onCall, onRequest} from 'firebase-functions/https';
 import {onSchedule} from 'firebase-functions/scheduler';
+
+import type {Visit} from 'domain/visits/types';
 
 import {handleCommandCall} from './commands/handleCommandCall';
 import type {ServerContext} from './context';
 import {createIngestApp} from './ingest/createIngestApp';
 import {runJobById} from './jobs/runJob';
 import {processDueTasks} from './processDueTasks';
+import {handleVisitWrite} from './visits/reviewVisits';
 
 const JOB_RUNTIME = {memory: '512MiB', timeoutSeconds: 540} as const;
 /** The runtime reads and inflates a body before any code runs, so only these settings bound the load. */
@@ -25,6 +28,9 @@ export function createFunctions(createContext: () => ServerContext): Record<stri
     runCommand: onCall({memory: '512MiB'}, request => handleCommandCall(getContext(), request)),
     runJob: onDocumentCreated({...JOB_RUNTIME, document: 'jobs/{jobId}', concurrency: 8}, event =>
       runJobById(getContext(), event.params.jobId),
+    ),
+    reviewVisit: onDocumentWritten({document: 'organisations/{orgId}/visits/{visitId}', retry: true}, event =>
+      handleVisitWrite(getContext(), event.data?.after.data() as Visit | undefined),
     ),
     processDueTasks: onSchedule({...JOB_RUNTIME, schedule: 'every 1 minutes'}, () =>
       processDueTasks(getContext()),

@@ -5,9 +5,11 @@ import {sampleDuePortfolios} from './rollups/portfolio';
 import {runDueRollups} from './rollups/runRollups';
 import {refreshSilentSites, refreshStaleSites} from './sites/refreshDueSites';
 import {renewDueSiteOffsets} from './sites/siteOffsets';
+import {reviewDueVisits} from './visits/reviewVisits';
 
 /** In running order. Each reads only what is due, and may be repeated without a second effect. */
 const DUE_TASKS: ((context: ServerContext) => Promise<void>)[] = [
+  reviewDueVisits,
   refreshSilentSites,
   runDueRollups,
   sampleDuePortfolios,

@@ -5,16 +5,30 @@ import {ReadOnlyNotice} from 'src/components/account/ReadOnlyNotice';
 import {createTabOptions, TabBar} from 'src/components/common';
 import {PortfolioScreen} from 'src/components/screens/Portfolio';
 import {SettingsScreen} from 'src/components/screens/Settings';
+import {VisitsScreen} from 'src/components/screens/Visits';
+import {VisitBar} from 'src/components/visits/VisitBar';
+import {useHasFieldRole} from 'src/hooks/useHasFieldRole';
 
 import type {MainTabParamList} from './types';
 
 const Tab = createBottomTabNavigator<MainTabParamList>();
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
-  return <TabBar {...props} accessory={<ReadOnlyNotice />} />;
+  return (
+    <TabBar
+      {...props}
+      accessory={
+        <>
+          <ReadOnlyNotice />
+          <VisitBar />
+        </>
+      }
+    />
+  );
 }
 
 export function MainTabs(): ReactElement {
+  const hasFieldRole = useHasFieldRole();
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
       <Tab.Screen
@@ -22,6 +36,13 @@ export function MainTabs(): ReactElement {
         component={PortfolioScreen}
         options={createTabOptions('Portfolio', 'space-dashboard')}
       />
+      {hasFieldRole && (
+        <Tab.Screen
+          name="Visits"
+          component={VisitsScreen}
+          options={createTabOptions('Visits', 'engineering')}
+        />
+      )}
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

@@ -10,7 +10,12 @@ import {MembersScreen} from 'src/components/screens/Members';
 import {PasswordScreen} from 'src/components/screens/Password';
 import {SiteScreen} from 'src/components/screens/Site';
 import {SiteEditScreen} from 'src/components/screens/SiteEdit';
+import {SiteQrCodeScreen} from 'src/components/screens/SiteQrCode';
+import {SiteVisitsScreen} from 'src/components/screens/SiteVisits';
 import {TourScreen} from 'src/components/screens/Tour';
+import {VisitScreen} from 'src/components/screens/Visit';
+import {VisitStartScreen} from 'src/components/screens/VisitStart';
+import {VisitSummaryScreen} from 'src/components/screens/VisitSummary';
 
 import {MainTabs} from './MainTabs';
 import type {RootStackParamList} from './types';
@@ -27,6 +32,11 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="SiteEdit" component={SiteEditScreen} />
       <Stack.Screen name="AssetEdit" component={AssetEditScreen} />
       <Stack.Screen name="DataSources" component={DataSourcesScreen} />
+      <Stack.Screen name="SiteVisits" component={SiteVisitsScreen} />
+      <Stack.Screen name="SiteQrCode" component={SiteQrCodeScreen} />
+      <Stack.Screen name="VisitStart" component={VisitStartScreen} />
+      <Stack.Screen name="Visit" component={VisitScreen} getId={({params}) => params.visitId} />
+      <Stack.Screen name="VisitSummary" component={VisitSummaryScreen} getId={({params}) => params.visitId} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />

@@ -9,6 +9,7 @@ import {useSessionSync} from 'src/hooks/useSessionSync';
 import {QueueProvider} from './QueueProvider';
 import {SignedInRouter} from './SignedInRouter';
 import {SignedOutStack} from './SignedOutStack';
+import {VisitTrackerProvider} from './VisitTrackerProvider';
 
 /** A stored account opens the app at once, without waiting for Firebase Auth. */
 export function SessionRouter(): ReactElement {
@@ -22,7 +23,9 @@ export function SessionRouter(): ReactElement {
     return (
       <AuthReachabilityContext value={isAuthReachable}>
         <QueueProvider key={account.userId} userId={account.userId}>
-          <SignedInRouter account={account} />
+          <VisitTrackerProvider userId={account.userId}>
+            <SignedInRouter account={account} />
+          </VisitTrackerProvider>
         </QueueProvider>
       </AuthReachabilityContext>
     );

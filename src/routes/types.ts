@@ -14,6 +14,7 @@ export type SignedOutStackParamList = {
 
 export type MainTabParamList = {
   Portfolio: undefined;
+  Visits: undefined;
   Settings: undefined;
 };
 
@@ -29,6 +30,11 @@ export type RootStackParamList = {
   SiteEdit: {siteId?: string} | undefined;
   AssetEdit: {siteId: string; assetId?: string; parentId?: string};
   DataSources: {siteId: string};
+  SiteVisits: {siteId: string};
+  SiteQrCode: {siteId: string};
+  VisitStart: {siteId: string; alertId?: string};
+  Visit: {visitId: string};
+  VisitSummary: {visitId: string};
   Members: undefined;
   InviteMember: undefined;
   Password: undefined;

@@ -1,8 +1,10 @@
 import type {CommandInput, CommandName} from 'domain/commands';
 
+import type {VisitOperation} from './visits/operations';
+
 export type CommandOperation = {
   [Name in CommandName]: {kind: 'command'; name: Name; input: CommandInput<Name>};
 }[CommandName];
 
 /** What the queue can hold. It is stored as JSON, so a change to a shape needs a migration. */
-export type Operation = CommandOperation;
+export type Operation = CommandOperation | VisitOperation;

@@ -7,6 +7,8 @@ import {AppError} from 'src/utils/appError';
 import type {Operation} from './operations';
 import type {QueueItem} from './queueItem';
 import type {SendItem} from './syncQueue';
+import {sendVisitOperation} from './visits/operations';
+import {VisitStorage} from './visits/visitStorage';
 
 export interface SenderContext {
   backend: Backend;
@@ -16,13 +18,18 @@ export interface SenderContext {
 }
 
 async function sendByKind(
-  {backend}: SenderContext,
+  {backend, device, userId}: SenderContext,
   {id, orgId, operation}: QueueItem<Operation>,
   _onProgress: (sentRatio: number) => void,
 ): Promise<void> {
   switch (operation.kind) {
     case 'command':
       await sendCommand(backend, {name: operation.name, input: operation.input, commandId: id, orgId});
+      break;
+    case 'visitCheckIn':
+    case 'visitProgress':
+    case 'visitSummary':
+      await sendVisitOperation({...backend, orgId}, new VisitStorage(device.storage, userId), operation);
       break;
   }
 }

@@ -41,6 +41,9 @@ const EXPECTED_CALLERS = {
   previewAlertRule: MANAGERS,
   acknowledgeAlert: FIELD_MEMBERS,
   resolveAlert: FIELD_MEMBERS,
+
+  reportTrackingLost: FIELD_MEMBERS,
+  replaceSiteQrCode: MANAGERS,
 };
 
 /** Access is checked before input, so a permitted caller gets as far as this refusal and changes nothing. */

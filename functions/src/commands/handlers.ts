@@ -7,6 +7,7 @@ import {calibrationCommandHandlers} from 'functions/src/calibration/commands';
 import {ingestKeyCommandHandlers} from 'functions/src/ingest/keyCommands';
 import {memberCommandHandlers} from 'functions/src/members/commands';
 import {siteCommandHandlers} from 'functions/src/sites/commands';
+import {visitCommandHandlers} from 'functions/src/visits/commands';
 
 import type {CommandHandlers} from './handler';
 
@@ -19,4 +20,5 @@ export const commandHandlers: CommandHandlers<typeof commandDefinitions> = {
   ...ingestKeyCommandHandlers,
   ...memberCommandHandlers,
   ...siteCommandHandlers,
+  ...visitCommandHandlers,
 };

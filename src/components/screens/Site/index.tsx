@@ -11,7 +11,9 @@ import {
   StatusLine,
 } from 'src/components/common';
 import {ConnectSourceCard} from 'src/components/monitoring/ConnectSourceCard';
+import {StartVisitButton} from 'src/components/visits/StartVisitButton';
 import {useDataTime} from 'src/hooks/useDataTime';
+import {useHasFieldRole} from 'src/hooks/useHasFieldRole';
 import {useIsManager} from 'src/hooks/useIsManager';
 import {useSite} from 'src/hooks/useSites';
 import type {RootScreenProps} from 'src/routes/types';
@@ -21,6 +23,7 @@ import {EnergyFlowCard} from './components/EnergyFlowCard';
 import {EnergySection} from './components/EnergySection';
 import {LocationSection} from './components/LocationSection';
 import {ManageSection} from './components/ManageSection';
+import {VisitsSection} from './components/VisitsSection';
 import {buildFreshness} from './viewModel';
 
 const SKELETON = (
@@ -35,6 +38,8 @@ export function SiteScreen({navigation, route}: RootScreenProps<'Site'>): ReactE
   const source = useSite(siteId);
   const time = useDataTime(source);
   const canEdit = useIsManager() && Boolean(source.data);
+  const canVisit = useHasFieldRole() && Boolean(source.data);
+  const needsAssets = canEdit && source.data?.summary.assetCount === 0;
   const freshness = source.data && buildFreshness(source.data, time);
 
   return (
@@ -51,15 +56,18 @@ export function SiteScreen({navigation, route}: RootScreenProps<'Site'>): ReactE
         )
       }
       footer={
-        canEdit && (
+        canVisit && (
           <Row wraps>
-            <Button
-              label="Add asset"
-              icon="add"
-              variant={source.data?.summary.assetCount === 0 ? 'primary' : 'secondary'}
-              isFlexible
-              onPress={() => navigation.navigate('AssetEdit', {siteId})}
-            />
+            {canEdit && (
+              <Button
+                label="Add asset"
+                icon="add"
+                variant={needsAssets ? 'primary' : 'secondary'}
+                isFlexible
+                onPress={() => navigation.navigate('AssetEdit', {siteId})}
+              />
+            )}
+            <StartVisitButton siteId={siteId} variant={needsAssets ? 'secondary' : 'primary'} />
           </Row>
         )
       }>
@@ -73,6 +81,7 @@ export function SiteScreen({navigation, route}: RootScreenProps<'Site'>): ReactE
               <AssetsSection site={site} />
               {hasReadings && <EnergySection site={site} now={time.now} />}
               <LocationSection site={site} />
+              <VisitsSection siteId={siteId} />
               {canEdit && <ManageSection siteId={siteId} />}
             </>
           );

@@ -17,6 +17,13 @@ export function ManageSection({siteId}: {siteId: string}): ReactElement {
           subtitle="Connect loggers and inverters"
           onPress={() => navigation.navigate('DataSources', {siteId})}
         />
+        <ListRow
+          icon="qr-code-2"
+          tone="accent"
+          title="Check-in code"
+          subtitle="The QR code that engineers scan on site"
+          onPress={() => navigation.navigate('SiteQrCode', {siteId})}
+        />
       </Card>
     </>
   );

@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+
+import type {LocationFix} from 'domain/visits/locationFix';
+import type {Visit} from 'domain/visits/types';
+import {Card, DataBoundary, Notice, SectionLabel, Skeleton} from 'src/components/common';
+import {VISIT_MAP_HEIGHT, VisitMap} from 'src/components/visits/VisitMap';
+import {useRoute} from 'src/hooks/useVisits';
+import {useTrackerState} from 'src/hooks/useVisitTracker';
+
+function RouteMap({visit, route}: {visit: Visit; route: LocationFix[]}): ReactElement {
+  if (route.length === 0) {
+    return <Notice tone="neutral" icon="location-off" message="There are no positions for this visit." />;
+  }
+  const currentPosition = visit.state === 'active' ? route[route.length - 1] : null;
+  return (
+    <Card padding="none">
+      <VisitMap geofence={visit.geofence} route={route} currentPosition={currentPosition} />
+    </Card>
+  );
+}
+
+function ServerRoute({visit}: {visit: Visit}): ReactElement {
+  return (
+    <DataBoundary source={useRoute(visit.id)} skeleton={<Skeleton height={VISIT_MAP_HEIGHT} />} isCompact>
+      {route => <RouteMap visit={visit} route={route} />}
+    </DataBoundary>
+  );
+}
+
+/** For the visit's user and managers. The phone's own route includes the points that are not sent yet. */
+export function RouteSection({visit}: {visit: Visit}): ReactElement {
+  const localRoute = useTrackerState(state => state.routes[visit.id]);
+  return (
+    <>
+      <SectionLabel>Route</SectionLabel>
+      {localRoute ? <RouteMap visit={visit} route={localRoute} /> : <ServerRoute visit={visit} />}
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+import {formatDateTime, formatDuration, formatRecentTime, formatTime} from 'domain/format/dates';
+import type {Quantity} from 'domain/format/numbers';
+import {DAY_MS, HOUR_MS, MINUTE_MS, type EpochMs} from 'domain/time';
+import {OVERDUE_DELAY_MS, TRACKING_TIMEOUT_MS} from 'domain/visits/limits';
+import type {Visit, VisitEvent} from 'domain/visits/types';
+import {getVisitUtcOffsets} from 'domain/visits/visit';
+import type {Stat, TimelineEvent} from 'src/components/common';
+import {CHECK_IN_LABELS, getElapsedMs} from 'src/components/visits/visitLabels';
+
+/** A check-in that took longer than this to arrive rests on the phone's clock alone, so the timeline says so. */
+const LATE_RECEIPT_MS = 5 * MINUTE_MS;
+
+type EventText = Omit<TimelineEvent, 'time'>;
+
+const EVENT_TEXTS: Record<VisitEvent['type'], EventText> = {
+  overdue: {
+    icon: 'alarm',
+    tone: 'fault',
+    title: 'Overdue, managers alerted',
+    detail: `No check-out ${formatDuration(OVERDUE_DELAY_MS)} after the planned end`,
+  },
+  overdue_corrected: {
+    icon: 'history',
+    tone: 'ok',
+    title: 'Overdue withdrawn',
+    detail: 'A check-out or extension was made in time, without signal',
+  },
+  tracking_lost: {
+    icon: 'location-disabled',
+    tone: 'warning',
+    title: 'Tracking lost, managers alerted',
+    detail: `No position for ${formatDuration(TRACKING_TIMEOUT_MS)}`,
+  },
+  tracking_resumed: {icon: 'my-location', tone: 'ok', title: 'Tracking resumed'},
+  tracking_corrected: {
+    icon: 'history',
+    tone: 'ok',
+    title: 'Tracking alert withdrawn',
+    detail: 'The phone had positions all along, but no signal',
+  },
+};
+
+const CHECK_OUT_TEXTS: Record<'manual' | 'left_site', EventText> = {
+  manual: {icon: 'logout', title: 'Checked out'},
+  left_site: {icon: 'directions-walk', title: 'Left the site', detail: 'Checked out automatically'},
+};
+
+/** "48 min", "2:15 h" or "3.5 d" */
+function toDurationQuantity(durationMs: number): Quantity {
+  const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
+  if (durationMs < HOUR_MS) {
+    return {value: String(minutes), unit: 'min'};
+  }
+  return durationMs < 2 * DAY_MS
+    ? {value: `${Math.floor(durationMs / HOUR_MS)}:${String(minutes).padStart(2, '0')}`, unit: 'h'}
+    : {value: (durationMs / DAY_MS).toFixed(1), unit: 'd'};
+}
+
+export function buildStats(visit: Visit, now: EpochMs): Stat[] {
+  const {checkInAt, checkOutAt, plannedEndAt, alertOpenedAt} = visit;
+  const toTime = (time: EpochMs): string => formatTime(getVisitUtcOffsets(visit), time);
+  const timeOnSite = {
+    label: visit.state === 'overdue' ? 'Time until overdue' : 'Time on site',
+    quantity: toDurationQuantity(getElapsedMs(visit, now)),
+    context:
+      checkOutAt === null ? `Since ${toTime(checkInAt)}` : `${toTime(checkInAt)} to ${toTime(checkOutAt)}`,
+  };
+  const plannedTime = {
+    label: 'Planned',
+    quantity: toDurationQuantity(Math.ceil((plannedEndAt - checkInAt) / MINUTE_MS) * MINUTE_MS),
+    context: `Until ${toTime(plannedEndAt)}`,
+  };
+  if (alertOpenedAt === null) {
+    return [timeOnSite, plannedTime];
+  }
+  const responseTime = toDurationQuantity(Math.max(0, checkInAt - alertOpenedAt));
+  return [timeOnSite, {label: 'Response time', quantity: responseTime, context: 'From alert to check-in'}];
+}
+
+export function describeVerification({checkInMethod, verification}: Visit): string | null {
+  if (checkInMethod === 'none' || verification === null) {
+    return null;
+  }
+  if (!verification.isVerified) {
+    return checkInMethod === 'qr'
+      ? 'The code wasn’t the site’s current one'
+      : 'The position didn’t show the phone on the site';
+  }
+  return verification.isPositionConfirmed
+    ? 'Confirmed by the phone’s position'
+    : 'Not confirmed by the phone’s position';
+}
+
+export function buildTimeline(visit: Visit): TimelineEvent[] {
+  const {checkInAt, checkOutAt, checkOutReason, receivedAt, alertOpenedAt} = visit;
+  const utcOffsets = getVisitUtcOffsets(visit);
+  const events: (EventText & {ts: EpochMs})[] = [
+    {
+      ts: checkInAt,
+      icon: 'login',
+      tone: 'accent',
+      title: CHECK_IN_LABELS[visit.checkInMethod],
+      detail: describeVerification(visit),
+    },
+    ...visit.events.map(({type, ts}) => ({...EVENT_TEXTS[type], ts})),
+  ];
+  if (alertOpenedAt !== null) {
+    events.unshift({ts: alertOpenedAt, icon: 'notifications', tone: 'warning', title: 'Alert opened'});
+  }
+  if (checkOutAt !== null && checkOutReason !== null && checkOutReason !== 'overdue') {
+    events.push({...CHECK_OUT_TEXTS[checkOutReason], ts: checkOutAt});
+  }
+  if (receivedAt !== null && receivedAt - checkInAt > LATE_RECEIPT_MS) {
+    events.push({ts: receivedAt, icon: 'cloud-done', title: 'Check-in reached Fieldwatt'});
+  }
+  return events
+    .sort((first, second) => first.ts - second.ts)
+    .map(({ts, ...text}) => ({...text, time: formatRecentTime(utcOffsets, ts, checkInAt)}));
+}
+
+export function describeCheckInTime(visit: Visit): string {
+  return formatDateTime(getVisitUtcOffsets(visit), visit.checkInAt);
+}

@@ -1,0 +1,51 @@
+import {useState, type ReactElement} from 'react';
+
+import {formatDuration, formatTime} from 'domain/format/dates';
+import type {EpochMs, UtcOffsets} from 'domain/time';
+import {OVERDUE_DELAY_MS} from 'domain/visits/limits';
+import {ChipRow, FieldFrame, PickerInput, Stack} from 'src/components/common';
+import {useDevice} from 'src/device';
+import {usePhoneUtcOffsets} from 'src/hooks/usePhoneUtcOffsets';
+import {describeSiteTime} from 'src/utils/freshness';
+
+import {DURATION_OPTIONS, formatPlannedEnd, resolvePlannedEnd, type PlannedEnd} from '../viewModel';
+
+const HINT = `If you’re still checked in ${formatDuration(OVERDUE_DELAY_MS)} later, your managers are alerted.`;
+
+interface PlannedEndFieldProps {
+  utcOffsets: UtcOffsets;
+  now: EpochMs;
+  value: PlannedEnd;
+  onChange(value: PlannedEnd): void;
+}
+
+export function PlannedEndField({utcOffsets, now, value, onChange}: PlannedEndFieldProps): ReactElement {
+  const {DateTimePicker} = useDevice().views;
+  const [isPicking, setIsPicking] = useState(false);
+  const siteTimeNote = describeSiteTime(utcOffsets, usePhoneUtcOffsets(), now);
+  const time = resolvePlannedEnd(value, utcOffsets, now);
+  return (
+    <FieldFrame label="Planned end" hint={siteTimeNote ? `${siteTimeNote}. ${HINT}` : HINT}>
+      <Stack>
+        <PickerInput
+          label="Planned end"
+          text={formatPlannedEnd(utcOffsets, time, now)}
+          icon="schedule"
+          onPress={() => setIsPicking(true)}
+        />
+        <ChipRow options={DURATION_OPTIONS} value={value} onChange={onChange} />
+      </Stack>
+      {isPicking && (
+        <DateTimePicker
+          mode="time"
+          value={formatTime(utcOffsets, time)}
+          onCancel={() => setIsPicking(false)}
+          onConfirm={timeOfDay => {
+            setIsPicking(false);
+            onChange(timeOfDay);
+          }}
+        />
+      )}
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,44 @@
+import type {Asset} from 'domain/assets/types';
+import {formatDuration, formatTime} from 'domain/format/dates';
+import {OVERDUE_DELAY_MS} from 'domain/visits/limits';
+import type {Visit} from 'domain/visits/types';
+import {getVisitUtcOffsets} from 'domain/visits/visit';
+import {getElapsedMs} from 'src/components/visits/visitLabels';
+import type {IconName, Tone} from 'src/theme';
+
+export interface AssetChoice {
+  id: string;
+  name: string;
+}
+
+/** A component is named with its parent, since several can share a name. Deleted assets of the visit stay. */
+export function listAssetChoices(siteAssets: readonly Asset[], visit: Visit): AssetChoice[] {
+  const namesById = new Map(siteAssets.map(({id, name}) => [id, name]));
+  const choices = siteAssets.map(({id, name, parentId}) => {
+    const parentName = parentId === null ? undefined : namesById.get(parentId);
+    return {id, name: parentName === undefined ? name : `${parentName} › ${name}`};
+  });
+  const missingChoices = visit.assetIds
+    .map((id, index) => ({id, name: visit.assetNames[index]}))
+    .filter(({id}) => !namesById.has(id));
+  return [...choices, ...missingChoices].sort((first, second) => first.name.localeCompare(second.name));
+}
+
+export function describeCheckOut(visit: Visit): {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  subtitle: string;
+} {
+  const {checkInAt, checkOutAt, checkOutReason} = visit;
+  const endTime = checkOutAt ?? checkInAt;
+  const [start, end] = [checkInAt, endTime].map(time => formatTime(getVisitUtcOffsets(visit), time));
+  if (checkOutReason === 'overdue') {
+    const subtitle = `At ${end}, ${formatDuration(OVERDUE_DELAY_MS)} after your planned end. Let your managers know that you’re safe.`;
+    return {icon: 'alarm', tone: 'fault', title: 'Checked out as overdue', subtitle};
+  }
+  const subtitle = `${start} to ${end} · ${formatDuration(getElapsedMs(visit, endTime))} on site`;
+  return checkOutReason === 'left_site'
+    ? {icon: 'directions-walk', tone: 'accent', title: 'Checked out when you left the site', subtitle}
+    : {icon: 'task-alt', tone: 'accent', title: 'You’ve checked out', subtitle};
+}

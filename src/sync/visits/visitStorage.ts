@@ -1,0 +1,62 @@
+import type {EpochMs} from 'domain/time';
+import type {LocationFix} from 'domain/visits/locationFix';
+import type {TrackedVisit} from 'domain/visits/tracking';
+import type {KeyValueStorage} from 'src/device/storage';
+
+const FORMAT_VERSION = 1;
+
+/** The phone's own copy of a visit that it runs or ran. */
+export interface LocalVisit extends TrackedVisit {
+  /** What was last handed to the queue, and when. `pointCount` counts from the start of the route. */
+  lastQueued: {ts: EpochMs; lastFixAt: EpochMs; pointCount: number};
+  /** True from the check-out until the user saves or skips the summary. */
+  isSummaryDue: boolean;
+}
+
+/** One user's visits. They are under `queue/`, so that they outlast the session as unsent work does. */
+export class VisitStorage {
+  private readonly visitPrefix: string;
+  private readonly routePrefix: string;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    userId: string,
+  ) {
+    this.visitPrefix = `queue/${userId}/visits/v${FORMAT_VERSION}/`;
+    this.routePrefix = `queue/${userId}/routes/v${FORMAT_VERSION}/`;
+  }
+
+  /** Returns the visits, oldest first. */
+  readAll(): LocalVisit[] {
+    return this.storage
+      .getAllKeys()
+      .filter(key => key.startsWith(this.visitPrefix))
+      .map(key => this.read(key.slice(this.visitPrefix.length)))
+      .sort((first, second) => first.visit.checkInAt - second.visit.checkInAt);
+  }
+
+  read(visitId: string): LocalVisit {
+    const json = this.storage.getString(this.visitPrefix + visitId);
+    if (json === undefined) {
+      throw new Error(`Visit ${visitId} is not stored on the phone`);
+    }
+    return JSON.parse(json) as LocalVisit;
+  }
+
+  write(localVisit: LocalVisit): void {
+    this.storage.set(this.visitPrefix + localVisit.visit.id, JSON.stringify(localVisit));
+  }
+
+  readRoute(visitId: string): LocationFix[] {
+    return JSON.parse(this.storage.getString(this.routePrefix + visitId) ?? '[]') as LocationFix[];
+  }
+
+  writeRoute(visitId: string, route: readonly LocationFix[]): void {
+    this.storage.set(this.routePrefix + visitId, JSON.stringify(route));
+  }
+
+  remove(visitId: string): void {
+    this.storage.remove(this.routePrefix + visitId);
+    this.storage.remove(this.visitPrefix + visitId);
+  }
+}
