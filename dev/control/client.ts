@@ -19,6 +19,15 @@ export class ControlClient {
     return this.sendRequest('GET', 'mails');
   }
 
+  isMailRefused(): Promise<boolean> {
+    return this.sendRequest('GET', 'mail-refusal');
+  }
+
+  /** Makes the SMTP server refuse every recipient, or accept them again. */
+  async setMailRefused(isRefusing: boolean): Promise<void> {
+    await this.sendRequest('PUT', 'mail-refusal', {isRefusing});
+  }
+
   async clearMails(): Promise<void> {
     await this.sendRequest('DELETE', 'mails');
   }

@@ -25,6 +25,11 @@ export async function startControlServer(environment: DevEnvironment, router: Ro
       response.status(mail ? 200 : 404).send(mail?.html);
     })
     .delete('/control/mails', (_request, response) => response.json(inbox.mails.splice(0)))
+    .get('/control/mail-refusal', (_request, response) => response.json(inbox.isRefusing))
+    .put('/control/mail-refusal', (request, response) => {
+      inbox.isRefusing = request.body.isRefusing === true;
+      response.json(null);
+    })
     .use(router)
     .use(sendError)
     .listen(getPort(environment, 'control'), environment.host);

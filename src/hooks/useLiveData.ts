@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useCallback, useContext, useEffect, useMemo, useState} from 'react';
 
 import type {EpochMs} from 'domain/time';
 import {useDevice} from 'src/device';
@@ -9,6 +9,7 @@ import type {Unsubscribe} from 'src/types/common';
 import type {AppError} from 'src/utils/appError';
 
 import {useOrganisation} from './useOrganisation';
+import {SessionStoreContext} from './useSession';
 
 export interface LiveData<Data> {
   /** The cached value on the first render; undefined while neither the cache nor the server has one. */
@@ -36,6 +37,7 @@ type LiveState<Data> = Omit<LiveData<Data>, 'refresh'>;
 function useLiveSource<Data>(source: LiveSource<Data>): LiveData<Data> {
   const {backend, cache} = useOrganisation();
   const {clock} = useDevice();
+  const sessionStore = useContext(SessionStoreContext);
   const [refreshCount, setRefreshCount] = useState(0);
   const cachedState = useMemo((): LiveState<Data> => {
     const cached = source.read(cache);
@@ -59,9 +61,15 @@ function useLiveSource<Data>(source: LiveSource<Data>): LiveData<Data> {
         updateState({...value, isConnected: true, error: null});
       },
       onDisconnect: () => updateState({isConnected: false}),
-      onError: error => updateState({isConnected: false, error}),
+      onError(error) {
+        updateState({isConnected: false, error});
+        if (error.kind === 'permission-denied') {
+          // The cached data must not stay on the phone if the user has been removed or demoted.
+          sessionStore?.getState().reloadMemberships();
+        }
+      },
     });
-  }, [source, backend, cache, clock, cachedState, refreshCount]);
+  }, [source, backend, cache, clock, sessionStore, cachedState, refreshCount]);
 
   const refresh = useCallback(() => setRefreshCount(count => count + 1), []);
   const state = latest.origin === cachedState ? latest.state : cachedState;

@@ -1,13 +1,17 @@
 import {useQuery} from '@tanstack/react-query';
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 
+import {MINUTE_MS} from 'domain/time';
+import {useDevice} from 'src/device';
 import {useBackend} from 'src/networking/backend';
 import {sendCommand} from 'src/networking/commands';
 import {observeMemberships} from 'src/networking/members';
 import type {AppError} from 'src/utils/appError';
 import {createId} from 'src/utils/ids';
 
-import {useSessionStore} from './useSession';
+import {useSession, useSessionStore} from './useSession';
+
+const LISTENER_RETRY_INTERVAL_MS = MINUTE_MS;
 
 export interface MembershipSync {
   /** True once the server has confirmed the memberships and has been asked for invitations. */
@@ -21,14 +25,13 @@ export interface MembershipSync {
 /** Follows the user's memberships, and claims their invitations at launch, on return and on reconnection. */
 export function useMembershipSync(userId: string): MembershipSync {
   const backend = useBackend();
+  const {clock} = useDevice();
   const store = useSessionStore();
-  const [subscriptionCount, setSubscriptionCount] = useState(0);
-  const [listener, setListener] = useState({isConfirmed: false, error: null as AppError | null});
-
-  const resubscribe = useCallback(() => {
-    setListener({isConfirmed: false, error: null});
-    setSubscriptionCount(count => count + 1);
-  }, []);
+  const reloadCount = useSession(state => state.membershipReloadCount);
+  const reloadMemberships = useSession(state => state.reloadMemberships);
+  const [outcome, setOutcome] = useState<{reloadCount: number; error: AppError | null}>();
+  const hasOutcome = outcome?.reloadCount === reloadCount;
+  const listenerError = hasOutcome ? outcome.error : null;
 
   useEffect(
     () =>
@@ -36,18 +39,23 @@ export function useMembershipSync(userId: string): MembershipSync {
         onData(memberships) {
           if (store.getState().account?.userId === userId) {
             store.getState().setMemberships(memberships);
-            setListener({isConfirmed: true, error: null});
+            setOutcome({reloadCount, error: null});
           }
         },
-        onError: error => setListener({isConfirmed: false, error}),
+        onError: error => setOutcome({reloadCount, error}),
       }),
-    [backend, store, userId, subscriptionCount],
+    [backend, store, userId, reloadCount],
+  );
+
+  // A failed listener has ended, and without it a removal would go unnoticed.
+  useEffect(
+    () => (listenerError ? clock.scheduleInterval(LISTENER_RETRY_INTERVAL_MS, reloadMemberships) : undefined),
+    [clock, listenerError, reloadMemberships],
   );
 
   const claim = useQuery<unknown, AppError>({
     queryKey: ['claimInvitations', userId],
     gcTime: 0,
-    staleTime: 0,
     async queryFn() {
       const result = await sendCommand(backend, {
         name: 'claimInvitations',
@@ -57,19 +65,19 @@ export function useMembershipSync(userId: string): MembershipSync {
       });
       // The reply can overtake the snapshot, and the earlier empty result must not count as settled.
       if (result.claimedCount > 0) {
-        resubscribe();
+        reloadMemberships();
       }
       return result;
     },
   });
 
   return {
-    isSettled: listener.isConfirmed && claim.isSuccess,
+    isSettled: hasOutcome && listenerError === null && claim.isSuccess,
     isChecking: claim.isFetching,
-    error: listener.error ?? claim.error,
+    error: listenerError ?? claim.error,
     refresh() {
-      if (listener.error !== null) {
-        resubscribe();
+      if (listenerError !== null) {
+        reloadMemberships();
       }
       void claim.refetch();
     },

@@ -28,6 +28,9 @@ export interface SessionState extends StoredSession {
   isAuthReachable: boolean;
   /** Rises when the user's role in the open organisation is lowered, which resets its screens. */
   demotionCount: number;
+  /** Rises with each `reloadMemberships`, which restarts the listener. */
+  membershipReloadCount: number;
+  reloadMemberships(): void;
   setAccount(account: Account | null): void;
   setMemberships(memberships: Member[]): void;
   switchOrganisation(orgId: string): void;
@@ -42,6 +45,10 @@ export function selectActiveMember({memberships, selectedOrgId}: StoredSession):
   return memberships?.find(({orgId}) => orgId === selectedOrgId);
 }
 
+export function selectCanSwitchOrganisation({memberships}: StoredSession): boolean {
+  return memberships !== null && memberships.length > 1;
+}
+
 export function createSessionStore(device: Device): SessionStore {
   const storedJson = device.storage.getString(SESSION_STORAGE_KEY);
   const storedSession =
@@ -54,6 +61,9 @@ export function createSessionStore(device: Device): SessionStore {
     wasSessionRefused: false,
     isAuthReachable: true,
     demotionCount: 0,
+    membershipReloadCount: 0,
+
+    reloadMemberships: () => set(state => ({membershipReloadCount: state.membershipReloadCount + 1})),
 
     setAccount(account) {
       const {account: previousAccount, isSigningOut} = get();

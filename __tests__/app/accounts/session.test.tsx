@@ -134,6 +134,17 @@ describe('a change of access', () => {
     expect(await screen.findByText('Ask your administrator for an invite')).toBeOnTheScreen();
     expect(listStoredValues().join()).not.toMatch(/Mill Lane|Test Energy/);
   });
+
+  it('clears it on reconnection when they were removed while offline', async () => {
+    const {app, context, manager, user, listStoredValues} = await setUp();
+    await app.setOnline(false);
+    await runCommand(context, manager, 'removeMember', {userId: user.userId});
+
+    await app.setOnline(true);
+
+    expect(await screen.findByText('Ask your administrator for an invite')).toBeOnTheScreen();
+    expect(listStoredValues().join()).not.toMatch(/Mill Lane|Test Energy/);
+  });
 });
 
 describe('several organisations', () => {
@@ -154,8 +165,7 @@ describe('several organisations', () => {
     await app.restart(() => app.setOnline(false));
     await screen.findByText('Haldon Ridge');
 
-    await openSettings();
-    await pressButton(/Switch organisation/);
+    await pressButton('Wind Co-op. Switch organisation');
     await chooseOption('Test Energy');
 
     expect(await screen.findByText(SITE_NAME)).toBeOnTheScreen();

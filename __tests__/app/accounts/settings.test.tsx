@@ -9,7 +9,7 @@ import {renderApp} from '__tests__/support/renderApp';
 import {readSignInCode} from '__tests__/support/signInCodes';
 import {getMemberCollection} from 'functions/src/collections';
 
-import {openSettings} from './screenActions';
+import {openSettings, refuseMail} from './screenActions';
 
 async function setUp(role) {
   const server = await resetAppServer();
@@ -142,6 +142,21 @@ describe('Members', () => {
 
     await waitFor(() => expect(screen.queryByText('sam@example.test')).toBeNull());
     expect(await server.listMails()).toHaveLength(2);
+  });
+
+  it('shows an SMTP refusal, and sends at the next try', async () => {
+    const {server} = await openMembers();
+    const acceptMail = await refuseMail(server);
+    await pressButton('Invite someone');
+    await fillField('E-mail', 'sam@example.test');
+    await pressButton('Send invitation');
+    await screen.findByText(/The invitation couldn’t be e-mailed/);
+
+    await acceptMail();
+    await pressButton('Send invitation');
+
+    await screen.findByText('Invitation sent to sam@example.test');
+    expect(await server.listMails()).toHaveLength(1);
   });
 
   it('says under the field that an address is a member’s', async () => {

@@ -7,7 +7,7 @@ import {createTestOrganisation, createTestUser, TEST_PASSWORD} from '__tests__/s
 import {renderApp} from '__tests__/support/renderApp';
 import {createWrongCode, readSignInCode} from '__tests__/support/signInCodes';
 
-import {findPortfolio, submitPassword} from './screenActions';
+import {findPortfolio, refuseMail, submitPassword} from './screenActions';
 
 const NO_ORGANISATION_TEXT = 'Ask your administrator for an invite';
 
@@ -76,6 +76,18 @@ describe('with a code', () => {
     await pressButton('Continue');
 
     expect(await findPortfolio()).toBeOnTheScreen();
+  });
+
+  it('shows an SMTP refusal, and sends at the next try', async () => {
+    await renderApp(server);
+    const acceptMail = await refuseMail(server);
+    await fillField('E-mail', team.viewer.email);
+    await pressButton('E-mail me a code');
+    await screen.findByText(/The code couldn’t be e-mailed/);
+
+    await acceptMail();
+
+    expect(await requestCode(team.viewer.email, 'E-mail me a code')).toHaveLength(6);
   });
 
   it('needs no second code when Firebase Auth failed at the first try', async () => {

@@ -121,6 +121,8 @@ export const scenarios: Scenario[] = [
           }),
         );
       await restartApp();
+      await page.getByRole('button', {name: /Switch organisation/}).waitFor();
+      await capture('portfolio--several-organisations');
       await openSettings(page);
       await page.getByText('Switch', {exact: true}).waitFor();
       await capture('settings--default');

@@ -1,12 +1,21 @@
 import {useState, type ReactElement} from 'react';
 
-import {Button, ConfirmSheet} from 'src/components/common';
+import {Button, ConfirmSheet, showToast} from 'src/components/common';
 import {useDeleteAccount} from 'src/hooks/useDeleteAccount';
 import {useOfflineReason} from 'src/hooks/useOfflineReason';
 
 export function DeleteAccountButton({userId}: {userId: string}): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useDeleteAccount(userId);
+
+  function deleteAccount(): void {
+    // The promise, unlike the callbacks of `mutate`, outlasts this component. The sheet shows a failure.
+    deletion.mutateAsync().then(
+      () => showToast('Your account has been deleted'),
+      () => undefined,
+    );
+  }
+
   return (
     <>
       <Button
@@ -30,7 +39,7 @@ export function DeleteAccountButton({userId}: {userId: string}): ReactElement {
         isBusy={deletion.isPending}
         disabledReason={useOfflineReason()}
         errorMessage={deletion.error?.message}
-        onConfirm={() => deletion.mutate()}
+        onConfirm={deleteAccount}
         onClose={() => {
           deletion.reset();
           setIsConfirming(false);

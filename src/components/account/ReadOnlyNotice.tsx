@@ -12,11 +12,7 @@ export function ReadOnlyNotice(): ReactElement | null {
   const isOnline = useIsOnline();
   return isAuthReachable || !isOnline ? null : (
     <View style={styles.container}>
-      <Notice
-        tone="warning"
-        icon="lock-outline"
-        message="Read-only for now: the sign-in service can’t be reached."
-      />
+      <Notice tone="warning" icon="lock-outline" message="Read-only for now: sign-in can’t be reached." />
     </View>
   );
 }

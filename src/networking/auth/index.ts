@@ -1,7 +1,7 @@
 import {
   EmailAuthProvider,
   OAuthProvider,
-  onIdTokenChanged,
+  onAuthStateChanged,
   reauthenticateWithCredential,
   reload,
   signInWithCredential,
@@ -30,12 +30,11 @@ function toAccount({uid, email, emailVerified, providerData}: User): Account {
 }
 
 /**
- * Reports null when nobody is signed in. Unlike `onAuthStateChanged`, the listener also fires when the same
- * user signs in again, as they do after setting a password. The first report can take as long as Firebase
- * Auth's network timeout, because the SDK checks a stored session with the server first.
+ * Reports null when nobody is signed in. The first report can take as long as Firebase Auth's network
+ * timeout, because the SDK checks a stored session with the server first.
  */
 export function observeAccount({auth}: Backend, onChange: (account: Account | null) => void): Unsubscribe {
-  return onIdTokenChanged(auth, user => onChange(user && toAccount(user)));
+  return onAuthStateChanged(auth, user => onChange(user && toAccount(user)));
 }
 
 export async function signInWithPassword({auth}: Backend, email: string, password: string): Promise<void> {
@@ -47,8 +46,9 @@ export async function signInWithPassword({auth}: Backend, email: string, passwor
   });
 }
 
-export async function signInWithToken({auth}: Backend, customToken: string): Promise<void> {
-  await signInWithCustomToken(auth, customToken).catch(rethrowAuthError);
+export async function signInWithToken({auth}: Backend, customToken: string): Promise<Account> {
+  const {user} = await signInWithCustomToken(auth, customToken).catch(rethrowAuthError);
+  return toAccount(user);
 }
 
 export async function signInWithProvider(

@@ -11,6 +11,7 @@ import {Button, EmptyState, Notice, Screen, showToast, TextField} from 'src/comp
 import {useAuthAction} from 'src/hooks/useAuthAction';
 import {useCommand} from 'src/hooks/useCommand';
 import {useOfflineReason} from 'src/hooks/useOfflineReason';
+import {useSession} from 'src/hooks/useSession';
 import {signInWithToken} from 'src/networking/auth';
 import type {EmailCodeParams} from 'src/routes/types';
 import {TYPOGRAPHY} from 'src/theme';
@@ -27,7 +28,11 @@ export function EmailCodeScreen({route}: {route: {params: EmailCodeParams}}): Re
   });
   const codeRequest = useCommand('requestSignInCode');
   const redemption = useCommand('redeemSignInCode');
-  const tokenSignIn = useAuthAction(signInWithToken);
+  const setAccount = useSession(state => state.setAccount);
+  // `observeAccount` does not report that a user who is signed in already now has a password.
+  const tokenSignIn = useAuthAction(async (backend, customToken: string) =>
+    setAccount(await signInWithToken(backend, customToken)),
+  );
   const isSubmitting = redemption.isPending || tokenSignIn.isPending;
   const error = codeRequest.error ?? tokenSignIn.error ?? redemption.error;
 

@@ -69,7 +69,7 @@ export function PasswordScreen({navigation}: RootScreenProps<'Password'>): React
         }>
         <EmptyState
           icon="key"
-          title="Sign in without waiting for an e-mail"
+          title="Sign in faster next time"
           message={`To confirm that it’s you, we first send a code to ${email}.`}
         />
       </Screen>

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 
+import {OrganisationName} from 'src/components/account/OrganisationName';
 import {
   DataBoundary,
   EmptyState,
@@ -12,7 +13,6 @@ import {
 } from 'src/components/common';
 import {useDataTime} from 'src/hooks/useDataTime';
 import {useIsManager} from 'src/hooks/useIsManager';
-import {useOrganisation} from 'src/hooks/useOrganisation';
 import {useSites} from 'src/hooks/useSites';
 
 import {SiteList} from './components/SiteList';
@@ -27,7 +27,6 @@ const SKELETON = (
 
 export function PortfolioScreen(): ReactElement {
   const navigation = useNavigation();
-  const {member} = useOrganisation();
   const isManager = useIsManager();
   const sites = useSites();
   const time = useDataTime(sites);
@@ -61,12 +60,7 @@ export function PortfolioScreen(): ReactElement {
     );
 
   return (
-    <Screen
-      isRoot
-      isScrollable={false}
-      title="Portfolio"
-      subtitle={member.organisationName}
-      actions={actions}>
+    <Screen isRoot isScrollable={false} title="Portfolio" subtitle={<OrganisationName />} actions={actions}>
       {searchText !== null && (
         <SearchInput label="Search sites" autoFocus value={searchText} onChangeText={setSearchText} />
       )}

@@ -36,7 +36,7 @@ export const TOUR_CARDS: TourCardContent[] = [
   },
   {
     topic: 'Notebooks',
-    title: 'Each device has a notebook',
+    title: 'A notebook per device',
     body: 'Serial numbers, firmware, wiring and quirks stay with the asset, along with a history of every change.',
     Illustration: NotebooksIllustration,
   },

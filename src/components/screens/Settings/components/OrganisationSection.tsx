@@ -6,11 +6,12 @@ import {OrganisationSwitcher} from 'src/components/account/OrganisationSwitcher'
 import {Card, ListRow, SectionLabel} from 'src/components/common';
 import {useOrganisation} from 'src/hooks/useOrganisation';
 import {useSession} from 'src/hooks/useSession';
+import {selectCanSwitchOrganisation} from 'src/store/sessionStore';
 
 export function OrganisationSection(): ReactElement {
   const navigation = useNavigation();
   const {organisationName, role} = useOrganisation().member;
-  const canSwitch = useSession(state => (state.memberships?.length ?? 0) > 1);
+  const canSwitch = useSession(selectCanSwitchOrganisation);
   const [isSwitching, setIsSwitching] = useState(false);
   return (
     <>

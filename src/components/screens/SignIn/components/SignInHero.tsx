@@ -12,9 +12,9 @@ export function SignInHero(): ReactElement {
   return (
     <View style={styles.card}>
       <Scene height={SCENE_HEIGHT}>
-        <Sun x={306} y={52} />
-        <Turbine x={236} y={146} scale={0.42} angleDeg={70} />
-        <Turbine x={292} y={166} scale={0.82} angleDeg={18} />
+        <Sun x={316} y={42} />
+        <Turbine x={226} y={146} scale={0.42} angleDeg={80} />
+        <Turbine x={282} y={172} scale={0.82} angleDeg={-14} />
         <SolarTable x={22} y={178} scale={0.8} />
         <SolarTable x={80} y={178} scale={0.8} />
         <SolarTable x={138} y={178} scale={0.8} />

@@ -54,7 +54,7 @@ const REDUCED_OUTPUT = 'L138 96L154 92L170 97L186 99L204 108';
 export function AlertsIllustration(): ReactElement {
   return (
     <>
-      <Turbine x={316} y={322} scale={0.5} angleDeg={40} />
+      <SolarTable x={140} y={338} scale={0.75} />
       <SolarTable x={28} y={338} scale={0.75} />
       <SolarTable x={84} y={338} scale={0.75} />
       <Panel x={44} y={104} width={272} height={166}>
