@@ -4,6 +4,8 @@ const {describeAccess} = setUpRules();
 
 describeAccess({path: 'commandReceipts/receipt', allowed: {}});
 describeAccess({path: 'jobs/job', allowed: {}});
+describeAccess({path: 'mediaFiles/file', allowed: {}});
+describeAccess({path: 'mediaFiles/file/mediaChunks/chunk', allowed: {}});
 describeAccess({path: 'rateLimits/limit', allowed: {}});
 describeAccess({path: 'signInCodes/code', allowed: {}});
 describeAccess({path: 'calibrationSchedules/site', allowed: {}});

@@ -2,6 +2,7 @@ import {FIXED_START_TIME} from 'dev/clockState';
 import {ControlClient} from 'dev/control/client';
 import {getOrigin, PROJECT_ID} from 'dev/endpoints';
 import {connectDevServices} from 'dev/functions/devServices';
+import {getDiskMediaStore} from 'dev/functions/diskMediaStore';
 
 import {registerCleanup} from './cleanup';
 import {clearEmulatorData, getTestEnvironment} from './emulators';
@@ -14,6 +15,7 @@ export async function resetAppServer({startTime = FIXED_START_TIME} = {}) {
   registerCleanup(services.disconnect);
   await clearEmulatorData(PROJECT_ID);
   await control.clearMails();
+  getDiskMediaStore(services.context).setFaults({});
   services.clock.setState({fixedTime: startTime});
   return {...services, environment, listMails: () => control.listMails()};
 }

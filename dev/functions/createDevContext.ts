@@ -1,9 +1,14 @@
+import path from 'node:path';
+
 import type {App} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import type {ServerClock, ServerContext} from 'functions/src/context';
 import {createSmtpMailer} from 'functions/src/mail/mailer';
+import {MediaUrlSigner} from 'functions/src/media/urlSigner';
+
+import {DiskMediaStore} from './diskMediaStore';
 
 export interface DevContextOptions {
   app: App;
@@ -16,12 +21,21 @@ export interface DevContextOptions {
 }
 
 /** Builds the context of the emulated functions, of the dev scripts and of every server test. */
-export function createDevContext({app, clock, functionsUrl, smtpAddress}: DevContextOptions): ServerContext {
+export function createDevContext({
+  app,
+  clock,
+  dataDirectory,
+  functionsUrl,
+  smtpAddress,
+}: DevContextOptions): ServerContext {
+  const mediaUrlSigner = new MediaUrlSigner(functionsUrl, 'development-secret', clock);
   return {
     auth: getAuth(app),
     clock,
     firestore: getFirestore(app),
     functionsUrl,
     mailer: createSmtpMailer(`smtp://${smtpAddress}`, 'no-reply@fieldwatt.test'),
+    mediaStore: new DiskMediaStore(path.join(dataDirectory, 'media'), mediaUrlSigner),
+    mediaUrlSigner,
   };
 }

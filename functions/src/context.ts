@@ -4,6 +4,8 @@ import type {Firestore} from 'firebase-admin/firestore';
 import type {EpochMs} from 'domain/time';
 
 import type {Mailer} from './mail/mailer';
+import type {MediaStore} from './media/mediaStore';
+import type {MediaUrlSigner} from './media/urlSigner';
 
 export interface ServerClock {
   now(): EpochMs;
@@ -17,4 +19,6 @@ export interface ServerContext {
   /** The address under which each HTTP function is reached by its name, with no trailing slash. */
   functionsUrl: string;
   mailer: Mailer;
+  mediaStore: MediaStore;
+  mediaUrlSigner: MediaUrlSigner;
 }

@@ -7,6 +7,8 @@ import {defineSecret, defineString} from 'firebase-functions/params';
 import type {ServerContext} from './context';
 import {createFunctions} from './createFunctions';
 import {createSmtpMailer} from './mail/mailer';
+import {FirestoreMediaStore} from './media/firestoreMediaStore';
+import {MediaUrlSigner} from './media/urlSigner';
 
 const region = defineString('REGION', {description: 'The region of the functions, such as europe-west1'});
 const functionsUrl = defineString('FUNCTIONS_URL', {
@@ -14,6 +16,7 @@ const functionsUrl = defineString('FUNCTIONS_URL', {
 });
 const mailSender = defineString('MAIL_SENDER', {description: 'The address that e-mail is sent from'});
 const smtpUrl = defineSecret('SMTP_URL');
+const mediaUrlSecret = defineSecret('MEDIA_URL_SECRET');
 
 function requireValue(parameter: {name: string; value(): string}): string {
   const value = parameter.value();
@@ -25,15 +28,20 @@ function requireValue(parameter: {name: string; value(): string}): string {
 
 function createContext(): ServerContext {
   const app = initializeApp();
+  const mediaUrlSigner = new MediaUrlSigner(requireValue(functionsUrl), requireValue(mediaUrlSecret), {
+    now: Date.now,
+  });
   return {
     auth: getAuth(app),
     clock: {now: Date.now},
     firestore: getFirestore(app),
     functionsUrl: requireValue(functionsUrl),
     mailer: createSmtpMailer(requireValue(smtpUrl), requireValue(mailSender)),
+    mediaStore: new FirestoreMediaStore(getFirestore(app), mediaUrlSigner),
+    mediaUrlSigner,
   };
 }
 
-setGlobalOptions({region, secrets: [smtpUrl]});
+setGlobalOptions({region, secrets: [mediaUrlSecret, smtpUrl]});
 
 module.exports = createFunctions(createContext);
