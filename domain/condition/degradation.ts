@@ -3,7 +3,7 @@ import {DAY_MS, getUtcDayStart, type EpochMs, type IsoDate} from 'domain/time';
 
 const YEAR_MS = 365 * DAY_MS;
 /** With less, some seasons have no pair and would bias the rate. */
-export const MIN_DEGRADATION_SPAN_MS = 2 * YEAR_MS;
+const MIN_DEGRADATION_SPAN_MS = 2 * YEAR_MS;
 /** A day is paired with one whose anniversary is up to this long before it. */
 const PAIRING_TOLERANCE_MS = 8 * DAY_MS;
 const MIN_PAIR_COUNT = 30;

@@ -7,7 +7,7 @@ import type {DailyValue} from './degradation';
 /** The reference is the median of this many of the first healthy days. */
 export const REFERENCE_DAY_COUNT = 60;
 /** A fall is judged over this many days, of which at least half must be comparable. */
-export const FALL_WINDOW_DAY_COUNT = 30;
+const FALL_WINDOW_DAY_COUNT = 30;
 const FALL_OPEN_RATIO = 0.9;
 const FALL_CLEAR_RATIO = 0.93;
 /** Even the better days must be low, which a week of snow or dust does not cause. */

@@ -8,7 +8,7 @@ import type {SiteAddress} from 'functions/src/sites/siteAddress';
 /** After local midnight, so that the day's last readings have arrived and are rolled up. */
 const NIGHTLY_DELAY_MS = HOUR_MS;
 /** Each part of a long import postpones the fit by this much, so that it runs once, at the end. */
-export const CALIBRATION_DEBOUNCE_MS = 3 * MINUTE_MS;
+const CALIBRATION_DEBOUNCE_MS = 3 * MINUTE_MS;
 
 /** `/calibrationSchedules/{orgId}:{siteId}`: when a site's assets are next calibrated. */
 export interface CalibrationSchedule extends SiteAddress {

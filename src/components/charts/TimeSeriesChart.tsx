@@ -35,6 +35,8 @@ interface TimeSeriesChartProps extends ChartContent {
   hasLatestMarker?: boolean;
   /** False for a quantity with no meaningful zero, such as temperature: no area, and a fitted axis. */
   isZeroBased?: boolean;
+  /** The least span of the value axis, so that noise does not fill the chart. */
+  minValueSpan?: number;
   threshold?: {value: number; label: string};
   /** A period to shade, such as that of an alert. */
   highlightedRange?: TimeRange;
@@ -81,7 +83,8 @@ function createChartStyle(
 
 /** A value over time, with an optional dashed line of what was expected. Dragging shows the values. */
 export function TimeSeriesChart(props: TimeSeriesChartProps): ReactElement {
-  const {points, range, utcOffsets, formatValue, tone, threshold, highlightedRange} = props;
+  const {points, range, utcOffsets, formatValue, tone, threshold, highlightedRange, minValueSpan, isDaily} =
+    props;
   const {
     actualLabel = 'Actual',
     expectedLabel = 'Expected',
@@ -112,11 +115,14 @@ export function TimeSeriesChart(props: TimeSeriesChartProps): ReactElement {
       thresholdValue,
       isZeroBased ? 0 : null,
     ];
-    return calculateValueDomain(values.filter(value => typeof value === 'number'));
-  }, [data, thresholdValue, isZeroBased]);
+    return calculateValueDomain(
+      values.filter(value => typeof value === 'number'),
+      minValueSpan,
+    );
+  }, [data, thresholdValue, isZeroBased, minValueSpan]);
   const chartStyle = useMemo(
-    () => createChartStyle(theme, tone, isZeroBased, spanMs > DENSE_SPAN_MS),
-    [theme, tone, isZeroBased, spanMs],
+    () => createChartStyle(theme, tone, isZeroBased, !isDaily && spanMs > DENSE_SPAN_MS),
+    [theme, tone, isZeroBased, isDaily, spanMs],
   );
   // chart-kit reports where it placed the plot only through this callback.
   const handleChartLayout = useCallback(({rects}: LayoutDebugModel) => {
@@ -126,7 +132,7 @@ export function TimeSeriesChart(props: TimeSeriesChartProps): ReactElement {
 
   const hasExpected = data.some(({expected}) => expected !== null);
   const hasShortfall = hasExpected && Boolean(props.hasShortfall);
-  const hasTimeOfDay = !props.isDaily && spanMs <= MAX_TIME_OF_DAY_SPAN_MS;
+  const hasTimeOfDay = !isDaily && spanMs <= MAX_TIME_OF_DAY_SPAN_MS;
   return (
     <View accessible role="img" aria-label={describeChart(props)} style={props.isStale && styles.stale}>
       <View onLayout={onLayout} aria-hidden style={[styles.canvas, {height}]}>

@@ -30,10 +30,12 @@ export interface TimeTick {
   label: string;
 }
 
-/** Returns round limits around `values`. */
-export function calculateValueDomain(values: readonly number[]): ValueDomain {
-  const min = values.length > 0 ? Math.min(...values) : 0;
-  const max = values.length > 0 ? Math.max(...values) : 0;
+/** Returns round limits around `values`, at least `minSpan` apart. */
+export function calculateValueDomain(values: readonly number[], minSpan = 0): ValueDomain {
+  const lowest = values.length > 0 ? Math.min(...values) : 0;
+  const highest = values.length > 0 ? Math.max(...values) : 0;
+  const padding = Math.max(0, minSpan - (highest - lowest)) / 2;
+  const [min, max] = [lowest - padding, highest + padding];
   if (min === max) {
     return [min === 0 ? 0 : min - 1, max + 1];
   }

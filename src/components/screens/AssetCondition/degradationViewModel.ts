@@ -8,7 +8,9 @@ import {calculateMedian} from 'domain/statistics';
 import type {IsoDate, UtcOffsets} from 'domain/time';
 
 import {buildTrend} from './trend';
-import {addBaseline, describeChange, PERFORMANCE_SCALE, type TrendCardViewModel} from './viewModel';
+import {addBaseline, type TrendCardViewModel} from './viewModel';
+
+const MIN_AXIS_SPAN_PCT = 10;
 
 export interface DegradationViewModel {
   card: TrendCardViewModel;
@@ -61,12 +63,13 @@ export function buildDegradation(
     card: {
       heading: 'Degradation',
       ...describeRate(rate, firstDate),
-      badge: rate === null ? describeChange(PERFORMANCE_SCALE, trend.change) : null,
+      badge: rate === null ? {label: 'Too early', tone: 'neutral', icon: 'hourglass-empty'} : null,
       chart: {
         ...addBaseline(trend),
         title: 'Output for the same conditions over all time',
         actualLabel: 'Like-for-like output',
         expectedLabel: reference ? 'Reference' : 'Usual',
+        minValueSpan: MIN_AXIS_SPAN_PCT,
         formatValue: value => formatPercent(value),
       },
     },

@@ -25,11 +25,12 @@ export interface TrendCardViewModel {
     title: string;
     actualLabel: string;
     expectedLabel?: string;
+    minValueSpan: number;
     formatValue: (value: number | null) => string;
   };
 }
 
-export interface Scale {
+interface Scale {
   unit: string;
   fractionDigits: number;
   /** A smaller change over the period reads as steady. */
@@ -59,19 +60,23 @@ function createSensorIndicator(
   };
 }
 
-export const PERFORMANCE_SCALE: Scale = {unit: '%', fractionDigits: 0, minChange: 2, isFallBad: true};
+/** A change of this many times a scale's `minChange` is large. */
+const LARGE_CHANGE_RATIO = 5;
 
 const INDICATORS: Indicator[] = [
   {
-    ...PERFORMANCE_SCALE,
     name: 'Performance',
+    unit: '%',
+    fractionDigits: 0,
+    minChange: 2,
+    isFallBad: true,
     expectedLabel: 'Expected',
     getValue: ({comparedKwh, expectedKwh}) => calculateRatio(comparedKwh && comparedKwh * 100, expectedKwh),
     describe: ({comparedKwh = 0, expectedKwh = 0}) =>
       `${formatEnergy(comparedKwh)} of an expected ${formatEnergy(expectedKwh)}`,
   },
   {
-    name: 'Heat per kWh (COP)',
+    name: 'Heat output (COP)',
     unit: '',
     fractionDigits: 1,
     minChange: 0.1,
@@ -105,7 +110,24 @@ function toQuantity({unit, fractionDigits}: Scale, value: number | null): Quanti
   return {value: formatNumber(value, fractionDigits), unit};
 }
 
-export function describeChange(scale: Scale, change: number | null): TrendCardViewModel['badge'] {
+function describeTrend(
+  scale: Scale,
+  {points, change}: Trend,
+  overallValue: number | null,
+): TrendCardViewModel['badge'] {
+  // The change compares thirds of the period, and would call a fall in its last days steady.
+  const latestValue = points.flatMap(({actual}) => actual ?? []).at(-1) ?? Infinity;
+  if (
+    scale.isFallBad &&
+    overallValue !== null &&
+    overallValue - latestValue >= scale.minChange * LARGE_CHANGE_RATIO
+  ) {
+    return {
+      label: `Lately ${formatQuantity(toQuantity(scale, latestValue))}`,
+      tone: 'warning',
+      icon: 'trending-down',
+    };
+  }
   if (change === null) {
     return null;
   }
@@ -141,12 +163,13 @@ function buildCard(
     heading: name,
     quantity: toQuantity(indicator, value),
     context: value === null ? 'Nothing measured in this period' : indicator.describe(totals, formatValue),
-    badge: describeChange(indicator, trend.change),
+    badge: describeTrend(indicator, trend, value),
     chart: {
       ...(expectedLabel ? addBaseline(trend) : trend),
       title: `${name} over ${CONDITION_PERIODS[period].description}`,
       actualLabel: `${trend.bucketLabel} average`,
       expectedLabel,
+      minValueSpan: indicator.minChange * LARGE_CHANGE_RATIO,
       formatValue,
     },
   };

@@ -26,6 +26,15 @@ it('shows a sensor’s average, range and trend, and no card for what is not rep
   ]);
 });
 
+it('does not call performance steady after a fall on the last day', () => {
+  const days = listDays(30, index => ({comparedKwh: index < 29 ? 40 : 26, expectedKwh: 40}));
+
+  expect(listIndicatorCards(days, 'month', TODAY, UTC)[0].badge).toMatchObject({
+    label: 'Lately 65%',
+    tone: 'warning',
+  });
+});
+
 it('weights the COP by energy', () => {
   const days = listDays(
     2,

@@ -41,6 +41,7 @@ export function TrendCard({card, tone, utcOffsets, children}: TrendCardProps): R
         tone={tone}
         height={TREND_CHART_HEIGHT}
         isZeroBased={false}
+        hasShortfall
         isDaily
       />
       {children}
