@@ -8,12 +8,15 @@ import {handleCommandCall} from './commands/handleCommandCall';
 import type {ServerContext} from './context';
 import {createIngestApp} from './ingest/createIngestApp';
 import {runJobById} from './jobs/runJob';
+import {createMediaApp} from './media/createMediaApp';
 import {processDueTasks} from './processDueTasks';
 import {handleVisitWrite} from './visits/reviewVisits';
 
 const JOB_RUNTIME = {memory: '512MiB', timeoutSeconds: 540} as const;
 /** The runtime reads and inflates a body before any code runs, so only these settings bound the load. */
 const INGEST_RUNTIME = {memory: '1GiB', timeoutSeconds: 300, concurrency: 20, maxInstances: 50} as const;
+/** A request holds a whole file in memory, in a few copies. */
+const MEDIA_RUNTIME = {memory: '1GiB', timeoutSeconds: 540, concurrency: 8, maxInstances: 50} as const;
 
 /**
  * Returns the deployed functions by name. `createContext` is called once, at the first invocation,
@@ -25,6 +28,7 @@ export function createFunctions(createContext: () => ServerContext): Record<stri
 
   return {
     ingest: onRequest(INGEST_RUNTIME, createIngestApp(getContext)),
+    media: onRequest(MEDIA_RUNTIME, createMediaApp(getContext)),
     runCommand: onCall({memory: '512MiB'}, request => handleCommandCall(getContext(), request)),
     runJob: onDocumentCreated({...JOB_RUNTIME, document: 'jobs/{jobId}', concurrency: 8}, event =>
       runJobById(getContext(), event.params.jobId),
