@@ -16,6 +16,19 @@ import {createTestServer} from './testServer';
 export const SITE_ID = 'site';
 const SAMPLE_INTERVAL_MIN = 5;
 
+/** Returns a command's input for a 5 kW solar asset with `settings` changed. */
+export function buildAssetInput(assetId, settings) {
+  return {
+    ...DEFAULT_ASSET_SETTINGS,
+    type: 'solar',
+    name: assetId,
+    capacityKw: 5,
+    sourceId: assetId,
+    ...settings,
+    assetId,
+  };
+}
+
 /**
  * A server with one site in Devon, made through the commands. `assets` holds the settings that differ from
  * a 5 kW solar asset, by asset id; the id is also the name and the data source ID. The clock starts near noon.
@@ -31,14 +44,7 @@ export async function createMonitoredSite(assets, {site = {}, startTime = undefi
   const siteSettings = {name: 'Mill Lane', lat: 50.7, lng: -3.5, timezone: 'Europe/London', ...site};
   await run('createSite', {...DEFAULT_SITE_SETTINGS, siteId: SITE_ID, ...siteSettings});
   for (const [assetId, settings] of Object.entries(assets)) {
-    const defaults = {
-      ...DEFAULT_ASSET_SETTINGS,
-      type: 'solar',
-      name: assetId,
-      capacityKw: 5,
-      sourceId: assetId,
-    };
-    await run('createAsset', {...defaults, ...settings, assetId, siteId: SITE_ID});
+    await run('createAsset', {...buildAssetInput(assetId, settings), siteId: SITE_ID});
   }
 
   const ingest = (readings, {isImport = false} = {}) =>

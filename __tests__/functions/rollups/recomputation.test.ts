@@ -1,7 +1,6 @@
-import {createMonitoredSite, SITE_ID} from '__tests__/support/monitoredSite';
+import {buildAssetInput, createMonitoredSite, SITE_ID} from '__tests__/support/monitoredSite';
 import {listReadings, readTotalsByDate, rollUp} from '__tests__/support/rollups';
 import {createTestAsset, createTestSite} from '__tests__/support/sites';
-import {DEFAULT_ASSET_SETTINGS} from 'domain/assets/schemas';
 import {DEFAULT_SITE_SETTINGS} from 'domain/sites/schemas';
 import {getOrganisationCollection} from 'functions/src/collections';
 import {ingestReadings} from 'functions/src/ingest/ingestReadings';
@@ -16,14 +15,7 @@ const NOON = {start: '2026-06-10T11:00Z', end: '2026-06-10T13:00Z'};
 const LAST_HOUR = {start: '2026-06-16T10:00Z', end: '2026-06-16T11:00Z'};
 
 function updateAsset(site, assetId, settings) {
-  const defaults = {
-    ...DEFAULT_ASSET_SETTINGS,
-    type: 'solar',
-    name: assetId,
-    capacityKw: 5,
-    sourceId: assetId,
-  };
-  return site.run('updateAsset', {...defaults, ...settings, assetId});
+  return site.run('updateAsset', buildAssetInput(assetId, settings));
 }
 
 async function rebuildRollups(site) {
