@@ -37,6 +37,6 @@ export function StatusLine({status, label, color = 'secondary'}: StatusLineProps
 
 const styles = StyleSheet.create({
   dot: {width: 8, height: 8, borderRadius: RADII.full},
-  line: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  line: {flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6},
   label: {flexShrink: 1},
 });

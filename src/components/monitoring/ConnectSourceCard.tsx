@@ -6,7 +6,7 @@ import {useIsManager} from 'src/hooks/useIsManager';
 
 interface ConnectSourceCardProps {
   siteId: string;
-  /** The asset that is waiting, when the card is not about the whole site. */
+  /** Given when the readings must carry this asset's own data source ID. */
   asset?: {id: string; sourceId: string};
 }
 

@@ -19,12 +19,15 @@ export function AssetLiveScreen(): ReactElement {
   const time = useDataTime(source);
   const [period, setPeriod] = useState<ChartPeriod>('24h');
   const state = getAssetState(asset, indexAssets(siteAssets), time.asOf);
+  const isFedByComponents =
+    asset.sourceId === '' &&
+    siteAssets.some(({parentId, sourceId}) => parentId === asset.id && sourceId !== '');
   const suggestion = suggestBetterExpectation(asset);
 
   return (
     <AssetTabScreen>
       {asset.lastSeenAt === null ? (
-        <ConnectSourceCard siteId={site.id} asset={asset} />
+        <ConnectSourceCard siteId={site.id} asset={isFedByComponents ? undefined : asset} />
       ) : (
         <>
           <PowerCard site={site} state={state} time={time} period={period} onChangePeriod={setPeriod} />

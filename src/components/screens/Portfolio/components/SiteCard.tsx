@@ -1,9 +1,10 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Site} from 'domain/sites/types';
 import type {IsoDate} from 'domain/time';
 import {Card, IconContainer, QuantityText, Row, Stack, StatusLine, Text} from 'src/components/common';
+import {SPACING} from 'src/theme';
 
 import {buildSiteCard} from '../siteCardViewModel';
 
@@ -21,22 +22,20 @@ export const SiteCard = memo(function SiteCard({site, today, onOpen}: SiteCardPr
       <Row>
         <IconContainer icon={card.icon} tone={card.tone} size={44} />
         <Stack gap="none" isFlexible>
-          <Text weight="semibold" numberOfLines={2}>
-            {site.name}
-          </Text>
-          <StatusLine status={card.status} label={card.statusLabel} />
-        </Stack>
-        <Stack gap="none" align="flex-end" style={styles.figures}>
-          <QuantityText quantity={card.power} variant="subheading" />
-          {card.context !== null && (
-            <Text
-              variant="micro"
-              weight="regular"
-              align="right"
-              color={card.isUnderperforming ? 'warning' : 'secondary'}>
-              {card.context}
+          <Row gap="sm">
+            <Text weight="semibold" numberOfLines={2} style={styles.name}>
+              {site.name}
             </Text>
-          )}
+            <QuantityText quantity={card.power} variant="subheading" />
+          </Row>
+          <View style={styles.details}>
+            <StatusLine status={card.status} label={card.statusLabel} />
+            {card.context !== null && (
+              <Text variant="micro" weight="regular" color={card.isUnderperforming ? 'warning' : 'secondary'}>
+                {card.context}
+              </Text>
+            )}
+          </View>
         </Stack>
       </Row>
     </Card>
@@ -45,5 +44,12 @@ export const SiteCard = memo(function SiteCard({site, today, onOpen}: SiteCardPr
 
 const styles = StyleSheet.create({
   card: {paddingVertical: 14},
-  figures: {maxWidth: '38%'},
+  name: {flex: 1},
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
 });

@@ -42,11 +42,11 @@ function SourceShares({shares}: Pick<SummaryViewModel, 'shares'>): ReactElement 
           />
         ))}
       </View>
-      <Row wraps style={styles.legend}>
+      <View style={styles.legend}>
         {shares.map(({type, label}) => (
           <StatusLine key={type} status={type} label={label} color="onSummaryMuted" />
         ))}
-      </Row>
+      </View>
     </Stack>
   );
 }
@@ -128,6 +128,6 @@ const useStyles = createThemedStyles(({summary}) => ({
   shareBar: {height: 8, flexDirection: 'row', gap: 2, borderRadius: RADII.full},
   emptyShareBar: {backgroundColor: summary.overlay},
   share: {minWidth: 8, borderRadius: RADII.full},
-  legend: {rowGap: 0},
+  legend: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md},
   figures: {paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: summary.divider},
 }));
