@@ -14,11 +14,8 @@ import {getMemberCollection} from 'functions/src/collections';
 import {hashText} from 'functions/src/hashText';
 import {getInvitationCollection} from 'functions/src/members/queries';
 
+import {pressButton} from '../navigation';
 import type {Scenario} from '../scenario';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 function openSettings(page: Page): Promise<void> {
   return page.getByRole('tab', {name: 'Settings'}).click();
@@ -26,7 +23,7 @@ function openSettings(page: Page): Promise<void> {
 
 async function openMembers(page: Page): Promise<void> {
   await openSettings(page);
-  await pressButton(page, /^Members/);
+  await pressButton(page, 'Members');
   await page.getByText('(you)').waitFor();
 }
 
@@ -87,7 +84,7 @@ export const scenarios: Scenario[] = [
       const email = 'amara.okafor@example.test';
       await runManagerCommand(services, DEMO_ORGANISATION.id, 'inviteMember', {email, role: 'viewer'});
       await runOnPhone(({device}, value) => device.singleSignOn?.state.setState({email: value}), email);
-      await pressButton(page, /^Continue with/);
+      await pressButton(page, 'Continue with');
       await page.getByText('Every site at a glance').waitFor();
       await capture('tour--portfolio');
       for (const topic of ['alerts', 'visits', 'notebooks', 'reports']) {
@@ -128,9 +125,9 @@ export const scenarios: Scenario[] = [
       await capture('settings--default');
 
       const sheets = {
-        'switch-organisation': /Switch organisation/,
-        name: /Change name/,
-        'delete-account': /Delete my account/,
+        'switch-organisation': DEMO_ORGANISATION.name,
+        name: DEMO_MANAGER.displayName,
+        'delete-account': 'Delete my account',
       };
       for (const [state, buttonName] of Object.entries(sheets)) {
         await pressButton(page, buttonName);
@@ -161,10 +158,10 @@ export const scenarios: Scenario[] = [
       await page.getByText('E-mail not sent').waitFor();
       await capture('members--default');
 
-      await pressButton(page, /^finance@/);
+      await pressButton(page, 'finance@');
       await capture('members--invitation');
       await pressButton(page, 'Close');
-      await pressButton(page, new RegExp(`^${DEMO_ENGINEER.displayName}`));
+      await pressButton(page, DEMO_ENGINEER.displayName);
       await capture('members--change-role');
       await pressButton(page, 'Remove from organisation');
       await capture('members--remove');
@@ -190,7 +187,7 @@ export const scenarios: Scenario[] = [
       await openMembers(page);
       await page.getByText('Bring your team in').waitFor();
       await capture('members--empty');
-      await pressButton(page, /\(you\)/);
+      await pressButton(page, EMPTY_MANAGER.displayName);
       await capture('members--only-manager');
     },
   },

@@ -1,4 +1,4 @@
-import {createHash, randomBytes} from 'node:crypto';
+import {randomBytes} from 'node:crypto';
 
 import type {CollectionReference, Firestore} from 'firebase-admin/firestore';
 
@@ -6,6 +6,7 @@ import type {IngestKey} from 'domain/ingest/types';
 import {MINUTE_MS, type EpochMs} from 'domain/time';
 import {getOrganisationCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
+import {hashText} from 'functions/src/hashText';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 import {isWriteConflict} from 'functions/src/writeConflict';
 
@@ -34,7 +35,7 @@ export function generateKey(): string {
 
 /** A key has 128 random bits, so it needs neither a salt nor a slow hash. */
 export function hashKey(key: string): string {
-  return createHash('sha256').update(key).digest('hex');
+  return hashText(key);
 }
 
 /** Returns null for a key that is unknown or revoked. */
