@@ -1,4 +1,4 @@
-import {THEMES} from 'src/theme/colors';
+import {THEMES} from 'domain/theme/colors';
 
 import {BUNDLE_ID, listProjectFiles, readProjectFile} from './projectFiles';
 

@@ -1,7 +1,7 @@
 import {createContext, useContext, type ReactElement, type ReactNode} from 'react';
 import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
 
-import {THEMES, type Theme} from './colors';
+import {THEMES, type Theme} from 'domain/theme/colors';
 
 export type ThemePreference = 'system' | 'dark' | 'light';
 

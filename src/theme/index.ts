@@ -1,5 +1,5 @@
 export * from './appearance';
-export * from './colors';
+export * from 'domain/theme/colors';
 export * from './metrics';
 export * from './navigationTheme';
 export * from './ThemeProvider';

@@ -1,6 +1,6 @@
 import {DefaultTheme, type Theme as NavigationTheme} from '@react-navigation/native';
 
-import type {Theme} from './colors';
+import type {Theme} from 'domain/theme/colors';
 
 /** Gives the navigators the page colour, so that a transition shows no white flash. */
 export function createNavigationTheme({mode, colors, text}: Theme): NavigationTheme {

@@ -1,4 +1,4 @@
-import {THEMES, TONES} from 'src/theme/colors';
+import {THEMES, TONES} from 'domain/theme/colors';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_GRAPHIC_CONTRAST = 3;

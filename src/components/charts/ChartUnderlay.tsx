@@ -2,13 +2,13 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {Circle, Path, Rect, Text as SvgText} from 'react-native-svg';
 
+import {listTimeTicks} from 'domain/charts/axes';
+import {buildShortfallPath, createProjection, projectActualRuns} from 'domain/charts/geometry';
+import type {Box, ChartPoint, ValueDomain} from 'domain/charts/types';
 import type {EpochMs, TimeRange, UtcOffsets} from 'domain/time';
 import {FONTS, TYPOGRAPHY, useTheme, type Tone} from 'src/theme';
 
-import {listTimeTicks} from './axes';
-import {buildShortfallPath, createProjection, projectActualRuns} from './geometry';
 import {LatestMarker} from './LatestMarker';
-import type {Box, ChartPoint, ValueDomain} from './types';
 
 export const SHORTFALL_OPACITY = 0.32;
 const TICK_SPACING = 52;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Circle} from 'react-native-svg';
 
-import type {Position} from './types';
+import type {Position} from 'domain/charts/types';
 
 export const LATEST_MARKER_RADIUS = 8;
 

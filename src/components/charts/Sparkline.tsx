@@ -2,12 +2,12 @@ import {useId, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 
+import {createProjection, projectActualRuns, toLinePath} from 'domain/charts/geometry';
+import type {ChartPoint} from 'domain/charts/types';
 import type {TimeRange} from 'domain/time';
 import {useLayoutWidth} from 'src/hooks/useLayoutWidth';
 
-import {createProjection, projectActualRuns, toLinePath} from './geometry';
 import {LATEST_MARKER_RADIUS, LatestMarker} from './LatestMarker';
-import type {ChartPoint} from './types';
 
 interface SparklineProps {
   points: readonly ChartPoint[];

@@ -2,6 +2,8 @@ import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {LineChart, type LayoutDebugModel, type LineChartProps} from 'react-native-chart-kit/v2';
 
+import {calculateValueDomain, formatValueTick} from 'domain/charts/axes';
+import type {Box, ChartPoint} from 'domain/charts/types';
 import {formatDate, formatLocal} from 'domain/format/dates';
 import {DAY_MS, type TimeRange} from 'domain/time';
 import {Text} from 'src/components/common';
@@ -10,12 +12,10 @@ import {usePhoneUtcOffsets} from 'src/hooks/usePhoneUtcOffsets';
 import {FONTS, SPACING, TYPOGRAPHY, useTheme, type Theme, type Tone} from 'src/theme';
 import {describeSiteTime} from 'src/utils/freshness';
 
-import {calculateValueDomain, formatValueTick} from './axes';
 import {ChartLegend, EXPECTED_DASH_PATTERN} from './ChartLegend';
 import {ChartTooltip} from './ChartTooltip';
 import {ChartUnderlay} from './ChartUnderlay';
 import {describeChart, type ChartContent} from './describeChart';
-import type {Box, ChartPoint} from './types';
 
 export const CHART_HEIGHT = 210;
 /** Room under the plot for the time labels, beyond chart-kit's own padding. */

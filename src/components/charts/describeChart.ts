@@ -1,7 +1,6 @@
+import type {ChartPoint} from 'domain/charts/types';
 import {formatRecentTime} from 'domain/format/dates';
 import type {TimeRange, UtcOffsets} from 'domain/time';
-
-import type {ChartPoint} from './types';
 
 export interface ChartContent {
   /** Opens the spoken summary, such as "Power over the last 24 hours". */

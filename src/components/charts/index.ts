@@ -1,3 +1,3 @@
 export * from './Sparkline';
 export * from './TimeSeriesChart';
-export type {ChartPoint} from './types';
+export type {ChartPoint} from 'domain/charts/types';

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import Svg, {Path, Rect} from 'react-native-svg';
 
+import {LOGO_PATHS} from 'domain/theme/logo';
 import {THEMES} from 'src/theme';
 
 /** The app's mark: a bolt above the furrows of a field. It is the same in both modes. */
@@ -9,14 +10,8 @@ export function Logo({size = 64}: {size?: number}): ReactElement {
   return (
     <Svg width={size} height={size} viewBox="0 0 64 64" role="img" aria-label="Fieldwatt">
       <Rect width={64} height={64} rx={18} fill={tones.accent.fill} />
-      <Path d="M36 9 20 29h10l-2 13 16-20H34z" fill={text.onAccent} />
-      <Path
-        d="M14 48q18-6 36 0M20 55q12-4 24 0"
-        fill="none"
-        stroke={text.onAccent}
-        strokeWidth={3}
-        strokeLinecap="round"
-      />
+      <Path d={LOGO_PATHS.bolt} fill={text.onAccent} />
+      <Path d={LOGO_PATHS.furrows} fill="none" stroke={text.onAccent} strokeWidth={3} strokeLinecap="round" />
     </Svg>
   );
 }

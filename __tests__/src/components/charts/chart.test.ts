@@ -1,8 +1,8 @@
+import {calculateValueDomain, listTimeTicks} from 'domain/charts/axes';
+import {buildShortfallPath} from 'domain/charts/geometry';
 import {formatPower} from 'domain/format/units';
 import {DAY_MS, HOUR_MS} from 'domain/time';
-import {calculateValueDomain, listTimeTicks} from 'src/components/charts/axes';
 import {describeChart} from 'src/components/charts/describeChart';
-import {buildShortfallPath} from 'src/components/charts/geometry';
 
 const KOLKATA = [{from: 0, offsetMin: 330}];
 const END = Date.parse('2026-06-16T11:07:00Z');

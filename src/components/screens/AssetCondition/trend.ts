@@ -1,3 +1,4 @@
+import type {ChartPoint} from 'domain/charts/types';
 import type {DateRange} from 'domain/energy/periods';
 import {groupBy} from 'domain/groupBy';
 import {calculateMedian} from 'domain/statistics';
@@ -10,7 +11,6 @@ import {
   type TimeRange,
   type UtcOffsets,
 } from 'domain/time';
-import type {ChartPoint} from 'src/components/charts/types';
 
 /** A chart has a point for each day, week or 30 days, whichever keeps it below about 100 points. */
 const BUCKET_SIZES = [

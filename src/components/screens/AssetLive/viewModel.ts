@@ -12,13 +12,13 @@ import {formatPower, toPowerQuantity} from 'domain/format/units';
 import {isPerformanceSource} from 'domain/models/expectedPower';
 import {METRICS, type Metric} from 'domain/readings/metrics';
 import type {Site} from 'domain/sites/types';
+import type {Tone} from 'domain/theme/colors';
 import {
   describeDirection,
   getDisplayedPowerKw,
   MIN_FLOW_KW,
   type AssetState,
 } from 'src/components/monitoring/assetState';
-import type {Tone} from 'src/theme/colors';
 import {formatAge, isCurrent, type DataTime} from 'src/utils/freshness';
 
 export interface PowerViewModel {

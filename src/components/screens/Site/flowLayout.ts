@@ -1,4 +1,4 @@
-import type {Position} from 'src/components/charts/types';
+import type {Position} from 'domain/charts/types';
 
 export const NODE_SIZE = 46;
 export const NODE_COLUMN_WIDTH = 124;

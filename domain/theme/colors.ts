@@ -1,3 +1,5 @@
+import type {AssetType} from 'domain/assets/types';
+
 export type ColorMode = 'dark' | 'light';
 
 /** What a colour means. The asset types have their own; `info` also stands for meters and the grid. */
@@ -14,6 +16,17 @@ export type Tone =
   | 'ok'
   | 'warning'
   | 'fault';
+
+export const ASSET_TONES: Record<AssetType, Tone> = {
+  solar: 'solar',
+  wind: 'wind',
+  hydro: 'hydro',
+  battery: 'battery',
+  ev_charger: 'ev_charger',
+  heat_pump: 'heat_pump',
+  meter: 'info',
+  component: 'neutral',
+};
 
 export interface ToneColors {
   /** Dots, bars and areas. Never text. */
