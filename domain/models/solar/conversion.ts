@@ -8,12 +8,12 @@ const SYSTEM_EFFICIENCY = 0.86;
 const NOMINAL_INVERTER_EFFICIENCY = 0.96;
 const REFERENCE_INVERTER_EFFICIENCY = 0.9637;
 
-/** King, Boyson and Kratochvil (2004), equation 11, for an open rack of glass and polymer modules. */
+/** King, Boyson and Kratochvil (2004), for an open rack of glass and polymer modules. */
 export function calculateModuleTempC(poaWM2: number, ambientTempC: number, windSpeedMS: number): number {
   return ambientTempC + poaWM2 * Math.exp(-3.56 - 0.075 * windSpeedMS);
 }
 
-/** King, Boyson and Kratochvil (2004), equation 12. */
+/** King, Boyson and Kratochvil (2004). */
 export function calculateCellTempC(poaWM2: number, moduleTempC: number): number {
   return moduleTempC + (3 * poaWM2) / REFERENCE_IRRADIANCE_W_M2;
 }

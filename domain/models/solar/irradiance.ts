@@ -7,7 +7,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 const SOLAR_CONSTANT_W_M2 = 1366.1;
 const GROUND_ALBEDO = 0.2;
 
-/** Perez et al. (1990), table 6: circumsolar and horizon brightening for each class of sky clearness. */
+/** Perez et al. (1990): circumsolar and horizon brightening for each class of sky clearness. */
 const PEREZ_SKY_CLASSES = [
   {minClearness: 6.2, circumsolar: [0.678, -0.327, -0.25], horizon: [0.156, -1.377, 0.251]},
   {minClearness: 4.5, circumsolar: [1.06, -1.6, -0.359], horizon: [0.264, -1.127, 0.131]},
@@ -84,7 +84,7 @@ export function calculateIncidenceCosine({tiltDeg, azimuthDeg}: ArrayOrientation
   return clamp(vertical + horizontal, 0, 1);
 }
 
-/** Diffuse sky irradiance on a tilted plane in W/m². Perez et al. (1990), equation 9. */
+/** Diffuse sky irradiance on a tilted plane in W/m². Perez et al. (1990). */
 function calculateSkyDiffuse(
   sky: SkyIrradiance,
   array: ArrayOrientation,
