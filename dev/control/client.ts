@@ -4,7 +4,7 @@ import type {MetricValues} from 'dev/demo/types';
 import {getOrigin, type Endpoints} from 'dev/endpoints';
 import type {Metric} from 'domain/readings/metrics';
 
-import type {DataSource, ReceivedMail} from './types';
+import type {DataSource, ReceivedMail, SiteLocation} from './types';
 
 /** Calls the control server. It runs in Node, in the browser and on a phone. */
 export class ControlClient {
@@ -40,6 +40,11 @@ export class ControlClient {
   /** Lists the data sources of the organisations that `userId` belongs to. */
   listDataSources(userId: string): Promise<DataSource[]> {
     return this.sendRequest('GET', `data-sources/${encodeURIComponent(userId)}`);
+  }
+
+  /** Lists the sites of the organisations that `userId` belongs to. */
+  listSites(userId: string): Promise<SiteLocation[]> {
+    return this.sendRequest('GET', `sites/${encodeURIComponent(userId)}`);
   }
 
   sendReading(source: DataSource, metric: Metric, value: number): Promise<IngestReply> {

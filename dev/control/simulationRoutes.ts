@@ -8,7 +8,7 @@ import {DAY_MS} from 'domain/time';
 import {getAssetCollection, getSiteCollection} from 'functions/src/collections';
 
 import type {Simulation} from './simulation';
-import type {DataSource} from './types';
+import type {DataSource, SiteLocation} from './types';
 
 const durationSchema = number()
   .label('durationMs')
@@ -30,7 +30,27 @@ async function listDataSources(firestore: Firestore, orgId: string): Promise<Dat
     .sort((first, second) => first.label.localeCompare(second.label));
 }
 
-/** The control routes behind the panel's clock and readings. */
+async function listSites(firestore: Firestore, orgId: string): Promise<SiteLocation[]> {
+  const sites = await getSiteCollection(firestore, orgId)
+    .select('id', 'name', 'lat', 'lng', 'geofenceRadiusM', 'qrCode')
+    .get();
+  return sites.docs
+    .map(site => site.data() as SiteLocation)
+    .sort((first, second) => first.name.localeCompare(second.name));
+}
+
+async function listForUser<Item>(
+  firestore: Firestore,
+  userId: string,
+  listForOrganisation: (firestore: Firestore, orgId: string) => Promise<Item[]>,
+): Promise<Item[]> {
+  const members = await firestore.collectionGroup('members').where('userId', '==', userId).get();
+  return (
+    await Promise.all(members.docs.map(member => listForOrganisation(firestore, member.get('orgId'))))
+  ).flat();
+}
+
+/** The control routes behind the panel's clock, readings and sites. */
 export function createSimulationRoutes(services: DevServices, simulation: Simulation): Router {
   const {firestore, clock} = services.context;
   return Router()
@@ -39,14 +59,10 @@ export function createSimulationRoutes(services: DevServices, simulation: Simula
       response.json(null);
     })
     .get('/control/data-sources/:userId', async (request, response) => {
-      const members = await firestore
-        .collectionGroup('members')
-        .where('userId', '==', request.params.userId)
-        .get();
-      const sources = await Promise.all(
-        members.docs.map(member => listDataSources(firestore, member.get('orgId'))),
-      );
-      response.json(sources.flat());
+      response.json(await listForUser(firestore, request.params.userId, listDataSources));
+    })
+    .get('/control/sites/:userId', async (request, response) => {
+      response.json(await listForUser(firestore, request.params.userId, listSites));
     })
     .post('/control/readings', async (request, response) => {
       const {source, metric, value} = request.body;

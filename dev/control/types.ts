@@ -1,3 +1,4 @@
+import type {Site} from 'domain/sites/types';
 import type {EpochMs} from 'domain/time';
 
 export interface ReceivedMail {
@@ -12,6 +13,8 @@ export interface ReceivedMail {
   headers: Record<string, string>;
   attachments: {filename: string; sizeBytes: number}[];
 }
+
+export type SiteLocation = Pick<Site, 'id' | 'name' | 'lat' | 'lng' | 'geofenceRadiusM' | 'qrCode'>;
 
 /** An asset that has a data source ID. */
 export interface DataSource {

@@ -6,6 +6,7 @@ import {getMemberCollection} from 'functions/src/collections';
 import {createOrganisation} from 'functions/src/members/createOrganisation';
 
 import {runManagerCommand} from './runCommand';
+import {seedVisits} from './seedVisits';
 import type {DemoServices} from './services';
 import {sendSimulatedReadings} from './simulator';
 import {DEMO_SITES} from './sites';
@@ -65,6 +66,7 @@ export async function seedDemo(services: DemoServices): Promise<void> {
   for (const site of DEMO_SITES) {
     await seedSite(services, site);
   }
+  await seedVisits(services);
   const now = services.context.clock.now();
   await sendSimulatedReadings(services, {start: now - HISTORY_MS, end: now});
   await services.runDueTasks();

@@ -6,12 +6,14 @@ import {blockRequests} from 'dev/blockRequests';
 import {getClockTime} from 'dev/clockState';
 import {ControlClient} from 'dev/control/client';
 import {createDevBackend} from 'dev/createDevBackend';
+import {DEMO_SITES} from 'dev/demo/sites';
 import {DEMO_ENGINEER} from 'dev/demo/testLogins';
 import type {Endpoints} from 'dev/endpoints';
 import {createFakeClock} from 'dev/fakes/clock';
 import {App} from 'src/App';
 
 import {createPreviewDevice} from './device';
+import {persistInSession} from './persistInSession';
 import {PHONE_READY_EVENT} from './previewPhone';
 import {SystemBars} from './SystemBars';
 
@@ -39,9 +41,12 @@ async function startPhone(): Promise<void> {
   const device = createPreviewDevice({
     clock,
     isOnline: sessionStorage.getItem(OFFLINE_KEY) !== 'true',
+    position: {lat: DEMO_SITES[0].lat, lng: DEMO_SITES[0].lng},
     singleSignOnEmail: DEMO_ENGINEER.email,
   });
   device.connectivity.subscribe(isOnline => sessionStorage.setItem(OFFLINE_KEY, String(!isOnline)));
+  persistInSession('preview-location', device.location.state, ['position', 'accuracyM', 'isReporting']);
+  persistInSession('preview-permissions', device.permissions.state, ['statuses', 'promptAnswer']);
   let isAuthReachable = true;
   blockRequests(PREVIEW_ENDPOINTS, {
     isOnline: device.connectivity.isOnline,

@@ -1,6 +1,6 @@
 import {formatDuration, formatRecentTime} from 'domain/format/dates';
 import {formatNumber} from 'domain/format/numbers';
-import {HOUR_MS, MINUTE_MS, SECOND_MS, type EpochMs} from 'domain/time';
+import {getLocalDate, HOUR_MS, MINUTE_MS, SECOND_MS, type EpochMs} from 'domain/time';
 import type {CheckInMethod, Visit} from 'domain/visits/types';
 import {getVisitUtcOffsets} from 'domain/visits/visit';
 import type {IconName, Tone} from 'src/theme';
@@ -60,8 +60,10 @@ export function formatDistance(distanceM: number): string {
 
 /** "9 Jan, 14:05 · 1 h 20 min" */
 export function describeVisitTime(visit: Visit, now: EpochMs): string {
-  const start = formatRecentTime(getVisitUtcOffsets(visit), visit.checkInAt, now);
+  const utcOffsets = getVisitUtcOffsets(visit);
+  const start = formatRecentTime(utcOffsets, visit.checkInAt, now);
+  const isToday = getLocalDate(utcOffsets, visit.checkInAt) === getLocalDate(utcOffsets, now);
   return visit.state === 'active'
     ? `Since ${start}`
-    : `${start} · ${formatDuration(getElapsedMs(visit, now))}`;
+    : `${isToday ? 'Today, ' : ''}${start} · ${formatDuration(getElapsedMs(visit, now))}`;
 }

@@ -88,22 +88,17 @@ export function createVisit(
   visit: Visit,
   fix: LocationFix | null,
 ): Promise<void> {
-  return runTransaction(
-    backend.firestore,
-    async transaction => {
-      const visitRef = getVisitRef(backend, visit.id);
-      if ((await transaction.get(visitRef)).exists()) {
-        return;
-      }
-      transaction.set(visitRef, visit);
-      if (fix !== null) {
-        const point = buildRoutePoint(visit.id, CHECK_IN_POINT_ID, fix);
-        transaction.set(doc(getRouteCollection(backend, visit.id), point.id), point);
-      }
-    },
-    // The queue does the retrying.
-    {maxAttempts: 1},
-  );
+  return runTransaction(backend.firestore, async transaction => {
+    const visitRef = getVisitRef(backend, visit.id);
+    if ((await transaction.get(visitRef)).exists()) {
+      return;
+    }
+    transaction.set(visitRef, visit);
+    if (fix !== null) {
+      const point = buildRoutePoint(visit.id, CHECK_IN_POINT_ID, fix);
+      transaction.set(doc(getRouteCollection(backend, visit.id), point.id), point);
+    }
+  });
 }
 
 export function updateVisitProgress(

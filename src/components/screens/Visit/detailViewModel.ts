@@ -2,6 +2,7 @@ import {formatDateTime, formatDuration, formatRecentTime, formatTime} from 'doma
 import type {Quantity} from 'domain/format/numbers';
 import {DAY_MS, HOUR_MS, MINUTE_MS, type EpochMs} from 'domain/time';
 import {OVERDUE_DELAY_MS, TRACKING_TIMEOUT_MS} from 'domain/visits/limits';
+import type {LocationFix} from 'domain/visits/locationFix';
 import type {Visit, VisitEvent} from 'domain/visits/types';
 import {getVisitUtcOffsets} from 'domain/visits/visit';
 import type {Stat, TimelineEvent} from 'src/components/common';
@@ -17,7 +18,7 @@ const EVENT_TEXTS: Record<VisitEvent['type'], EventText> = {
     icon: 'alarm',
     tone: 'fault',
     title: 'Overdue, managers alerted',
-    detail: `No check-out ${formatDuration(OVERDUE_DELAY_MS)} after the planned end`,
+    detail: `${formatDuration(OVERDUE_DELAY_MS)} past the planned end`,
   },
   overdue_corrected: {
     icon: 'history',
@@ -120,4 +121,9 @@ export function buildTimeline(visit: Visit): TimelineEvent[] {
 
 export function describeCheckInTime(visit: Visit): string {
   return formatDateTime(getVisitUtcOffsets(visit), visit.checkInAt);
+}
+
+export function describeLastPoint(visit: Visit, {ts, lat, lng}: LocationFix): string {
+  const time = formatRecentTime(getVisitUtcOffsets(visit), ts, visit.checkInAt);
+  return `Last position at ${time}: ${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }

@@ -26,7 +26,7 @@ export const METHOD_OPTIONS: Option<CheckInMethod>[] = [
 
 export const METHOD_HINTS: Record<CheckInMethod, string> = {
   qr: 'Scan the Fieldwatt code that’s put up on the site.',
-  proximity: 'Your position shows that you’re on the site.',
+  proximity: 'Check in from within the circle on the map.',
   none: 'The visit will be marked unverified.',
 };
 
@@ -79,7 +79,7 @@ export function describePosition(geofence: Geofence, fix: LocationFix | null): P
       icon: 'location-searching',
       tone: 'neutral',
       title: 'Finding your position…',
-      detail: 'It’s quickest outdoors, with location switched on.',
+      detail: 'It’s quickest outdoors.',
       refusal: 'Waiting for your position',
     };
   }

@@ -1,33 +1,17 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 
-import {ChipRow, DataBoundary, EmptyState, IconButton, OptionSheet, Screen} from 'src/components/common';
+import {ChipRow, DataBoundary, EmptyState, IconButton, Screen} from 'src/components/common';
 import {VisitList} from 'src/components/visits/VisitList';
 import {useIsManager} from 'src/hooks/useIsManager';
 import {useOrganisation} from 'src/hooks/useOrganisation';
-import {useSites} from 'src/hooks/useSites';
 import {useOrganisationActiveVisits, usePagedVisits} from 'src/hooks/useVisits';
+
+import {SitePicker} from './SitePicker';
 
 const FILTER_OPTIONS = [
   {value: false, label: 'Everyone'},
   {value: true, label: 'Mine'},
 ];
-
-function SitePicker({onClose}: {onClose(): void}): ReactElement {
-  const navigation = useNavigation();
-  const options = (useSites().data ?? [])
-    .map(({id, name}) => ({value: id, label: name, icon: 'place' as const}))
-    .sort((first, second) => first.label.localeCompare(second.label));
-  return (
-    <OptionSheet
-      isVisible
-      title="Which site are you visiting?"
-      options={options}
-      onSelect={siteId => navigation.navigate('VisitStart', {siteId})}
-      onClose={onClose}
-    />
-  );
-}
 
 export function VisitsScreen(): ReactElement {
   const {userId, organisationName} = useOrganisation().member;

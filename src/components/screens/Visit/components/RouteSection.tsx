@@ -1,20 +1,30 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
 import type {LocationFix} from 'domain/visits/locationFix';
 import type {Visit} from 'domain/visits/types';
-import {Card, DataBoundary, Notice, SectionLabel, Skeleton} from 'src/components/common';
+import {Card, DataBoundary, Notice, SectionLabel, Skeleton, Text} from 'src/components/common';
 import {VISIT_MAP_HEIGHT, VisitMap} from 'src/components/visits/VisitMap';
 import {useRoute} from 'src/hooks/useVisits';
 import {useTrackerState} from 'src/hooks/useVisitTracker';
+import {SPACING} from 'src/theme';
+
+import {describeLastPoint} from '../detailViewModel';
 
 function RouteMap({visit, route}: {visit: Visit; route: LocationFix[]}): ReactElement {
   if (route.length === 0) {
     return <Notice tone="neutral" icon="location-off" message="There are no positions for this visit." />;
   }
-  const currentPosition = visit.state === 'active' ? route[route.length - 1] : null;
+  // Without a check-out, the last position is where to start looking for the user.
+  const lastPoint = visit.state === 'completed' ? null : route[route.length - 1];
   return (
     <Card padding="none">
-      <VisitMap geofence={visit.geofence} route={route} currentPosition={currentPosition} />
+      <VisitMap geofence={visit.geofence} route={route} currentPosition={lastPoint} />
+      {lastPoint && (
+        <Text variant="caption" color="secondary" selectable style={styles.caption}>
+          {describeLastPoint(visit, lastPoint)}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -37,3 +47,5 @@ export function RouteSection({visit}: {visit: Visit}): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({caption: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md}});

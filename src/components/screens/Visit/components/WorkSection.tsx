@@ -11,16 +11,16 @@ export function WorkSection({visit: {workDone, assetNames}}: {visit: Visit}): Re
         <Text color={workDone === '' ? 'secondary' : 'primary'} selectable>
           {workDone === '' ? 'No summary has been written.' : workDone}
         </Text>
-        {assetNames.length > 0 && (
-          <Row gap="sm" align="flex-start">
+        {assetNames.map((name, index) => (
+          <Row key={index} gap="sm" align="flex-start">
             <Icon name="build" size={18} color="accent" />
             <Stack isFlexible>
               <Text variant="bodySmall" weight="medium" color="secondary">
-                {assetNames.join(' · ')}
+                {name}
               </Text>
             </Stack>
           </Row>
-        )}
+        ))}
       </Card>
     </>
   );

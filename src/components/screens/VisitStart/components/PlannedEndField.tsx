@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {formatDuration, formatTime} from 'domain/format/dates';
 import type {EpochMs, UtcOffsets} from 'domain/time';
@@ -6,11 +7,12 @@ import {OVERDUE_DELAY_MS} from 'domain/visits/limits';
 import {ChipRow, FieldFrame, PickerInput, Stack} from 'src/components/common';
 import {useDevice} from 'src/device';
 import {usePhoneUtcOffsets} from 'src/hooks/usePhoneUtcOffsets';
+import {SPACING} from 'src/theme';
 import {describeSiteTime} from 'src/utils/freshness';
 
 import {DURATION_OPTIONS, formatPlannedEnd, resolvePlannedEnd, type PlannedEnd} from '../viewModel';
 
-const HINT = `If you’re still checked in ${formatDuration(OVERDUE_DELAY_MS)} later, your managers are alerted.`;
+const HINT = `Managers are alerted if you overrun by ${formatDuration(OVERDUE_DELAY_MS)}.`;
 
 interface PlannedEndFieldProps {
   utcOffsets: UtcOffsets;
@@ -26,7 +28,7 @@ export function PlannedEndField({utcOffsets, now, value, onChange}: PlannedEndFi
   const time = resolvePlannedEnd(value, utcOffsets, now);
   return (
     <FieldFrame label="Planned end" hint={siteTimeNote ? `${siteTimeNote}. ${HINT}` : HINT}>
-      <Stack>
+      <Stack style={styles.controls}>
         <PickerInput
           label="Planned end"
           text={formatPlannedEnd(utcOffsets, time, now)}
@@ -49,3 +51,5 @@ export function PlannedEndField({utcOffsets, now, value, onChange}: PlannedEndFi
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({controls: {paddingBottom: SPACING.xs}});
