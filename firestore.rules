@@ -54,6 +54,37 @@ service cloud.firestore {
       allow list: if isUser(resource.data.userId);
     }
 
+    // Notification preferences. An absent field has its default, and only the server writes pushToken.
+    match /users/{userId} {
+      function isTimeOfDay(value) {
+        return value is string && value.matches('([01][0-9]|2[0-3]):[0-5][0-9]');
+      }
+
+      function hasValidQuietHours(start, end) {
+        return (start == null && end == null) || (isTimeOfDay(start) && isTimeOfDay(end) && start != end);
+      }
+
+      function isValidChange(data, storedData) {
+        return data.diff(storedData).affectedKeys()
+            .hasOnly(['info', 'warning', 'critical', 'minEmailSeverity', 'quietStart', 'quietEnd', 'timezone'])
+          && data.get('info', true) is bool
+          && data.get('warning', true) is bool
+          && data.get('critical', true) is bool
+          && data.get('minEmailSeverity', null) in [null, 'info', 'warning', 'critical']
+          && hasValidQuietHours(data.get('quietStart', null), data.get('quietEnd', null))
+          && isText(data.get('timezone', 'UTC'), 1, 64);
+      }
+
+      allow get: if isUser(userId);
+      allow create: if isUser(userId) && isValidChange(request.resource.data, {});
+      allow update: if isUser(userId) && isValidChange(request.resource.data, resource.data);
+
+      match /notifications/{notificationId} {
+        allow read: if isUser(userId);
+        allow update: if isUser(userId) && changesOnly(['displayedAt']) && request.resource.data.displayedAt is number;
+      }
+    }
+
     match /organisations/{orgId} {
       allow get: if isMember(orgId);
 

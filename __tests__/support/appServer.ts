@@ -2,12 +2,13 @@ import {FIXED_START_TIME} from 'dev/clockState';
 import {ControlClient} from 'dev/control/client';
 import {getOrigin, PROJECT_ID} from 'dev/endpoints';
 import {connectDevServices} from 'dev/functions/devServices';
+import {PushLog} from 'dev/functions/pushLog';
 import {getDiskMediaStore} from 'dev/functions/diskMediaStore';
 
 import {registerCleanup} from './cleanup';
 import {clearEmulatorData, getTestEnvironment} from './emulators';
 
-/** Erases the data and e-mails of the project that the Functions emulator serves, and fixes its clock. */
+/** Erases the data, e-mails and pushes of the project that the Functions emulator serves, and fixes its clock. */
 export async function resetAppServer({startTime = FIXED_START_TIME} = {}) {
   const environment = getTestEnvironment();
   const control = new ControlClient(getOrigin(environment, 'control'));
@@ -16,8 +17,10 @@ export async function resetAppServer({startTime = FIXED_START_TIME} = {}) {
   await clearEmulatorData(PROJECT_ID);
   await control.clearMails();
   getDiskMediaStore(services.context).setFaults({});
+  const pushLog = new PushLog(environment.dataDirectory);
+  pushLog.clear();
   services.clock.setState({fixedTime: startTime});
-  return {...services, environment, listMails: () => control.listMails()};
+  return {...services, environment, pushLog, listMails: () => control.listMails()};
 }
 
 export type AppServer = Awaited<ReturnType<typeof resetAppServer>>;

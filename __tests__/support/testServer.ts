@@ -7,6 +7,7 @@ import {FIXED_START_TIME} from 'dev/clockState';
 import {startSmtpInbox} from 'dev/control/smtpInbox';
 import {getFunctionsUrl} from 'dev/endpoints';
 import {createDevContext} from 'dev/functions/createDevContext';
+import {PushLog} from 'dev/functions/pushLog';
 import {processDueTasks} from 'functions/src/processDueTasks';
 
 import {registerCleanup} from './cleanup';
@@ -35,10 +36,11 @@ export async function createTestServer({startTime = FIXED_START_TIME} = {}) {
   const app = initializeApp({projectId}, projectId);
   const clock = createManualClock(startTime);
   const inbox = await startSmtpInbox(clock, environment.host, 0);
+  const dataDirectory = path.join(environment.dataDirectory, projectId);
   const context = createDevContext({
     app,
     clock,
-    dataDirectory: path.join(environment.dataDirectory, projectId),
+    dataDirectory,
     functionsUrl: getFunctionsUrl(environment),
     smtpAddress: inbox.address,
   });
@@ -48,7 +50,8 @@ export async function createTestServer({startTime = FIXED_START_TIME} = {}) {
     await deleteApp(app);
     await clearEmulatorData(projectId);
   });
-  return {projectId, context, clock, inbox, runDueTasks: () => processDueTasks(context)};
+  const pushLog = new PushLog(dataDirectory);
+  return {projectId, context, clock, inbox, pushLog, runDueTasks: () => processDueTasks(context)};
 }
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;

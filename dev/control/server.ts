@@ -4,15 +4,17 @@ import express, {type ErrorRequestHandler, type Router} from 'express';
 
 import {getPort} from 'dev/endpoints';
 import type {DevEnvironment} from 'dev/environment';
+import {PushLog} from 'dev/functions/pushLog';
 import {SharedClock} from 'dev/functions/sharedClock';
 
+import {createPushRoutes} from './pushRoutes';
 import {startSmtpInbox} from './smtpInbox';
 
 const sendError: ErrorRequestHandler = (error: Error, _request, response, _next) => {
   response.status(500).type('text').send(error.message);
 };
 
-/** Starts the SMTP server and the HTTP server for the clock, the e-mails and the routes of `router`. */
+/** Starts the SMTP server and the HTTP server for the clock, e-mails, pushes and the routes of `router`. */
 export async function startControlServer(environment: DevEnvironment, router: Router): Promise<void> {
   const clock = new SharedClock(environment.dataDirectory);
   const inbox = await startSmtpInbox(clock, environment.host, getPort(environment, 'smtp'));
@@ -30,6 +32,7 @@ export async function startControlServer(environment: DevEnvironment, router: Ro
       inbox.isRefusing = request.body.isRefusing === true;
       response.json(null);
     })
+    .use(createPushRoutes(new PushLog(environment.dataDirectory)))
     .use(router)
     .use(sendError)
     .listen(getPort(environment, 'control'), environment.host);

@@ -7,8 +7,11 @@ import {getFirestore} from 'firebase-admin/firestore';
 import type {ServerClock, ServerContext} from 'functions/src/context';
 import {createSmtpMailer} from 'functions/src/mail/mailer';
 import {MediaUrlSigner} from 'functions/src/media/urlSigner';
+import {InboxPushService} from 'functions/src/notifications/inboxPushService';
 
 import {DiskMediaStore} from './diskMediaStore';
+import {FakePushService} from './fakePushService';
+import {PushLog} from './pushLog';
 
 export interface DevContextOptions {
   app: App;
@@ -28,14 +31,20 @@ export function createDevContext({
   functionsUrl,
   smtpAddress,
 }: DevContextOptions): ServerContext {
+  const firestore = getFirestore(app);
   const mediaUrlSigner = new MediaUrlSigner(functionsUrl, 'development-secret', clock);
   return {
     auth: getAuth(app),
     clock,
-    firestore: getFirestore(app),
+    firestore,
     functionsUrl,
     mailer: createSmtpMailer(`smtp://${smtpAddress}`, 'no-reply@fieldwatt.test'),
     mediaStore: new DiskMediaStore(path.join(dataDirectory, 'media'), mediaUrlSigner),
     mediaUrlSigner,
+    pushService: new FakePushService(
+      new InboxPushService(firestore, clock),
+      new PushLog(dataDirectory),
+      clock,
+    ),
   };
 }

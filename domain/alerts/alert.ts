@@ -1,4 +1,5 @@
 import type {ExpectationSource} from 'domain/assets/types';
+import type {NotificationChannel} from 'domain/notifications/preferences';
 import type {EpochMs} from 'domain/time';
 
 import type {AlertRuleSettings, Severity} from './types';
@@ -37,6 +38,12 @@ export interface AlertEvent {
   ts: EpochMs;
   /** Null for the server. */
   actor: AlertActor | null;
+}
+
+/** A notification that the push service or the SMTP server accepted. */
+export interface AlertDelivery {
+  userId: string;
+  channel: NotificationChannel;
 }
 
 /** The measurement at which an alert opened. */
@@ -90,6 +97,7 @@ export interface Alert {
   note: string | null;
   /** In the order in which they were recorded. */
   events: AlertEvent[];
+  deliveries: AlertDelivery[];
 }
 
 /** What an asset's document holds of each of its unresolved alerts. */

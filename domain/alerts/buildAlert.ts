@@ -35,5 +35,6 @@ export function buildAlert(draft: AlertDraft): Alert {
     resolution: null,
     note: null,
     events: [{type: 'opened', ts: draft.openedAt, actor: null}],
+    deliveries: [],
   };
 }

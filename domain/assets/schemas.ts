@@ -19,7 +19,7 @@ import {
 } from './types';
 
 const MAX_POWER_KW = 10_000_000;
-const MAX_OFFLINE_TIMEOUT_MIN = 7 * 24 * 60;
+export const MAX_OFFLINE_TIMEOUT_MIN = 7 * 24 * 60;
 const MAX_SOURCE_ID_LENGTH = 128;
 
 /** The settings that a new asset may leave as they are, except that a meter needs a `meterRole`. */

@@ -5,6 +5,7 @@ import {calibrationCommands} from './calibration';
 import type {InputOf, ResultOf} from './definition';
 import {ingestKeyCommands} from './ingestKeys';
 import {memberCommands} from './members';
+import {notificationCommands} from './notifications';
 import {siteCommands} from './sites';
 import {visitCommands} from './visits';
 
@@ -17,6 +18,7 @@ export const commandDefinitions = {
   ...calibrationCommands,
   ...ingestKeyCommands,
   ...memberCommands,
+  ...notificationCommands,
   ...siteCommands,
   ...visitCommands,
 };

@@ -6,6 +6,7 @@ import type {EpochMs} from 'domain/time';
 import type {Mailer} from './mail/mailer';
 import type {MediaStore} from './media/mediaStore';
 import type {MediaUrlSigner} from './media/urlSigner';
+import type {PushService} from './notifications/pushService';
 
 export interface ServerClock {
   now(): EpochMs;
@@ -21,4 +22,5 @@ export interface ServerContext {
   mailer: Mailer;
   mediaStore: MediaStore;
   mediaUrlSigner: MediaUrlSigner;
+  pushService: PushService;
 }

@@ -9,6 +9,7 @@ import {createFunctions} from './createFunctions';
 import {createSmtpMailer} from './mail/mailer';
 import {FirestoreMediaStore} from './media/firestoreMediaStore';
 import {MediaUrlSigner} from './media/urlSigner';
+import {InboxPushService} from './notifications/inboxPushService';
 
 const region = defineString('REGION', {description: 'The region of the functions, such as europe-west1'});
 const functionsUrl = defineString('FUNCTIONS_URL', {
@@ -28,17 +29,18 @@ function requireValue(parameter: {name: string; value(): string}): string {
 
 function createContext(): ServerContext {
   const app = initializeApp();
-  const mediaUrlSigner = new MediaUrlSigner(requireValue(functionsUrl), requireValue(mediaUrlSecret), {
-    now: Date.now,
-  });
+  const clock = {now: Date.now};
+  const firestore = getFirestore(app);
+  const mediaUrlSigner = new MediaUrlSigner(requireValue(functionsUrl), requireValue(mediaUrlSecret), clock);
   return {
     auth: getAuth(app),
-    clock: {now: Date.now},
-    firestore: getFirestore(app),
+    clock,
+    firestore,
     functionsUrl: requireValue(functionsUrl),
     mailer: createSmtpMailer(requireValue(smtpUrl), requireValue(mailSender)),
-    mediaStore: new FirestoreMediaStore(getFirestore(app), mediaUrlSigner),
+    mediaStore: new FirestoreMediaStore(firestore, mediaUrlSigner),
     mediaUrlSigner,
+    pushService: new InboxPushService(firestore, clock),
   };
 }
 

@@ -1,14 +1,90 @@
-import {useCallback} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 
 import type {Alert} from 'domain/alerts/alert';
-import {observeAlert} from 'src/networking/alerts';
+import type {AlertRule} from 'domain/alerts/rule';
+import {
+  observeAlert,
+  observeAlertRules,
+  observeAlerts,
+  observeAssetAlerts,
+  type AlertFilter,
+} from 'src/networking/alerts';
 
-import {useLiveDocument, type LiveData} from './useLiveData';
+import {useLiveDocument, useLiveList, type LiveData} from './useLiveData';
+
+export const ALERT_PAGE_SIZE = 25;
+/** The tab's badge shows "99+" from here. */
+const MAX_COUNTED_ALERT_COUNT = 100;
 
 export function useAlert(alertId: string): LiveData<Alert | null> {
   return useLiveDocument<Alert>(
     'alerts',
     alertId,
     useCallback((backend, observer) => observeAlert(backend, alertId, observer), [alertId]),
+  );
+}
+
+/** Newest first. Lists of one filter but different lengths need their own `listName` in the cache. */
+export function useAlerts(
+  listName: string,
+  {isResolved, severity, siteId}: AlertFilter,
+  maxCount: number,
+): LiveData<Alert[]> {
+  return useLiveList<Alert>(
+    'alerts',
+    [listName, isResolved, severity, siteId].join('/'),
+    useCallback(
+      (backend, observer) => observeAlerts(backend, {isResolved, severity, siteId}, maxCount, observer),
+      [isResolved, severity, siteId, maxCount],
+    ),
+  );
+}
+
+/** The organisation's unresolved alerts. Counting them also keeps them on the phone for offline use. */
+export function useOpenAlertCount(): number {
+  const filter = {isResolved: false, severity: null, siteId: null};
+  return useAlerts('count', filter, MAX_COUNTED_ALERT_COUNT).data?.length ?? 0;
+}
+
+/** Open and closed, newest first. */
+export function useAssetAlerts(assetId: string, maxCount: number): LiveData<Alert[]> {
+  return useLiveList<Alert>(
+    'alerts',
+    `asset/${assetId}`,
+    useCallback(
+      (backend, observer) => observeAssetAlerts(backend, assetId, maxCount, observer),
+      [assetId, maxCount],
+    ),
+  );
+}
+
+export interface AlertPaging {
+  maxCount: number;
+  /** Does nothing while the list is shorter than `maxCount`: it is then complete, or still loading. */
+  loadNextPage(loadedCount: number): void;
+}
+
+/** The limit of a list that grows as it is scrolled. A new `listKey` returns to the first page. */
+export function useAlertPaging(listKey: string): AlertPaging {
+  const [paging, setPaging] = useState({listKey, maxCount: ALERT_PAGE_SIZE});
+  const maxCount = paging.listKey === listKey ? paging.maxCount : ALERT_PAGE_SIZE;
+  return useMemo(
+    () => ({
+      maxCount,
+      loadNextPage(loadedCount) {
+        if (loadedCount >= maxCount) {
+          setPaging({listKey, maxCount: maxCount + ALERT_PAGE_SIZE});
+        }
+      },
+    }),
+    [listKey, maxCount],
+  );
+}
+
+export function useAlertRules(assetId: string): LiveData<AlertRule[]> {
+  return useLiveList<AlertRule>(
+    'alertRules',
+    assetId,
+    useCallback((backend, observer) => observeAlertRules(backend, assetId, observer), [assetId]),
   );
 }

@@ -3,10 +3,12 @@ import type {ReactElement} from 'react';
 
 import {ReadOnlyNotice} from 'src/components/account/ReadOnlyNotice';
 import {createTabOptions, TabBar} from 'src/components/common';
+import {AlertsScreen} from 'src/components/screens/Alerts';
 import {PortfolioScreen} from 'src/components/screens/Portfolio';
 import {SettingsScreen} from 'src/components/screens/Settings';
 import {VisitsScreen} from 'src/components/screens/Visits';
 import {VisitBar} from 'src/components/visits/VisitBar';
+import {useOpenAlertCount} from 'src/hooks/useAlerts';
 import {useHasFieldRole} from 'src/hooks/useHasFieldRole';
 
 import type {MainTabParamList} from './types';
@@ -29,12 +31,18 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 
 export function MainTabs(): ReactElement {
   const hasFieldRole = useHasFieldRole();
+  const openAlertCount = useOpenAlertCount();
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
       <Tab.Screen
         name="Portfolio"
         component={PortfolioScreen}
         options={createTabOptions('Portfolio', 'space-dashboard')}
+      />
+      <Tab.Screen
+        name="Alerts"
+        component={AlertsScreen}
+        options={createTabOptions('Alerts', 'notifications', openAlertCount)}
       />
       {hasFieldRole && (
         <Tab.Screen

@@ -1,14 +1,19 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 
+import {AlertScreen} from 'src/components/screens/Alert';
+import {AlertRuleEditScreen} from 'src/components/screens/AlertRuleEdit';
+import {AlertRulesScreen} from 'src/components/screens/AlertRules';
 import {AssetDetailScreen} from 'src/components/screens/AssetDetail';
 import {AssetEditScreen} from 'src/components/screens/AssetEdit';
 import {DataSourcesScreen} from 'src/components/screens/DataSources';
 import {EmailCodeScreen} from 'src/components/screens/EmailCode';
 import {InviteMemberScreen} from 'src/components/screens/InviteMember';
 import {MembersScreen} from 'src/components/screens/Members';
+import {NotificationPreferencesScreen} from 'src/components/screens/NotificationPreferences';
 import {PasswordScreen} from 'src/components/screens/Password';
 import {SiteScreen} from 'src/components/screens/Site';
+import {SiteAlertsScreen} from 'src/components/screens/SiteAlerts';
 import {SiteEditScreen} from 'src/components/screens/SiteEdit';
 import {SiteQrCodeScreen} from 'src/components/screens/SiteQrCode';
 import {SiteVisitsScreen} from 'src/components/screens/SiteVisits';
@@ -32,6 +37,11 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="SiteEdit" component={SiteEditScreen} />
       <Stack.Screen name="AssetEdit" component={AssetEditScreen} />
       <Stack.Screen name="DataSources" component={DataSourcesScreen} />
+      <Stack.Screen name="Alert" component={AlertScreen} getId={({params}) => params.alertId} />
+      <Stack.Screen name="SiteAlerts" component={SiteAlertsScreen} />
+      <Stack.Screen name="AlertRules" component={AlertRulesScreen} />
+      <Stack.Screen name="AlertRuleEdit" component={AlertRuleEditScreen} />
+      <Stack.Screen name="NotificationPreferences" component={NotificationPreferencesScreen} />
       <Stack.Screen name="SiteVisits" component={SiteVisitsScreen} />
       <Stack.Screen name="SiteQrCode" component={SiteQrCodeScreen} />
       <Stack.Screen name="VisitStart" component={VisitStartScreen} />

@@ -11,6 +11,7 @@ import {OrganisationProvider} from './OrganisationProvider';
 import {RootStack} from './RootStack';
 import {ThemedNavigationContainer} from './ThemedNavigationContainer';
 import {useAccessChangeToasts} from './useAccessChangeToasts';
+import {useNotifications} from './useNotifications';
 import {useScreenOpener} from './useScreenOpener';
 
 /** Stays mounted while one user is signed in, whichever organisation they have open. */
@@ -18,8 +19,9 @@ export function SignedInRouter({account}: {account: Account}): ReactElement {
   const membershipSync = useMembershipSync(account.userId);
   const member = useSession(selectActiveMember);
   const demotionCount = useSession(state => state.demotionCount);
-  const {navigationRef, dispatchPendingAction} = useScreenOpener();
+  const {navigationRef, openScreen, dispatchPendingAction} = useScreenOpener();
   useAccessChangeToasts();
+  useNotifications(account.userId, openScreen);
 
   if (member === undefined) {
     return <NoOrganisationScreen account={account} membershipSync={membershipSync} />;

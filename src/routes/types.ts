@@ -14,6 +14,7 @@ export type SignedOutStackParamList = {
 
 export type MainTabParamList = {
   Portfolio: undefined;
+  Alerts: undefined;
   Visits: undefined;
   Settings: undefined;
 };
@@ -21,6 +22,7 @@ export type MainTabParamList = {
 export type AssetTabParamList = {
   Live: undefined;
   Condition: undefined;
+  AssetAlerts: undefined;
 };
 
 export type RootStackParamList = {
@@ -30,6 +32,11 @@ export type RootStackParamList = {
   SiteEdit: {siteId?: string} | undefined;
   AssetEdit: {siteId: string; assetId?: string; parentId?: string};
   DataSources: {siteId: string};
+  Alert: {alertId: string};
+  SiteAlerts: {siteId: string};
+  AlertRules: {assetId: string};
+  AlertRuleEdit: {assetId: string; ruleId?: string};
+  NotificationPreferences: undefined;
   SiteVisits: {siteId: string};
   SiteQrCode: {siteId: string};
   VisitStart: {siteId: string; alertId?: string};

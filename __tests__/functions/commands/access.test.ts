@@ -15,6 +15,8 @@ const EXPECTED_CALLERS = {
   redeemSignInCode: EVERYONE,
   deleteAccount: SIGNED_IN_USERS,
   claimInvitations: SIGNED_IN_USERS,
+  registerPushToken: SIGNED_IN_USERS,
+  sendTestAlert: MEMBERS,
 
   inviteMember: MANAGERS,
   resendInvitation: MANAGERS,

@@ -4,6 +4,8 @@ import type {Alert, AlertActor, AlertEvent, AlertResolution} from 'domain/alerts
 import type {EpochMs} from 'domain/time';
 import type {ServerContext} from 'functions/src/context';
 import type {DocumentWriter} from 'functions/src/documentWriter';
+import {enqueueJob} from 'functions/src/jobs/job';
+import {notifyMembersJob} from 'functions/src/notifications/notifyMembersJob';
 
 import {getAlertCollection} from './collections';
 
@@ -32,11 +34,15 @@ export async function findUnresolvedAlert(
 }
 
 /**
- * Adds a new alert to `writer`; every alert opens here. The caller ensures that its key has no unresolved
- * alert: by a precondition on the asset that lists it, or else by `findUnresolvedAlert`.
+ * Adds a new alert and its notification to `writer`; every alert opens here. The caller ensures that its key
+ * has no unresolved alert: by a precondition on the asset that lists it, or else by `findUnresolvedAlert`.
  */
-export function openAlert({firestore}: ServerContext, writer: DocumentWriter, alert: Alert): void {
-  writer.create(getAlertCollection(firestore, alert.orgId).doc(alert.id), alert);
+export function openAlert(context: ServerContext, writer: DocumentWriter, alert: Alert): void {
+  const {id, orgId, groupId, kind, visitUser} = alert;
+  writer.create(getAlertCollection(context.firestore, orgId).doc(id), alert);
+  if (groupId === id) {
+    enqueueJob(context, writer, notifyMembersJob, {id, orgId, kind, visitUser});
+  }
 }
 
 /** Adds the resolution of an unresolved alert to `writer`; every alert is resolved here. */

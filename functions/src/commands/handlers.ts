@@ -6,6 +6,7 @@ import {assetCommandHandlers} from 'functions/src/assets/commands';
 import {calibrationCommandHandlers} from 'functions/src/calibration/commands';
 import {ingestKeyCommandHandlers} from 'functions/src/ingest/keyCommands';
 import {memberCommandHandlers} from 'functions/src/members/commands';
+import {notificationCommandHandlers} from 'functions/src/notifications/commands';
 import {siteCommandHandlers} from 'functions/src/sites/commands';
 import {visitCommandHandlers} from 'functions/src/visits/commands';
 
@@ -19,6 +20,7 @@ export const commandHandlers: CommandHandlers<typeof commandDefinitions> = {
   ...calibrationCommandHandlers,
   ...ingestKeyCommandHandlers,
   ...memberCommandHandlers,
+  ...notificationCommandHandlers,
   ...siteCommandHandlers,
   ...visitCommandHandlers,
 };

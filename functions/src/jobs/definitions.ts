@@ -2,6 +2,8 @@ import {deleteUserDataJob} from 'functions/src/accounts/deleteUserDataJob';
 import {calibrateAssetsJob} from 'functions/src/calibration/calibrateAssets';
 import {purgeAssetsJob} from 'functions/src/deletion/purgeAssets';
 import {purgeSiteJob} from 'functions/src/deletion/purgeSite';
+import {deliverAlertJob} from 'functions/src/notifications/deliverAlertJob';
+import {notifyMembersJob} from 'functions/src/notifications/notifyMembersJob';
 import {samplePortfolioJob} from 'functions/src/rollups/portfolio';
 import {rollUpSiteJob} from 'functions/src/rollups/runRollups';
 
@@ -10,6 +12,8 @@ import type {JobDefinition} from './job';
 export const jobDefinitions: JobDefinition<unknown>[] = [
   calibrateAssetsJob,
   deleteUserDataJob,
+  deliverAlertJob,
+  notifyMembersJob,
   purgeAssetsJob,
   purgeSiteJob,
   rollUpSiteJob,

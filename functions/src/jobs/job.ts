@@ -12,11 +12,16 @@ export interface Job {
   attemptCount: number;
 }
 
+/** Returned by a job that cannot do its work yet. It runs again at `runAt`, with all its attempts. */
+export interface Postponement {
+  runAt: EpochMs;
+}
+
 /** A job runs at least once, so `run` must give the same result when it is repeated. */
 export interface JobDefinition<Payload> {
   type: string;
   maxAttemptCount: number;
-  run(context: ServerContext, payload: Payload): Promise<void>;
+  run(context: ServerContext, payload: Payload): Promise<Postponement | void>;
   /** Called in place of `run` once the attempts are used up. */
   handleFailure?(context: ServerContext, payload: Payload): Promise<void>;
 }

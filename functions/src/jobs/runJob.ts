@@ -6,7 +6,7 @@ import type {ServerContext} from 'functions/src/context';
 import {isWriteConflict} from 'functions/src/writeConflict';
 
 import {jobDefinitions} from './definitions';
-import {getJobCollection, JOB_LEASE_MS, type Job} from './job';
+import {getJobCollection, JOB_LEASE_MS, type Job, type Postponement} from './job';
 
 const MAX_RETRY_DELAY_MS = HOUR_MS;
 const DUE_JOB_PAGE_SIZE = 20;
@@ -37,17 +37,20 @@ async function acquireLease(
   }
 }
 
-async function executeAttempt(context: ServerContext, job: Job, attemptCount: number): Promise<void> {
+async function executeAttempt(
+  context: ServerContext,
+  job: Job,
+  attemptCount: number,
+): Promise<Postponement | void> {
   const definition = jobDefinitions.find(({type}) => type === job.type);
   if (definition === undefined) {
     throw new Error(`No job definition has type "${job.type}"`);
   }
   if (attemptCount <= definition.maxAttemptCount) {
-    await definition.run(context, job.payload);
-  } else {
-    logger.error(`Job of type "${job.type}" failed ${definition.maxAttemptCount} times and is discarded`);
-    await definition.handleFailure?.(context, job.payload);
+    return definition.run(context, job.payload);
   }
+  logger.error(`Job of type "${job.type}" failed ${definition.maxAttemptCount} times and is discarded`);
+  await definition.handleFailure?.(context, job.payload);
 }
 
 async function runJobIfDue(context: ServerContext, snapshot: DocumentSnapshot<Job>): Promise<void> {
@@ -60,8 +63,8 @@ async function runJobIfDue(context: ServerContext, snapshot: DocumentSnapshot<Jo
     return;
   }
   try {
-    await executeAttempt(context, job, attemptCount);
-    await snapshot.ref.delete();
+    const postponement = await executeAttempt(context, job, attemptCount);
+    await (postponement ? snapshot.ref.update({...postponement, attemptCount: 0}) : snapshot.ref.delete());
   } catch (error) {
     logger.warn(`Attempt ${attemptCount} of job ${snapshot.id} (${job.type}) failed`, error);
     await snapshot.ref.update({runAt: context.clock.now() + getRetryDelayMs(attemptCount)});

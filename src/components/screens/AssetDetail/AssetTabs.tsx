@@ -2,9 +2,12 @@ import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigatio
 import type {ReactElement} from 'react';
 
 import {createTabOptions, TabBar} from 'src/components/common';
+import {AssetAlertsScreen} from 'src/components/screens/AssetAlerts';
 import {AssetConditionScreen} from 'src/components/screens/AssetCondition';
 import {AssetLiveScreen} from 'src/components/screens/AssetLive';
 import type {AssetTabParamList} from 'src/routes/types';
+
+import {useAssetScope} from './AssetTabScreen';
 
 const Tab = createBottomTabNavigator<AssetTabParamList>();
 
@@ -13,6 +16,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 export function AssetTabs(): ReactElement {
+  const openAlertCount = useAssetScope().asset.unresolvedAlerts.length;
   // Back leaves the asset from any tab.
   return (
     <Tab.Navigator backBehavior="none" screenOptions={{headerShown: false}} tabBar={renderTabBar}>
@@ -21,6 +25,11 @@ export function AssetTabs(): ReactElement {
         name="Condition"
         component={AssetConditionScreen}
         options={createTabOptions('Condition', 'monitor-heart')}
+      />
+      <Tab.Screen
+        name="AssetAlerts"
+        component={AssetAlertsScreen}
+        options={createTabOptions('Alerts', 'notifications', openAlertCount)}
       />
     </Tab.Navigator>
   );

@@ -26,7 +26,7 @@ export interface SummaryViewModel {
   generation: Quantity;
   performance: string | null;
   shares: {type: GeneratorType; powerKw: number; label: string}[];
-  figures: {label: string; quantity: Quantity}[];
+  figures: {label: string; quantity: Quantity; opensAlerts?: boolean}[];
   offlineNote: string | null;
   accessibilityLabel: string;
 }
@@ -101,6 +101,7 @@ export function buildSummary(
     {label: 'Consumption', quantity: toPowerQuantity(sumSites(({power}) => power.consumptionKw))},
     {
       label: 'Open alerts',
+      opensAlerts: true,
       quantity: {value: formatNumber(sumSites(({openAlertCount}) => openAlertCount)), unit: ''},
     },
   ];

@@ -8,6 +8,7 @@ import {useOrganisation} from 'src/hooks/useOrganisation';
 
 import {AccountSection} from './components/AccountSection';
 import {AppearanceSection} from './components/AppearanceSection';
+import {NotificationsSection} from './components/NotificationsSection';
 import {OrganisationSection} from './components/OrganisationSection';
 import {ProfileCard} from './components/ProfileCard';
 
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
     <Screen isRoot title="Settings" subtitle={member.organisationName}>
       <ProfileCard />
       <OrganisationSection />
+      <NotificationsSection />
       <AppearanceSection />
       <AccountSection />
       <SignOutButton />

@@ -18,6 +18,7 @@ import {useIsManager} from 'src/hooks/useIsManager';
 import {useSite} from 'src/hooks/useSites';
 import type {RootScreenProps} from 'src/routes/types';
 
+import {AlertsSection} from './components/AlertsSection';
 import {AssetsSection} from './components/AssetsSection';
 import {EnergyFlowCard} from './components/EnergyFlowCard';
 import {EnergySection} from './components/EnergySection';
@@ -78,6 +79,7 @@ export function SiteScreen({navigation, route}: RootScreenProps<'Site'>): ReactE
             <>
               {hasReadings && <EnergyFlowCard site={site} isLive={Boolean(freshness?.isLive)} />}
               {!hasReadings && site.summary.assetCount > 0 && <ConnectSourceCard siteId={siteId} />}
+              {site.summary.openAlertCount > 0 && <AlertsSection site={site} />}
               <AssetsSection site={site} />
               {hasReadings && <EnergySection site={site} now={time.now} />}
               <LocationSection site={site} />

@@ -1,8 +1,18 @@
+import {useNavigation} from '@react-navigation/native';
 import {useId, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
-import {QuantityText, Row, Stack, StatusDot, StatusLine, Text} from 'src/components/common';
+import {
+  Icon,
+  PressableScale,
+  QuantityText,
+  Row,
+  Stack,
+  StatusDot,
+  StatusLine,
+  Text,
+} from 'src/components/common';
 import {createThemedStyles, RADII, SPACING, useTheme} from 'src/theme';
 
 import type {SummaryViewModel} from '../viewModel';
@@ -51,6 +61,31 @@ function SourceShares({shares}: Pick<SummaryViewModel, 'shares'>): ReactElement 
   );
 }
 
+function SummaryFigure({label, quantity, opensAlerts}: SummaryViewModel['figures'][number]): ReactElement {
+  const navigation = useNavigation();
+  const content = (
+    <>
+      <Text variant="caption" color="onSummaryMuted">
+        {label}
+      </Text>
+      <Row gap="none">
+        <QuantityText quantity={quantity} variant="subheading" color="onSummary" unitColor="onSummaryMuted" />
+        {opensAlerts && <Icon name="chevron-right" size={20} color="onSummaryMuted" />}
+      </Row>
+    </>
+  );
+  return opensAlerts ? (
+    <PressableScale
+      aria-label={label}
+      hitSlop={SPACING.sm}
+      onPress={() => navigation.navigate('Main', {screen: 'Alerts'})}>
+      {content}
+    </PressableScale>
+  ) : (
+    <View>{content}</View>
+  );
+}
+
 export function SummaryCard({summary}: {summary: SummaryViewModel}): ReactElement {
   const styles = useStyles();
   return (
@@ -88,18 +123,8 @@ export function SummaryCard({summary}: {summary: SummaryViewModel}): ReactElemen
         <StatusLine status="offline" label={summary.offlineNote} color="onSummaryMuted" />
       )}
       <Row wraps justify="space-between" gap="sm" style={styles.figures}>
-        {summary.figures.map(({label, quantity}) => (
-          <View key={label}>
-            <Text variant="caption" color="onSummaryMuted">
-              {label}
-            </Text>
-            <QuantityText
-              quantity={quantity}
-              variant="subheading"
-              color="onSummary"
-              unitColor="onSummaryMuted"
-            />
-          </View>
+        {summary.figures.map(figure => (
+          <SummaryFigure key={figure.label} {...figure} />
         ))}
       </Row>
     </View>
