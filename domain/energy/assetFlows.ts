@@ -1,6 +1,13 @@
 import type {AssetSettings} from 'domain/assets/types';
-import {ENERGY_METRICS, type EnergyMetric} from 'domain/readings/mergeSamples';
-import type {Metric, Sample, Series, SeriesByMetric} from 'domain/readings/metrics';
+import {ENERGY_METRICS} from 'domain/readings/mergeSamples';
+import {
+  INTERVAL_METRIC_BY_COUNTER,
+  type CounterMetric,
+  type Metric,
+  type Sample,
+  type Series,
+  type SeriesByMetric,
+} from 'domain/readings/metrics';
 import {unpackMetrics, type ReadingDay} from 'domain/readings/readingDay';
 import {toSamples} from 'domain/readings/series';
 import type {EpochMs, UtcOffsets} from 'domain/time';
@@ -15,7 +22,7 @@ import {combineSteps, mapSteps, overlaySteps, type StepFunction} from './steps';
 const FLOW_METRICS: readonly Metric[] = ['power_kw', 'consumption_kw', ...ENERGY_METRICS];
 
 /** The counters of each direction, best first. Import and export are seen from the asset. */
-const COUNTER_METRICS: Record<FlowKind, {forward: EnergyMetric[]; reverse: EnergyMetric[]}> = {
+const COUNTER_METRICS: Record<FlowKind, {forward: CounterMetric[]; reverse: CounterMetric[]}> = {
   generation: {forward: ['energy_kwh', 'export_energy_kwh'], reverse: []},
   load: {forward: ['energy_kwh', 'import_energy_kwh'], reverse: []},
   consumption: {forward: ['energy_kwh', 'import_energy_kwh'], reverse: []},
@@ -48,7 +55,10 @@ export function isConsumer(flow: FlowKind | null): boolean {
   return flow === 'load' || flow === 'consumption';
 }
 
-function listCounterMetrics({asset, flow}: FlowSource, direction: 'forward' | 'reverse'): EnergyMetric[] {
+export function listCounterMetrics(
+  {asset, flow}: FlowSource,
+  direction: 'forward' | 'reverse',
+): CounterMetric[] {
   const metrics = COUNTER_METRICS[flow ?? 'load'][direction];
   // The import and export counters of an inverter are the grid's, not its own output.
   return flow === 'generation' && asset.type !== 'meter' ? metrics.slice(0, 1) : metrics;
@@ -70,7 +80,7 @@ function evaluateCounter(
   return {steps: spreadCounterRuns(runs), meterReadings: runs};
 }
 
-/** Each direction comes from its counter, and from the measured power wherever no counter covers it. */
+/** Each direction comes from imported energy, else from its counter, and else from the measured power. */
 export function calculateAssetFlows(
   source: FlowSource,
   series: SeriesByMetric,
@@ -82,12 +92,16 @@ export function calculateAssetFlows(
     isConsumer(source.flow) ? reportedConsumption : [],
   );
   const [forward, reverse] = (['forward', 'reverse'] as const).map(direction => {
-    const counters = listCounterMetrics(source, direction)
+    const metrics = listCounterMetrics(source, direction);
+    const importedSteps = metrics
+      .flatMap(metric => series[INTERVAL_METRIC_BY_COUNTER[metric]] ?? [])
+      .map(intervalSeries => spreadIntervalEnergy(intervalSeries, source.utcOffsets));
+    const counters = metrics
       .flatMap(metric => series[metric] ?? [])
       .map(counterSeries => evaluateCounter(source, counterSeries, meterReplacementTimes));
     const directedPower = mapSteps(power, kw => Math.max(0, direction === 'forward' ? kw : -kw));
     return {
-      steps: overlaySteps(...counters.map(({steps}) => steps), directedPower),
+      steps: overlaySteps(...importedSteps, ...counters.map(({steps}) => steps), directedPower),
       meterReadings: counters[0]?.meterReadings ?? [],
     };
   });

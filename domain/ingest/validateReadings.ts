@@ -26,6 +26,9 @@ const VALUE_LIMITS: Record<Metric, ValueLimit> = {
   energy_kwh: ENERGY_LIMIT,
   import_energy_kwh: ENERGY_LIMIT,
   export_energy_kwh: ENERGY_LIMIT,
+  interval_energy_kwh: ENERGY_LIMIT,
+  interval_import_energy_kwh: ENERGY_LIMIT,
+  interval_export_energy_kwh: ENERGY_LIMIT,
   temp_c: {min: -90, max: 1000},
   ambient_temp_c: {min: -90, max: 70},
   // A heat pump's efficiency is its coefficient of performance, in percent.
@@ -39,7 +42,7 @@ const VALUE_LIMITS: Record<Metric, ValueLimit> = {
   flow_m3_s: {min: 0, max: 1e6},
 };
 
-function getTimeRejection(ts: EpochMs, now: EpochMs): string | null {
+export function getTimeRejection(ts: EpochMs, now: EpochMs): string | null {
   if (ts < EARLIEST_READING_TIME) {
     return 'The time is before the year 2000. Check the logger’s clock.';
   }
@@ -49,7 +52,10 @@ function getTimeRejection(ts: EpochMs, now: EpochMs): string | null {
   return null;
 }
 
-function getValueRejection({metric, value}: Reading, capacityKw: number): string | null {
+export function getValueRejection(
+  {metric, value}: Pick<Reading, 'metric' | 'value'>,
+  capacityKw: number,
+): string | null {
   if (!Number.isFinite(value)) {
     return `${metric} must be a finite number.`;
   }

@@ -1,14 +1,20 @@
 import type {CounterKind} from 'domain/assets/types';
 import {floorTime, MINUTE_MS, SECOND_MS, type EpochMs} from 'domain/time';
 
-import type {Metric, Sample} from './metrics';
+import {INTERVAL_METRICS, isCounterMetric, isIntervalMetric, type Metric, type Sample} from './metrics';
 
 export const ENERGY_METRICS = [
   'energy_kwh',
   'import_energy_kwh',
   'export_energy_kwh',
+  ...INTERVAL_METRICS,
 ] as const satisfies readonly Metric[];
 export type EnergyMetric = (typeof ENERGY_METRICS)[number];
+
+/** Returns how `metric` counts on an asset whose setting is `assetCounterKind`. */
+export function getCounterKind(metric: EnergyMetric, assetCounterKind: CounterKind): CounterKind {
+  return isIntervalMetric(metric) ? 'interval' : assetCounterKind;
+}
 
 /** One sample every 10 s and a margin. With every metric at its limit, a day still fits a Firestore document. */
 export const MAX_SAMPLES_PER_DAY = 10_000;
@@ -33,7 +39,7 @@ export function isLatestOfMinute({ts}: Timed, index: number, items: readonly Tim
 }
 
 function selectStoredSamples(samples: Sample[], metric: Metric, counterKind: CounterKind): Sample[] {
-  if (counterKind === 'interval' && ENERGY_METRICS.some(energyMetric => energyMetric === metric)) {
+  if (counterKind === 'interval' && isCounterMetric(metric)) {
     return samples;
   }
   if (metric === 'fault_code') {

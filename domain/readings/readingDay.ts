@@ -2,7 +2,7 @@ import type {CounterKind} from 'domain/assets/types';
 import {getUtcDayStart, MINUTE_MS, type EpochMs, type IsoDate} from 'domain/time';
 
 import {ENERGY_METRICS, isLatestOfMinute, mergeByTime, mergeSamples, type EnergyMetric} from './mergeSamples';
-import {METRICS, type Metric, type Sample, type Series, type SeriesByMetric} from './metrics';
+import {STORED_METRICS, type Metric, type Sample, type Series, type SeriesByMetric} from './metrics';
 import {
   areBytesEqual,
   assertFormatVersion,
@@ -91,7 +91,7 @@ export function unpackMetric(days: readonly ReadingDay[], metric: Metric): Serie
 /** A metric without samples is absent from the result. */
 export function unpackMetrics(
   days: readonly ReadingDay[],
-  metrics: readonly Metric[] = METRICS,
+  metrics: readonly Metric[] = STORED_METRICS,
 ): SeriesByMetric {
   const storedMetrics = metrics.filter(metric => days.some(({series}) => series[metric]));
   return Object.fromEntries(storedMetrics.map(metric => [metric, unpackMetric(days, metric)]));
@@ -115,7 +115,7 @@ export function mergeReadingDay(
   let overflowSamples: Sample[] = [];
   let rollupDueAt = Infinity;
 
-  for (const metric of METRICS) {
+  for (const metric of STORED_METRICS) {
     const incoming = samples[metric];
     if (!incoming?.length) {
       continue;

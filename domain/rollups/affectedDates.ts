@@ -1,6 +1,6 @@
 import type {Asset} from 'domain/assets/types';
 import {CONTEXT_SAMPLE_COUNT, MAX_ENERGY_INTERVAL_MS} from 'domain/energy/sampleSteps';
-import {ENERGY_METRICS} from 'domain/readings/mergeSamples';
+import {ENERGY_METRICS, getCounterKind} from 'domain/readings/mergeSamples';
 import {unpackMetric, type ReadingDay} from 'domain/readings/readingDay';
 import {
   addDays,
@@ -49,11 +49,12 @@ export function listCounterReach(
 ): TimeRange[] {
   const start = getUtcDayStart(chunk[0]);
   const end = getUtcDayStart(chunk[chunk.length - 1]) + DAY_MS - 1;
-  const isInterval = asset.counterKind === 'interval';
-  return (asset.counterKind === 'daily' ? [] : ENERGY_METRICS).flatMap(metric => {
+  return ENERGY_METRICS.flatMap(metric => {
+    const counterKind = getCounterKind(metric, asset.counterKind);
+    const isInterval = counterKind === 'interval';
     const series = unpackMetric(days, metric);
     const times = series.times.filter((_, index) => isInterval || series.values[index] > 0);
-    if (times.length === 0) {
+    if (counterKind === 'daily' || times.length === 0) {
       return [];
     }
     const earlierTimes = times.filter(ts => ts < start).slice(-CONTEXT_SAMPLE_COUNT);

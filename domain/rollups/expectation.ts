@@ -39,7 +39,12 @@ function getPlaneIrradiance(asset: Asset, site: Site, ts: EpochMs, inputs: Model
 /** Returns the times at which the output is known: on each day those of the power, or else the counter's. */
 function listOutputTimes(series: SeriesByMetric, range: TimeRange): EpochMs[] {
   const coveredDayStarts = new Set<EpochMs>();
-  const times = [series.power_kw, series.energy_kwh, series.consumption_kw].flatMap(candidate => {
+  const times = [
+    series.power_kw,
+    series.energy_kwh,
+    series.interval_energy_kwh,
+    series.consumption_kw,
+  ].flatMap(candidate => {
     const newTimes = (candidate?.times ?? []).filter(
       ts => isInRange(range, ts) && !coveredDayStarts.has(floorTime(ts, DAY_MS)),
     );

@@ -2,7 +2,7 @@ import type {Firestore, Query} from 'firebase-admin/firestore';
 
 import type {Asset} from 'domain/assets/types';
 import {CONTEXT_SAMPLE_COUNT, MAX_ENERGY_INTERVAL_MS} from 'domain/energy/sampleSteps';
-import {ENERGY_METRICS, type EnergyMetric} from 'domain/readings/mergeSamples';
+import {ENERGY_METRICS, getCounterKind, type EnergyMetric} from 'domain/readings/mergeSamples';
 import type {SeriesByMetric} from 'domain/readings/metrics';
 import {unpackMetric, unpackMetrics, type ReadingDay, type SeriesOwner} from 'domain/readings/readingDay';
 import {sliceSeries, toSamples} from 'domain/readings/series';
@@ -59,8 +59,13 @@ function listContextQueries(
   {days, dates, range}: DayWindow,
 ): Query<ReadingDay>[] {
   const latest = asset.latestSamples[metric];
-  const isInterval = asset.counterKind === 'interval';
-  if (latest === undefined || latest.ts < range.start - (isInterval ? MAX_ENERGY_INTERVAL_MS : 0)) {
+  const counterKind = getCounterKind(metric, asset.counterKind);
+  const isInterval = counterKind === 'interval';
+  if (
+    counterKind === 'daily' ||
+    latest === undefined ||
+    latest.ts < range.start - (isInterval ? MAX_ENERGY_INTERVAL_MS : 0)
+  ) {
     return [];
   }
   const [firstDate, lastDate] = [dates[0], dates[dates.length - 1]];
@@ -89,9 +94,6 @@ export async function readCounterContext(
   asset: Asset,
   window: DayWindow,
 ): Promise<ReadingDay[]> {
-  if (asset.counterKind === 'daily') {
-    return [];
-  }
   const queries = ENERGY_METRICS.flatMap(metric => listContextQueries(firestore, asset, metric, window));
   return (await Promise.all(queries.map(readDays))).flat();
 }
