@@ -1,9 +1,11 @@
 import path from 'node:path';
 
 import {getOrigin, PROJECT_ID, type Endpoints} from './endpoints';
+import {waitUntil} from './waitUntil';
 
 const DATABASE = `projects/${PROJECT_ID}/databases/(default)`;
 const EXPORT_NAME = 'firestore';
+const ERASE_TIMEOUT_MS = 10_000;
 
 async function callEmulator(method: string, url: string, body?: object): Promise<void> {
   const response = await fetch(url, {
@@ -22,10 +24,9 @@ function getProjectUrl(endpoints: Endpoints, service: 'auth' | 'firestore', proj
 
 /** Deletes every document and account of an emulated project. */
 export async function eraseProjectData(endpoints: Endpoints, projectId = PROJECT_ID): Promise<void> {
-  await callEmulator(
-    'DELETE',
-    `${getProjectUrl(endpoints, 'firestore', projectId)}/databases/(default)/documents`,
-  );
+  const documentsUrl = `${getProjectUrl(endpoints, 'firestore', projectId)}/databases/(default)/documents`;
+  // The emulator answers 500 when it reports the deletions to a listener that is just closing.
+  await waitUntil(() => callEmulator('DELETE', documentsUrl).then(() => true), {timeoutMs: ERASE_TIMEOUT_MS});
   await callEmulator('DELETE', `${getProjectUrl(endpoints, 'auth', projectId)}/accounts`);
 }
 

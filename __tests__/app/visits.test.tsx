@@ -81,6 +81,27 @@ it('field case: fixes that stop for 10 min raise tracking_lost, which reaches th
   expect(await listVisits()).toMatchObject([{state: 'active', checkOutReason: null}]);
 });
 
+it('corrects the server’s verdicts when a check-out made in time arrives late', async () => {
+  const {app, listAlerts, waitForVisit} = await openSiteAsEngineer();
+  await startVisit();
+  await waitForVisit(({verification}) => verification !== null);
+  await app.setOnline(false);
+  await app.advanceClock(HOUR_MS);
+  await checkOut();
+  await app.advanceClock(2 * HOUR_MS);
+  await waitForVisit(({state}) => state === 'overdue');
+
+  await app.setOnline(true);
+
+  await waitForVisit(({state}) => state === 'completed');
+  expect(await listAlerts()).toMatchObject([{state: 'resolved'}, {state: 'resolved'}]);
+  await pressButton('Skip the summary');
+  await pressButton(/^Visit, /);
+  expect(await screen.findByText('Overdue withdrawn')).toBeOnTheScreen();
+  expect(screen.getByText('Overdue, managers alerted')).toBeOnTheScreen();
+  expect(screen.getByText('Tracking alert withdrawn')).toBeOnTheScreen();
+});
+
 it('explains the location before the prompt, and after a refusal allows only an unverified visit', async () => {
   const {app, waitForVisit} = await openSiteAsEngineer({device: {permissions: {location: 'undetermined'}}});
   app.device.permissions.state.setState({promptAnswer: 'denied'});
