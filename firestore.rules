@@ -222,6 +222,53 @@ service cloud.firestore {
             && isValidPoint(request.resource.data, getVisitAfterWrite());
           allow update: if isVisitOwner() && changesOnly([]);
         }
+
+        match /logEntries/{entryId} {
+          function isValidEntry(entry) {
+            return hasExactly(entry, ['id', 'visitId', 'assetId', 'assetName', 'text', 'createdAt'])
+              && isId(entryId) && entry.id == entryId && entry.visitId == visitId
+              && (entry.assetId == null ? entry.assetName == null : isId(entry.assetId) && isText(entry.assetName, 1, 400))
+              && isText(entry.text, 0, 20000) && isTime(entry.createdAt);
+          }
+
+          allow read: if isMember(orgId);
+          allow create: if isVisitOwner() && isValidEntry(request.resource.data);
+          allow update: if isVisitOwner() && changesOnly([]);
+        }
+
+        // The media function sets `uploaded`, and deletes a record together with its file.
+        match /media/{mediaId} {
+          function isValidMedia(media) {
+            return hasExactly(media,
+                ['id', 'visitId', 'logEntryId', 'index', 'kind', 'storageKey', 'sizeBytes', 'durationSec', 'uploaded'])
+              && media.id == mediaId && media.visitId == visitId && isId(media.logEntryId)
+              && media.index is int && isBetween(media.index, 0, 19)
+              && mediaId == media.logEntryId + '_' + string(media.index)
+              && media.storageKey == ['logbook', orgId, visitId, mediaId].join('/')
+              && isBetween(media.sizeBytes, 1, 20000000)
+              && (media.kind == 'photo' ? media.durationSec == null
+                : media.kind == 'video' && isBetween(media.durationSec, 0, 60))
+              && media.uploaded == false
+              && existsAfter(/databases/$(database)/documents/organisations/$(orgId)/visits/$(visitId)/logEntries/$(media.logEntryId));
+          }
+
+          allow read: if isMember(orgId);
+          allow create: if isVisitOwner() && isValidMedia(request.resource.data);
+          allow update: if isVisitOwner() && changesOnly([]);
+        }
+      }
+
+      match /notes/{noteId} {
+        allow read: if isMember(orgId);
+      }
+
+      match /accessNotes/{noteId} {
+        allow read: if hasRole(orgId, ['engineer', 'manager']);
+      }
+
+      // A snapshot holds the access note of its time.
+      match /snapshots/{snapshotId} {
+        allow read: if hasRole(orgId, ['engineer', 'manager']);
       }
 
       // The settings of a site's keys. Their hashes are in /keyHashes, which nobody reads.

@@ -26,6 +26,9 @@ export function createLineSchema(maxLength: number): StringSchema<string> {
 
 export const nameSchema = createLineSchema(MAX_NAME_LENGTH).required('Enter a name.');
 
+/** A note or a log entry, which may be empty. */
+export const longTextSchema = string().defined().trim().max(20_000, 'Shorten this to 20,000 characters.');
+
 function isIsoDate(text: string): boolean {
   const dayStart = getUtcDayStart(text);
   return !Number.isNaN(dayStart) && getUtcDate(dayStart) === text;

@@ -5,6 +5,7 @@ import {calibrationCommands} from './calibration';
 import type {InputOf, ResultOf} from './definition';
 import {ingestKeyCommands} from './ingestKeys';
 import {memberCommands} from './members';
+import {notebookCommands} from './notebooks';
 import {notificationCommands} from './notifications';
 import {siteCommands} from './sites';
 import {visitCommands} from './visits';
@@ -18,6 +19,7 @@ export const commandDefinitions = {
   ...calibrationCommands,
   ...ingestKeyCommands,
   ...memberCommands,
+  ...notebookCommands,
   ...notificationCommands,
   ...siteCommands,
   ...visitCommands,

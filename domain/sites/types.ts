@@ -95,5 +95,7 @@ export interface Site extends SiteSettings {
   /** When the server next derives `utcOffsets` from the zone. */
   utcOffsetsRenewAt: EpochMs;
   summary: SiteSummary;
+  /** Rises with each change to the settings or notebooks of the site's assets. Phones prefetch by it. */
+  fieldDataRevision: number;
   createdAt: EpochMs;
 }

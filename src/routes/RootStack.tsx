@@ -9,18 +9,24 @@ import {AssetEditScreen} from 'src/components/screens/AssetEdit';
 import {DataSourcesScreen} from 'src/components/screens/DataSources';
 import {EmailCodeScreen} from 'src/components/screens/EmailCode';
 import {InviteMemberScreen} from 'src/components/screens/InviteMember';
+import {LogEntryEditScreen} from 'src/components/screens/LogEntryEdit';
+import {MediaViewerScreen} from 'src/components/screens/MediaViewer';
 import {MembersScreen} from 'src/components/screens/Members';
+import {NoteEditScreen} from 'src/components/screens/NoteEdit';
 import {NotificationPreferencesScreen} from 'src/components/screens/NotificationPreferences';
 import {PasswordScreen} from 'src/components/screens/Password';
 import {SiteScreen} from 'src/components/screens/Site';
 import {SiteAlertsScreen} from 'src/components/screens/SiteAlerts';
 import {SiteEditScreen} from 'src/components/screens/SiteEdit';
+import {SiteNotebooksScreen} from 'src/components/screens/SiteNotebooks';
 import {SiteQrCodeScreen} from 'src/components/screens/SiteQrCode';
 import {SiteVisitsScreen} from 'src/components/screens/SiteVisits';
 import {TourScreen} from 'src/components/screens/Tour';
+import {UnsentWorkScreen} from 'src/components/screens/UnsentWork';
 import {VisitScreen} from 'src/components/screens/Visit';
 import {VisitStartScreen} from 'src/components/screens/VisitStart';
 import {VisitSummaryScreen} from 'src/components/screens/VisitSummary';
+import {useFieldDataPrefetch} from 'src/hooks/useFieldDataPrefetch';
 
 import {MainTabs} from './MainTabs';
 import type {RootStackParamList} from './types';
@@ -29,6 +35,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** The screens of the open organisation. Each draws its own header. */
 export function RootStack(): ReactElement {
+  useFieldDataPrefetch();
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="Main" component={MainTabs} />
@@ -47,6 +54,11 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="VisitStart" component={VisitStartScreen} />
       <Stack.Screen name="Visit" component={VisitScreen} getId={({params}) => params.visitId} />
       <Stack.Screen name="VisitSummary" component={VisitSummaryScreen} getId={({params}) => params.visitId} />
+      <Stack.Screen name="LogEntryEdit" component={LogEntryEditScreen} />
+      <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+      <Stack.Screen name="SiteNotebooks" component={SiteNotebooksScreen} />
+      <Stack.Screen name="NoteEdit" component={NoteEditScreen} />
+      <Stack.Screen name="UnsentWork" component={UnsentWorkScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />

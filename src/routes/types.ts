@@ -1,6 +1,8 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {NoteSection} from 'domain/notebooks/types';
+
 export interface EmailCodeParams {
   /** A code has just been sent to this address. */
   email: string;
@@ -22,6 +24,8 @@ export type MainTabParamList = {
 export type AssetTabParamList = {
   Live: undefined;
   Condition: undefined;
+  Notebook: undefined;
+  History: undefined;
   AssetAlerts: undefined;
 };
 
@@ -42,6 +46,11 @@ export type RootStackParamList = {
   VisitStart: {siteId: string; alertId?: string};
   Visit: {visitId: string};
   VisitSummary: {visitId: string};
+  LogEntryEdit: {visitId: string};
+  MediaViewer: {visitId: string; mediaId: string};
+  SiteNotebooks: {siteId: string};
+  NoteEdit: {siteId: string; assetId: string; section: NoteSection; noteId?: string};
+  UnsentWork: undefined;
   Members: undefined;
   InviteMember: undefined;
   Password: undefined;

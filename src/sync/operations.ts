@@ -1,5 +1,7 @@
 import type {CommandInput, CommandName} from 'domain/commands';
 
+import type {LogbookOperation} from './logbook/operations';
+import type {NotebookOperation} from './notebooks/operations';
 import type {VisitOperation} from './visits/operations';
 
 export type CommandOperation = {
@@ -7,4 +9,4 @@ export type CommandOperation = {
 }[CommandName];
 
 /** What the queue can hold. It is stored as JSON, so a change to a shape needs a migration. */
-export type Operation = CommandOperation | VisitOperation;
+export type Operation = CommandOperation | LogbookOperation | NotebookOperation | VisitOperation;

@@ -4,6 +4,7 @@ import {sendCommand} from 'src/networking/commands';
 import {toAppError} from 'src/networking/errors';
 import {AppError} from 'src/utils/appError';
 
+import {sendLogbookOperation} from './logbook/operations';
 import type {Operation} from './operations';
 import type {QueueItem} from './queueItem';
 import type {SendItem} from './syncQueue';
@@ -20,11 +21,19 @@ export interface SenderContext {
 async function sendByKind(
   {backend, device, userId}: SenderContext,
   {id, orgId, operation}: QueueItem<Operation>,
-  _onProgress: (sentRatio: number) => void,
+  onProgress: (sentRatio: number) => void,
 ): Promise<void> {
   switch (operation.kind) {
     case 'command':
       await sendCommand(backend, {name: operation.name, input: operation.input, commandId: id, orgId});
+      break;
+    case 'logEntry':
+    case 'mediaUpload':
+    case 'mediaRemoval':
+      await sendLogbookOperation({...backend, orgId}, device.files, operation, onProgress);
+      break;
+    case 'notebookEdit':
+      await sendCommand(backend, {name: 'editNotebook', input: operation.edit, commandId: id, orgId});
       break;
     case 'visitCheckIn':
     case 'visitProgress':

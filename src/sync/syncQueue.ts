@@ -10,6 +10,7 @@ import {QueueStorage} from './queueStorage';
 
 /** An attempt fails after this long without a reply or progress. */
 export const ATTEMPT_TIMEOUT_MS = 60 * SECOND_MS;
+const MAX_SENT_ITEM_COUNT = 500;
 
 /**
  * Resolves once the server has confirmed the item, and rejects with an `AppError`; the kind `offline`
@@ -23,6 +24,8 @@ export type SendItem<Operation> = (
 export interface QueueState<Operation> {
   /** Everything that the server has not confirmed, oldest first. */
   items: QueueItem<Operation>[];
+  /** The latest confirmed items, in memory only. They bridge the time until a screen's data includes them. */
+  sentItems: QueueItem<Operation>[];
   progress: {itemId: string; sentRatio: number} | null;
 }
 
@@ -45,7 +48,11 @@ export class SyncQueue<Operation> {
     private readonly sendItem: SendItem<Operation>,
   ) {
     this.storage = new QueueStorage(device.storage, userId);
-    this.store = createStore<QueueState<Operation>>(() => ({items: this.storage.readAll(), progress: null}));
+    this.store = createStore<QueueState<Operation>>(() => ({
+      items: this.storage.readAll(),
+      sentItems: [],
+      progress: null,
+    }));
   }
 
   get items(): QueueItem<Operation>[] {
@@ -134,6 +141,7 @@ export class SyncQueue<Operation> {
   private recordSuccess(attempt: Attempt, item: QueueItem<Operation>): void {
     if (attempt === this.attempt) {
       this.endAttempt();
+      this.store.setState(({sentItems}) => ({sentItems: [...sentItems, item].slice(-MAX_SENT_ITEM_COUNT)}));
       this.removeItem(item);
       this.sendNextItem();
     }

@@ -33,6 +33,7 @@ const EXPECTED_CALLERS = {
   createAsset: MANAGERS,
   updateAsset: MANAGERS,
   deleteAsset: MANAGERS,
+  editNotebook: FIELD_MEMBERS,
 
   createIngestKey: MANAGERS,
   revokeIngestKey: MANAGERS,

@@ -8,7 +8,9 @@ import {scheduleCalibration} from 'functions/src/calibration/schedule';
 import {getAssetCollection} from 'functions/src/collections';
 import type {CommandHandlers} from 'functions/src/commands/handler';
 import {deleteAssets} from 'functions/src/deletion/purgeAssets';
+import {recordAssetEdit} from 'functions/src/notebooks/snapshots';
 import {requestSiteRollup} from 'functions/src/rollups/rollupState';
+import {markFieldDataChanged} from 'functions/src/sites/fieldDataRevision';
 import {readSite} from 'functions/src/sites/readSite';
 import {runSiteChange} from 'functions/src/sites/runSiteChange';
 
@@ -31,6 +33,7 @@ export const assetCommandHandlers: CommandHandlers<typeof assetCommands> = {
       const change = createAssetChange(asset);
       updateBuiltInRules({context, transaction, change}, null);
       transaction.create(assets.doc(assetId), change.asset);
+      markFieldDataChanged(context, transaction, asset);
       return siteId;
     }),
 
@@ -46,7 +49,9 @@ export const assetCommandHandlers: CommandHandlers<typeof assetCommands> = {
       if (asset.sourceId !== previousAsset.sourceId) {
         await assertUnusedSourceId({assets, transaction}, asset);
       }
+      await recordAssetEdit(context, transaction, previousAsset, asset);
       transaction.update(assets.doc(assetId), settings);
+      markFieldDataChanged(context, transaction, asset);
       if (asset.type !== previousAsset.type) {
         const change = createAssetChange(asset);
         updateBuiltInRules({context, transaction, change}, previousAsset.type);
@@ -71,6 +76,7 @@ export const assetCommandHandlers: CommandHandlers<typeof assetCommands> = {
         assetId,
       );
       deleteAssets(context, transaction, {orgId, siteId, assetIds: levels.flat()});
+      markFieldDataChanged(context, transaction, {orgId, siteId});
       requestSiteRollup(context, transaction, {orgId, siteId});
       return siteId;
     }),

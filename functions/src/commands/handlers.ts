@@ -6,6 +6,7 @@ import {assetCommandHandlers} from 'functions/src/assets/commands';
 import {calibrationCommandHandlers} from 'functions/src/calibration/commands';
 import {ingestKeyCommandHandlers} from 'functions/src/ingest/keyCommands';
 import {memberCommandHandlers} from 'functions/src/members/commands';
+import {notebookCommandHandlers} from 'functions/src/notebooks/commands';
 import {notificationCommandHandlers} from 'functions/src/notifications/commands';
 import {siteCommandHandlers} from 'functions/src/sites/commands';
 import {visitCommandHandlers} from 'functions/src/visits/commands';
@@ -20,6 +21,7 @@ export const commandHandlers: CommandHandlers<typeof commandDefinitions> = {
   ...calibrationCommandHandlers,
   ...ingestKeyCommandHandlers,
   ...memberCommandHandlers,
+  ...notebookCommandHandlers,
   ...notificationCommandHandlers,
   ...siteCommandHandlers,
   ...visitCommandHandlers,

@@ -4,6 +4,7 @@ import {purgeAssetAlerts} from 'functions/src/alerts/purgeAlerts';
 import {getAssetCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import {enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
+import {purgeNotebook} from 'functions/src/notebooks/purgeNotebook';
 
 import {MAX_PURGE_ATTEMPT_COUNT} from './deleteMatches';
 
@@ -22,6 +23,7 @@ interface DeletedAssets extends Omit<DeletedAsset, 'assetId'> {
 /** What goes with an asset, in running order. Each step may be repeated. Visits stay. */
 const PURGE_STEPS: ((context: ServerContext, asset: DeletedAsset) => Promise<unknown>)[] = [
   purgeAssetAlerts,
+  purgeNotebook,
   ({firestore}, {orgId, assetId}) =>
     firestore.recursiveDelete(getAssetCollection(firestore, orgId).doc(assetId)),
 ];

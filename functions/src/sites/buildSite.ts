@@ -22,5 +22,6 @@ export function buildSite(
     ...identity,
     ...buildSiteOffsets({timezone: settings.timezone, createdAt}, createdAt),
     summary: EMPTY_SITE_SUMMARY,
+    fieldDataRevision: 0,
   };
 }

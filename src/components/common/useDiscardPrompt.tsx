@@ -11,7 +11,7 @@ interface DiscardPrompt {
 }
 
 /** Asks before the screen is left, by button, gesture or Android's back, while `hasChanges` is true. */
-export function useDiscardPrompt(hasChanges: boolean): DiscardPrompt {
+export function useDiscardPrompt(hasChanges: boolean, onDiscard?: () => void): DiscardPrompt {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeavingAllowed = useRef(false);
@@ -40,6 +40,7 @@ export function useDiscardPrompt(hasChanges: boolean): DiscardPrompt {
         onConfirm={() => {
           setBlockedAction(null);
           if (blockedAction) {
+            onDiscard?.();
             navigation.dispatch(blockedAction);
           }
         }}

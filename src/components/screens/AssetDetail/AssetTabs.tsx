@@ -4,7 +4,9 @@ import type {ReactElement} from 'react';
 import {createTabOptions, TabBar} from 'src/components/common';
 import {AssetAlertsScreen} from 'src/components/screens/AssetAlerts';
 import {AssetConditionScreen} from 'src/components/screens/AssetCondition';
+import {AssetHistoryScreen} from 'src/components/screens/AssetHistory';
 import {AssetLiveScreen} from 'src/components/screens/AssetLive';
+import {AssetNotebookScreen} from 'src/components/screens/AssetNotebook';
 import type {AssetTabParamList} from 'src/routes/types';
 
 import {useAssetScope} from './AssetTabScreen';
@@ -27,9 +29,19 @@ export function AssetTabs(): ReactElement {
         options={createTabOptions('Condition', 'monitor-heart')}
       />
       <Tab.Screen
+        name="Notebook"
+        component={AssetNotebookScreen}
+        options={createTabOptions('Notebook', 'menu-book')}
+      />
+      <Tab.Screen
         name="AssetAlerts"
         component={AssetAlertsScreen}
         options={createTabOptions('Alerts', 'notifications', openAlertCount)}
+      />
+      <Tab.Screen
+        name="History"
+        component={AssetHistoryScreen}
+        options={createTabOptions('History', 'history')}
       />
     </Tab.Navigator>
   );

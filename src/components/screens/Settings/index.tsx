@@ -11,6 +11,7 @@ import {AppearanceSection} from './components/AppearanceSection';
 import {NotificationsSection} from './components/NotificationsSection';
 import {OrganisationSection} from './components/OrganisationSection';
 import {ProfileCard} from './components/ProfileCard';
+import {UnsentWorkSection} from './components/UnsentWorkSection';
 
 export function SettingsScreen(): ReactElement {
   const {member} = useOrganisation();
@@ -19,6 +20,7 @@ export function SettingsScreen(): ReactElement {
       <ProfileCard />
       <OrganisationSection />
       <NotificationsSection />
+      <UnsentWorkSection />
       <AppearanceSection />
       <AccountSection />
       <SignOutButton />

@@ -24,6 +24,7 @@ import {EnergyFlowCard} from './components/EnergyFlowCard';
 import {EnergySection} from './components/EnergySection';
 import {LocationSection} from './components/LocationSection';
 import {ManageSection} from './components/ManageSection';
+import {NotebooksCard} from './components/NotebooksCard';
 import {VisitsSection} from './components/VisitsSection';
 import {buildFreshness} from './viewModel';
 
@@ -83,6 +84,7 @@ export function SiteScreen({navigation, route}: RootScreenProps<'Site'>): ReactE
               <AssetsSection site={site} />
               {hasReadings && <EnergySection site={site} now={time.now} />}
               <LocationSection site={site} />
+              {canVisit && site.summary.assetCount > 0 && <NotebooksCard siteId={siteId} />}
               <VisitsSection siteId={siteId} />
               {canEdit && <ManageSection siteId={siteId} />}
             </>

@@ -3,6 +3,7 @@ import {formatDuration, formatTime} from 'domain/format/dates';
 import {OVERDUE_DELAY_MS} from 'domain/visits/limits';
 import type {Visit} from 'domain/visits/types';
 import {getVisitUtcOffsets} from 'domain/visits/visit';
+import {listAssetOptions} from 'src/components/monitoring/assetOptions';
 import {getElapsedMs} from 'src/components/visits/visitLabels';
 import type {IconName, Tone} from 'src/theme';
 
@@ -11,16 +12,12 @@ export interface AssetChoice {
   name: string;
 }
 
-/** A component is named with its parent, since several can share a name. Deleted assets of the visit stay. */
+/** Deleted assets of the visit stay. */
 export function listAssetChoices(siteAssets: readonly Asset[], visit: Visit): AssetChoice[] {
-  const namesById = new Map(siteAssets.map(({id, name}) => [id, name]));
-  const choices = siteAssets.map(({id, name, parentId}) => {
-    const parentName = parentId === null ? undefined : namesById.get(parentId);
-    return {id, name: parentName === undefined ? name : `${parentName} › ${name}`};
-  });
+  const choices = listAssetOptions(siteAssets).map(({value, label}) => ({id: value, name: label}));
   const missingChoices = visit.assetIds
     .map((id, index) => ({id, name: visit.assetNames[index]}))
-    .filter(({id}) => !namesById.has(id));
+    .filter(({id}) => !choices.some(choice => choice.id === id));
   return [...choices, ...missingChoices].sort((first, second) => first.name.localeCompare(second.name));
 }
 

@@ -65,8 +65,15 @@ export function AssetForm({siteId, siteAssets, asset, values}: AssetFormProps): 
     }
   }
 
-  async function saveAsset(settings: AssetSettings): Promise<void> {
-    await saveCommand.mutateAsync({...settings, assetId, siteId});
+  async function saveAsset({serial, firmware, ...settings}: AssetSettings): Promise<void> {
+    // An unedited value may be older than a notebook edit that this phone has not heard of yet.
+    await saveCommand.mutateAsync({
+      ...settings,
+      ...(serial !== asset?.serial && {serial}),
+      ...(firmware !== asset?.firmware && {firmware}),
+      assetId,
+      siteId,
+    });
     allowLeaving();
     showToast(asset ? 'Asset saved' : 'Asset added');
     navigation.goBack();

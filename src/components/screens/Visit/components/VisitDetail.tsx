@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
 import {Button, Card, DataBoundary, Screen, SectionLabel, Skeleton, Timeline} from 'src/components/common';
+import {LogbookSection} from 'src/components/logbook/LogbookSection';
 import {UnsentCheckInNotice} from 'src/components/visits/UnsentCheckInNotice';
-import {useHasFieldRole} from 'src/hooks/useHasFieldRole';
 import {useIsManager} from 'src/hooks/useIsManager';
-import {useOrganisation} from 'src/hooks/useOrganisation';
+import {useIsVisitOwner} from 'src/hooks/useIsVisitOwner';
 import {useVisit} from 'src/hooks/useVisits';
 
 import {buildTimeline} from '../detailViewModel';
@@ -24,9 +24,8 @@ const SKELETON = (
 export function VisitDetail({visitId}: {visitId: string}): ReactElement {
   const navigation = useNavigation();
   const source = useVisit(visitId);
-  const {userId} = useOrganisation().member;
   const isManager = useIsManager();
-  const isOwner = useHasFieldRole() && source.data?.userId === userId;
+  const isOwner = useIsVisitOwner(source.data);
   const hasSummary = source.data?.summarySavedAt !== null;
 
   return (
@@ -50,6 +49,7 @@ export function VisitDetail({visitId}: {visitId: string}): ReactElement {
             <UnsentCheckInNotice visit={visit} />
             <OverviewSection visit={visit} />
             {visit.state !== 'active' && <WorkSection visit={visit} />}
+            <LogbookSection visit={visit} />
             {visit.isTracked && (isOwner || isManager) && <RouteSection visit={visit} />}
             <SectionLabel>Timeline</SectionLabel>
             <Card>

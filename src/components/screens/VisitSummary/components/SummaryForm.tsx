@@ -6,6 +6,7 @@ import {useController, useForm} from 'react-hook-form';
 import {visitSummarySchema} from 'domain/visits/schemas';
 import type {Visit} from 'domain/visits/types';
 import {Button, Card, ListRow, Screen, showToast, TextField, useDiscardPrompt} from 'src/components/common';
+import {LogbookSection} from 'src/components/logbook/LogbookSection';
 import {UnsentCheckInNotice} from 'src/components/visits/UnsentCheckInNotice';
 import {useDevice} from 'src/device';
 import {useSiteAssets} from 'src/hooks/useAssets';
@@ -87,6 +88,7 @@ export function SummaryForm({visit}: {visit: Visit}): ReactElement {
           onChange={setShouldResolveAlert}
         />
       )}
+      <LogbookSection visit={visit} />
       {isSummaryDue && <Button label="Skip the summary" variant="text" isCompact onPress={skipSummary} />}
       {discardPrompt}
     </Screen>

@@ -1,0 +1,46 @@
+import {useCallback, useMemo, useState} from 'react';
+
+import {mergeHistory, type HistoryFilter, type HistoryItem} from 'domain/notebooks/history';
+import type {Snapshot} from 'domain/notebooks/types';
+import {observeLatestSnapshots} from 'src/networking/notebooks';
+
+import {useAssetAlerts} from './useAlerts';
+import type {LiveData} from './useLiveData';
+import {useFieldRoleList} from './useNotebook';
+import {useAssetVisits} from './useVisits';
+
+const PAGE_SIZE = 20;
+
+/** The asset's snapshots, visits and alerts, newest first. Viewers get no snapshots. */
+export function useAssetHistory(
+  assetId: string,
+  filter: HistoryFilter,
+): LiveData<HistoryItem[]> & {loadMore(): void} {
+  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
+  const visits = useAssetVisits(assetId, maxCount);
+  const alerts = useAssetAlerts(assetId, maxCount);
+  const snapshots = useFieldRoleList<Snapshot>(
+    'snapshots',
+    assetId,
+    useCallback(
+      (backend, observer) => observeLatestSnapshots(backend, assetId, maxCount, observer),
+      [assetId, maxCount],
+    ),
+  );
+
+  const data = useMemo(
+    () =>
+      snapshots.data &&
+      visits.data &&
+      alerts.data &&
+      mergeHistory({snapshots: snapshots.data, visits: visits.data, alerts: alerts.data}, filter, maxCount),
+    [snapshots.data, visits.data, alerts.data, filter, maxCount],
+  );
+  return {
+    ...alerts,
+    data,
+    error: alerts.error ?? visits.error ?? snapshots.error,
+    refresh: () => [alerts, visits, snapshots].forEach(({refresh}) => refresh()),
+    loadMore: () => setMaxCount(data?.length === maxCount ? maxCount + PAGE_SIZE : maxCount),
+  };
+}
