@@ -3,6 +3,7 @@ import {inspect} from 'node:util';
 
 import {onRequest} from 'firebase-functions/https';
 
+import {createBaselineApp} from 'dev/benchmark/baseline';
 import {readDevEnvironment} from 'dev/environment';
 import type {ServerContext} from 'functions/src/context';
 import {createFunctions} from 'functions/src/createFunctions';
@@ -32,4 +33,6 @@ const dev = onRequest({timeoutSeconds: 540}, async (request, response) => {
   }
 });
 
-module.exports = {...createFunctions(getContext), dev};
+const baseline = onRequest({timeoutSeconds: 540}, createBaselineApp(getContext));
+
+module.exports = {...createFunctions(getContext), baseline, dev};
