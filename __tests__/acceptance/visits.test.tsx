@@ -38,7 +38,7 @@ it('acceptance 6: moving 500 m away for 6 min completes a proximity visit with t
 });
 
 it('acceptance 7: a visit planned to end at 10:00 is overdue at 10:31, and managers are alerted', async () => {
-  const {app, waitForVisit, listAlerts} = await openSiteAsEngineer({
+  const {server, app, manager, viewer, waitForVisit, listAlerts} = await openSiteAsEngineer({
     startTime: Date.parse('2026-06-16T09:50+02:00'),
   });
   await pressButton('Start visit');
@@ -56,4 +56,11 @@ it('acceptance 7: a visit planned to end at 10:00 is overdue at 10:31, and manag
   expect(visit.checkOutAt).toBe(Date.parse('2026-06-16T10:30+02:00'));
   const alert = await waitUntil(async () => (await listAlerts()).find(({kind}) => kind === 'overdue'));
   expect(alert).toMatchObject({severity: 'critical', state: 'open', visitId: visit.id});
+  const listRecipients = () =>
+    server.pushLog
+      .listPushes()
+      .filter(({alertId}) => alertId === alert.id)
+      .map(({userId}) => userId);
+  await waitUntil(() => listRecipients().includes(manager.userId));
+  expect(listRecipients()).not.toContain(viewer.userId);
 });

@@ -10,7 +10,9 @@ import {checkOut, openSiteAsEngineer, startVisit} from '__tests__/support/visitF
 import {createTestVisit} from '__tests__/support/visits';
 import {FIXED_START_TIME} from 'dev/clockState';
 import {waitUntil} from 'dev/waitUntil';
+import {buildAlert} from 'domain/alerts/buildAlert';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from 'domain/time';
+import {getAlertCollection} from 'functions/src/alerts/collections';
 import {getSiteCollection} from 'functions/src/collections';
 import {getRoutePointCollection} from 'functions/src/visits/collections';
 import {offsetPosition} from 'src/device/mapViewport';
@@ -100,6 +102,47 @@ it('corrects the server’s verdicts when a check-out made in time arrives late'
   expect(await screen.findByText('Overdue withdrawn')).toBeOnTheScreen();
   expect(screen.getByText('Overdue, managers alerted')).toBeOnTheScreen();
   expect(screen.getByText('Tracking alert withdrawn')).toBeOnTheScreen();
+});
+
+it('answers an alert: records the response time, and resolves the alert with the summary', async () => {
+  const {server, app, site, asset, listAlerts, waitForVisit} = await openSiteAsEngineer();
+  const openedAt = FIXED_START_TIME - 45 * MINUTE_MS;
+  const subject = {
+    orgId: site.orgId,
+    siteId: site.id,
+    siteName: site.name,
+    assetId: asset.id,
+    assetName: asset.name,
+  };
+  await getAlertCollection(server.context.firestore, site.orgId)
+    .doc('offline')
+    .set(
+      buildAlert({
+        id: 'offline',
+        kind: 'offline',
+        severity: 'warning',
+        ...subject,
+        startedAt: openedAt,
+        openedAt,
+      }),
+    );
+  await pressButton('Back');
+  fireEvent.press(await screen.findByRole('tab', {name: /^Alerts/}));
+  await pressButton(new RegExp(`${asset.name}, Warning`));
+  await pressButton('Acknowledge');
+  await startVisit();
+  await app.advanceClock(MINUTE_MS);
+  await checkOut();
+
+  await fillField('Work done', 'Restarted the logger');
+  fireEvent.press(await screen.findByRole('switch', {name: 'Resolve the alert'}));
+  await pressButton('Save summary');
+
+  const alert = await waitUntil(async () => (await listAlerts()).find(({isResolved}) => isResolved));
+  expect(alert).toMatchObject({resolution: 'manual', note: 'Restarted the logger'});
+  expect((await waitForVisit(({workDone}) => workDone !== '')).assetIds).toEqual([asset.id]);
+  await pressButton(/^Visit, /);
+  expect(await screen.findByLabelText(/^Response time, 45 min/)).toBeOnTheScreen();
 });
 
 it('explains the location before the prompt, and after a refusal allows only an unverified visit', async () => {

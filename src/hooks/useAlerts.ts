@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback} from 'react';
 
 import type {Alert} from 'domain/alerts/alert';
 import type {AlertRule} from 'domain/alerts/rule';
@@ -12,7 +12,6 @@ import {
 
 import {useLiveDocument, useLiveList, type LiveData} from './useLiveData';
 
-export const ALERT_PAGE_SIZE = 25;
 /** The tab's badge shows "99+" from here. */
 const MAX_COUNTED_ALERT_COUNT = 100;
 
@@ -55,29 +54,6 @@ export function useAssetAlerts(assetId: string, maxCount: number): LiveData<Aler
       (backend, observer) => observeAssetAlerts(backend, assetId, maxCount, observer),
       [assetId, maxCount],
     ),
-  );
-}
-
-export interface AlertPaging {
-  maxCount: number;
-  /** Does nothing while the list is shorter than `maxCount`: it is then complete, or still loading. */
-  loadNextPage(loadedCount: number): void;
-}
-
-/** The limit of a list that grows as it is scrolled. A new `listKey` returns to the first page. */
-export function useAlertPaging(listKey: string): AlertPaging {
-  const [paging, setPaging] = useState({listKey, maxCount: ALERT_PAGE_SIZE});
-  const maxCount = paging.listKey === listKey ? paging.maxCount : ALERT_PAGE_SIZE;
-  return useMemo(
-    () => ({
-      maxCount,
-      loadNextPage(loadedCount) {
-        if (loadedCount >= maxCount) {
-          setPaging({listKey, maxCount: maxCount + ALERT_PAGE_SIZE});
-        }
-      },
-    }),
-    [listKey, maxCount],
   );
 }
 

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo} from 'react';
 
 import type {LocationFix} from 'domain/visits/locationFix';
 import type {RoutePoint, Visit} from 'domain/visits/types';
@@ -13,10 +13,9 @@ import {overlayVisits} from 'src/sync/visits/overlayVisits';
 
 import {useLiveDocument, useLiveList, type LiveData} from './useLiveData';
 import {useOrganisation} from './useOrganisation';
+import {usePaging} from './usePaging';
 import {useQueueState} from './useQueue';
 import {useTrackerState} from './useVisitTracker';
-
-const PAGE_SIZE = 20;
 
 /** Adds the phone's own work to the server's visits, and keeps those that `isMatch` accepts. */
 function useOverlay(
@@ -74,10 +73,9 @@ export function useAssetVisits(assetId: string, maxCount: number): LiveData<Visi
 }
 
 export function usePagedVisits(filter: VisitFilter): LiveData<Visit[]> & {loadMore(): void} {
-  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
+  const {maxCount, loadNextPage} = usePaging(JSON.stringify(filter));
   const source = useLatestVisits(filter, maxCount);
-  const hasMore = source.data?.length === maxCount;
-  return {...source, loadMore: () => setMaxCount(hasMore ? maxCount + PAGE_SIZE : maxCount)};
+  return {...source, loadMore: () => loadNextPage(source.data?.length ?? 0)};
 }
 
 function isActive({state}: Visit): boolean {

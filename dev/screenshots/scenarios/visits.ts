@@ -196,6 +196,35 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'visit-from-alert',
+    login: DEMO_ENGINEER,
+    async run(context) {
+      const {page, capture} = context;
+      await page.getByRole('tab', {name: /^Alerts/}).click();
+      await page
+        .getByRole('button', {name: new RegExp(`${SITE.name}.*Warning`)})
+        .first()
+        .click();
+      await pressButton(page, 'Acknowledge');
+      await pressButton(page, 'Start visit');
+      await page.getByText('You’re on site').waitFor();
+      await capture('visit-start--from-alert');
+      await pressButton(page, 'Back');
+      await checkInByProximity(context);
+      await waitUntilSent(context);
+      await passTime(context, 8);
+      await pressButton(page, 'Check out');
+      await pressButton(page, 'Check out now');
+      await page.getByLabel('Work done').fill('Replaced the blown fuse on string 3.');
+      await page.getByRole('switch', {name: 'Resolve the alert'}).click();
+      await capture('visit-summary--linked-alert');
+      await pressButton(page, 'Save summary');
+      await pressButton(page, 'Visit, Demo Engineer, Today');
+      await waitUntilLoaded(page, 'Response time');
+      await capture('visit-detail--linked-alert');
+    },
+  },
+  {
     name: 'visit-history',
     login: DEMO_MANAGER,
     async run({page, capture, runOnPhone}) {

@@ -10,7 +10,8 @@ import {
   type EmptyStateProps,
   type Option,
 } from 'src/components/common';
-import {useAlertPaging, useAlerts} from 'src/hooks/useAlerts';
+import {useAlerts} from 'src/hooks/useAlerts';
+import {usePaging} from 'src/hooks/usePaging';
 import {usePhoneUtcOffsets} from 'src/hooks/usePhoneUtcOffsets';
 import {useSites} from 'src/hooks/useSites';
 
@@ -41,7 +42,7 @@ export function AlertInbox({siteId}: {siteId: string | null}): ReactElement {
   const [severity, setSeverity] = useState<Severity | null>(null);
   const filter = {isResolved, severity, siteId};
   const filterKey = JSON.stringify(filter);
-  const {maxCount, loadNextPage} = useAlertPaging(filterKey);
+  const {maxCount, loadNextPage} = usePaging(filterKey);
   const source = useAlerts('inbox', filter, maxCount);
   const sites = useSites().data;
   const phoneUtcOffsets = usePhoneUtcOffsets();

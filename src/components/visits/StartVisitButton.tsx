@@ -8,12 +8,10 @@ import {useOpenOwnVisit} from './useOpenOwnVisit';
 
 interface StartVisitButtonProps extends Pick<ButtonProps, 'variant'> {
   siteId: string;
-  /** The alert that the visit answers. */
-  alertId?: string;
 }
 
 /** For a footer's Row. During a visit to the site, it leads back to that visit. */
-export function StartVisitButton({siteId, alertId, variant}: StartVisitButtonProps): ReactElement {
+export function StartVisitButton({siteId, variant}: StartVisitButtonProps): ReactElement {
   const navigation = useNavigation();
   const activeVisit = useActiveVisit();
   const openVisit = useOpenOwnVisit();
@@ -24,9 +22,7 @@ export function StartVisitButton({siteId, alertId, variant}: StartVisitButtonPro
       icon="engineering"
       variant={variant}
       isFlexible
-      onPress={() =>
-        isOnSite ? openVisit(activeVisit) : navigation.navigate('VisitStart', {siteId, alertId})
-      }
+      onPress={() => (isOnSite ? openVisit(activeVisit) : navigation.navigate('VisitStart', {siteId}))}
     />
   );
 }

@@ -5,12 +5,13 @@ import {formatCount} from 'domain/format/numbers';
 import {AlertRow} from 'src/components/alerts/AlertRow';
 import {Card, DataBoundary, EmptyState, ListRow, ScreenList} from 'src/components/common';
 import {AssetTabScreen, useAssetScope} from 'src/components/screens/AssetDetail/AssetTabScreen';
-import {useAlertPaging, useAssetAlerts} from 'src/hooks/useAlerts';
+import {useAssetAlerts} from 'src/hooks/useAlerts';
+import {usePaging} from 'src/hooks/usePaging';
 
 export function AssetAlertsScreen(): ReactElement {
   const navigation = useNavigation();
   const {site, asset} = useAssetScope();
-  const {maxCount, loadNextPage} = useAlertPaging(asset.id);
+  const {maxCount, loadNextPage} = usePaging(asset.id);
   const source = useAssetAlerts(asset.id, maxCount);
   const enabledRuleCount = asset.monitoring.rules.filter(({settings}) => settings.enabled).length;
 

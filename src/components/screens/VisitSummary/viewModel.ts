@@ -1,3 +1,4 @@
+import type {Alert} from 'domain/alerts/alert';
 import type {Asset} from 'domain/assets/types';
 import {formatDuration, formatTime} from 'domain/format/dates';
 import {OVERDUE_DELAY_MS} from 'domain/visits/limits';
@@ -19,6 +20,13 @@ export function listAssetChoices(siteAssets: readonly Asset[], visit: Visit): As
     .map((id, index) => ({id, name: visit.assetNames[index]}))
     .filter(({id}) => !choices.some(choice => choice.id === id));
   return [...choices, ...missingChoices].sort((first, second) => first.name.localeCompare(second.name));
+}
+
+/** A first summary starts with the asset of the alert that the visit answers. */
+export function suggestAlertAsset(visit: Visit, alert: Alert | null | undefined): Visit {
+  return visit.summarySavedAt === null && alert?.assetId && alert.assetName
+    ? {...visit, assetIds: [alert.assetId], assetNames: [alert.assetName]}
+    : visit;
 }
 
 export function describeCheckOut(visit: Visit): {

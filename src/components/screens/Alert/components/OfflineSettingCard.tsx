@@ -5,7 +5,8 @@ import {assetSettingsSchema} from 'domain/assets/schemas';
 import {findTypedAsset, indexAssets} from 'domain/energy/flowTree';
 import type {EpochMs} from 'domain/time';
 import {Button, Card, ListRow, showToast} from 'src/components/common';
-import {ALERT_PAGE_SIZE, useAssetAlerts} from 'src/hooks/useAlerts';
+import {useAssetAlerts} from 'src/hooks/useAlerts';
+import {PAGE_SIZE} from 'src/hooks/usePaging';
 import {useCommand} from 'src/hooks/useCommand';
 import {useOfflineReason} from 'src/hooks/useOfflineReason';
 
@@ -21,7 +22,7 @@ export function OfflineSettingCard({
   asOf: EpochMs;
 }): ReactElement | null {
   const {alert, asset, site, siteAssets} = scope;
-  const assetAlerts = useAssetAlerts(asset.id, ALERT_PAGE_SIZE).data;
+  const assetAlerts = useAssetAlerts(asset.id, PAGE_SIZE).data;
   const command = useCommand('updateAsset');
   const offlineReason = useOfflineReason();
   const machineType = (findTypedAsset(asset, indexAssets(siteAssets)) ?? asset).type;

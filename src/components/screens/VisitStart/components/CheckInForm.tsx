@@ -5,6 +5,7 @@ import {SECOND_MS} from 'domain/time';
 import {getGeofence} from 'domain/visits/geofence';
 import type {CheckInMethod} from 'domain/visits/types';
 import {Button, Card, FieldFrame, Notice, Screen, SegmentedControl, SwitchRow} from 'src/components/common';
+import {AnsweredAlertCard} from 'src/components/visits/AnsweredAlertCard';
 import {useIsOnline} from 'src/hooks/useIsOnline';
 import {useNow} from 'src/hooks/useNow';
 import {usePermission} from 'src/hooks/usePermission';
@@ -64,9 +65,7 @@ export function CheckInForm({site, alertId}: {site: Site; alertId: string | null
           message="You’re offline. The whole visit works without signal."
         />
       )}
-      {alertId !== null && (
-        <Notice icon="notifications" message="This visit is your response to the alert." />
-      )}
+      {alertId !== null && <AnsweredAlertCard alertId={alertId} />}
       <PositionCard permissionStatus={location.status} geofence={geofence} fix={fix} />
       {hasLocation && (
         <FieldFrame label="Check-in method" hint={METHOD_HINTS[checkInMethod]}>

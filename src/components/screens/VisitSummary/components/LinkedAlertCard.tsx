@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 
+import {describeAlert} from 'domain/alerts/wording';
 import {Card, Notice, SwitchRow} from 'src/components/common';
 import {useAlert} from 'src/hooks/useAlerts';
 
@@ -21,7 +22,7 @@ export function LinkedAlertCard({alertId, shouldResolve, onChange}: LinkedAlertC
         icon="notifications"
         tone="warning"
         label="Resolve the alert"
-        description={`${alert?.assetName ? `On ${alert.assetName}. ` : ''}Your summary becomes its note.`}
+        description={`${alert ? `${describeAlert(alert)}. ` : ''}Your summary becomes its note.`}
         value={shouldResolve}
         onChange={onChange}
       />
