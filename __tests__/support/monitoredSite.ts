@@ -34,7 +34,11 @@ export function buildAssetInput(assetId, settings) {
  * a 5 kW solar asset, by asset id; the id is also the name and the data source ID. The clock starts near noon.
  */
 export async function createMonitoredSite(assets, {site = {}, startTime = undefined} = {}) {
-  const server = await createTestServer({startTime});
+  return addMonitoredSite(await createTestServer({startTime}), assets, site);
+}
+
+/** The same on a given test server or app server. */
+export async function addMonitoredSite(server, assets, site = {}) {
   const {context, clock} = server;
   const {firestore} = context;
   const members = await createTestOrganisation(context);

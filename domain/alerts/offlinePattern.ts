@@ -32,10 +32,9 @@ function findNightStandby(
 ): OfflinePattern | null {
   const settings = {isNightStandbyEnabled: true};
   const wakeTime = getOfflineTime({...asset, ...settings}, site, alert.startedAt);
-  const isSilenceWithinNight = (alert.resolvedAt ?? now) <= wakeTime;
-  return machineType === 'solar' && !asset.isNightStandbyEnabled && isSilenceWithinNight
-    ? {kind: 'night_standby', settings}
-    : null;
+  const isNight = wakeTime > getOfflineTime(asset, site, alert.startedAt);
+  const isSilenceWithinNight = isNight && (alert.resolvedAt ?? now) <= wakeTime;
+  return machineType === 'solar' && isSilenceWithinNight ? {kind: 'night_standby', settings} : null;
 }
 
 /** Judged by alerts and not by reading times, because a logger may upload frequent samples in rare batches. */

@@ -51,6 +51,18 @@ it('runs more due jobs than fit in one page', async () => {
   expect(run).toHaveBeenCalledTimes(45);
 });
 
+it('runs a job again when it asks to, without using up an attempt', async () => {
+  const {run, handleFailure, runJobsAfter} = await setUpJobs();
+  run.mockImplementation(async ({clock}) => ({runAt: clock.now() + HOUR_MS}));
+
+  for (const durationMs of [0, HOUR_MS - 1, 1, HOUR_MS]) {
+    await runJobsAfter(durationMs);
+  }
+
+  expect(run).toHaveBeenCalledTimes(3);
+  expect(handleFailure).not.toHaveBeenCalled();
+});
+
 it('does not let the trigger start a delayed job', async () => {
   const {context, run, listJobIds} = await setUpJobs({delayMs: HOUR_MS});
 

@@ -23,7 +23,7 @@ export function AlertRow({alert, utcOffsets, scope = 'organisation'}: AlertRowPr
   const navigation = useNavigation();
   const headline = describeAlert(alert);
   const subject = {organisation: describeAlertSubject(alert), site: alert.assetName, asset: null}[scope];
-  const age = formatAge(utcOffsets, alert.openedAt, useNow(MINUTE_MS));
+  const age = formatAge(utcOffsets, alert.resolvedAt ?? alert.openedAt, useNow(MINUTE_MS));
   const severityBadge = getSeverityBadge(alert.severity);
   const stateBadge = STATE_BADGES[alert.state];
   return (

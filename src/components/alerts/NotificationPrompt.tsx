@@ -9,7 +9,7 @@ export function NotificationPrompt(): ReactElement | null {
   return status === 'undetermined' ? (
     <Notice
       icon="notifications-active"
-      message="Get a notification when something needs you."
+      message="Get notified of new alerts."
       action={{label: 'Turn on', onPress: request}}
     />
   ) : null;

@@ -3,7 +3,7 @@ import {calculateDeviationPct} from 'domain/alerts/evaluateRule';
 import type {Asset, AssetType} from 'domain/assets/types';
 import {indexAssets} from 'domain/energy/flowTree';
 import {formatCount} from 'domain/format/numbers';
-import {findPeers} from 'domain/models/peers';
+import {findPeers, listAncestors} from 'domain/models/peers';
 import type {Site} from 'domain/sites/types';
 import {getLocalDate, type EpochMs} from 'domain/time';
 import {getAssetState} from 'src/components/monitoring/assetState';
@@ -82,9 +82,13 @@ function describeOfflineGroup({alert, asset, siteAssets}: AssetAlertScope): stri
 
 /** Returns the sentences that point to a cause. Those from live values apply only to an unresolved alert. */
 export function listFindings(scope: AssetAlertScope, asOf: EpochMs): string[] {
-  const {alert} = scope;
+  const {alert, asset, siteAssets} = scope;
+  const ancestorNames = listAncestors(asset, siteAssets).map(({name}) => name);
   const component = findResponsibleComponent(scope, asOf);
   return [
+    asset.type === 'component' && ancestorNames.length > 0
+      ? `It’s part of ${ancestorNames.join(' in ')}.`
+      : null,
     !alert.isResolved && isShortfallAlert(alert) ? describePeers(scope, asOf) : null,
     !alert.isResolved && alert.kind === 'offline' ? describeOfflineGroup(scope) : null,
     component && `${component.name} accounts for most of the shortfall.`,

@@ -3,6 +3,7 @@ import type {OfflinePattern} from 'domain/alerts/offlinePattern';
 import {formatThreshold} from 'domain/alerts/wording';
 import type {Asset} from 'domain/assets/types';
 import {formatDuration, formatRecentTime} from 'domain/format/dates';
+import {toMetricQuantity} from 'domain/format/labels';
 import {formatCount, type Quantity} from 'domain/format/numbers';
 import {
   DAY_MS,
@@ -24,7 +25,7 @@ const CHART_STEP_MS = 15 * MINUTE_MS;
 const SERVER_RESOLUTIONS: Record<AlertResolution, string> = {
   manual: 'Resolved',
   cleared: 'Cleared by itself',
-  withdrawn: 'Closed after a change to its rule or asset',
+  withdrawn: 'Closed by a change to its rule, asset or site',
 };
 
 export function getChartRange({startedAt, resolvedAt}: Alert, now: EpochMs): TimeRange {
@@ -63,6 +64,19 @@ export function buildDurationStat(alert: Alert, now: EpochMs): Stat {
     label: alert.isResolved ? 'Was open for' : 'Open for',
     quantity: toDurationQuantity((alert.resolvedAt ?? now) - alert.openedAt),
     context: summariseRule(alert),
+  };
+}
+
+/** The reading that passed the limit of a threshold alert. */
+export function buildReadingStat({kind, rule, evidence}: Alert): Stat | null {
+  if (kind !== 'threshold' || rule === null || evidence === null) {
+    return null;
+  }
+  return {
+    label: 'Reading',
+    quantity: toMetricQuantity(rule.metric, evidence.value),
+    color: 'warning',
+    context: 'when the alert opened',
   };
 }
 

@@ -18,7 +18,12 @@ export function RuleCard({rule, onEdit}: {rule: AlertRule; onEdit?: () => void})
         <IconContainer icon={icon} tone={rule.enabled ? tone : 'neutral'} size={44} />
         <Stack gap="sm" isFlexible>
           <Stack gap="none">
-            <Text weight="semibold">{name}</Text>
+            <Row>
+              <Stack isFlexible>
+                <Text weight="semibold">{name}</Text>
+              </Stack>
+              {onEdit && <Icon name="chevron-right" size={20} color="secondary" />}
+            </Row>
             <Text variant="bodySmall" color="secondary">
               {sentence}
             </Text>
@@ -28,7 +33,6 @@ export function RuleCard({rule, onEdit}: {rule: AlertRule; onEdit?: () => void})
             {rule.builtInKind !== null && <Badge label="Built in" />}
           </Row>
         </Stack>
-        {onEdit && <Icon name="chevron-right" size={20} color="secondary" />}
       </Row>
     </Card>
   );

@@ -13,7 +13,7 @@ import {useSite} from 'src/hooks/useSites';
 import {describeSiteTime} from 'src/utils/freshness';
 
 import {findResponsibleComponent, listFindings} from '../diagnosis';
-import {buildDurationStat, buildTimeline, getLostEnergyKwh} from '../viewModel';
+import {buildDurationStat, buildReadingStat, buildTimeline, getLostEnergyKwh} from '../viewModel';
 import {EvidenceCard} from './EvidenceCard';
 import {LossTile} from './LossTile';
 import {OfflineSettingCard} from './OfflineSettingCard';
@@ -33,6 +33,7 @@ export function AlertContent({alert}: {alert: Alert}): ReactElement {
   const utcOffsets = site?.utcOffsets ?? phoneUtcOffsets;
   const siteTimeNote = describeSiteTime(utcOffsets, phoneUtcOffsets, now);
   const lostEnergyKwh = asset && getLostEnergyKwh(alert, asset);
+  const readingStat = buildReadingStat(alert);
   const isAssetDeleted = alert.assetId !== null && asset === null && assetsSource.isConnected;
 
   return (
@@ -56,6 +57,7 @@ export function AlertContent({alert}: {alert: Alert}): ReactElement {
       {scope && <EvidenceCard scope={scope} asOf={asOf} />}
       <StatGrid>
         {scope && lostEnergyKwh !== null && <LossTile scope={scope} energyKwh={lostEnergyKwh} />}
+        {readingStat && <StatTile {...readingStat} />}
         <StatTile {...buildDurationStat(alert, now)} />
       </StatGrid>
       <Card>
