@@ -276,6 +276,11 @@ service cloud.firestore {
         allow read: if isManager(orgId);
       }
 
+      // A page's settings. Its subscribers are in a subcollection, which nobody reads.
+      match /publicPages/{siteId} {
+        allow read: if isManager(orgId);
+      }
+
       // The samples behind Portfolio's summary curve.
       match /portfolioDays/{date} {
         allow read: if isMember(orgId);

@@ -6,6 +6,7 @@ import {getMemberCollection} from 'functions/src/collections';
 import {createOrganisation} from 'functions/src/members/createOrganisation';
 
 import {runManagerCommand} from './runCommand';
+import {seedPublicPage} from './seedPublicPage';
 import {seedVisits} from './seedVisits';
 import type {DemoServices} from './services';
 import {sendSimulatedReadings} from './simulator';
@@ -69,5 +70,6 @@ export async function seedDemo(services: DemoServices): Promise<void> {
   await seedVisits(services);
   const now = services.context.clock.now();
   await sendSimulatedReadings(services, {start: now - HISTORY_MS, end: now});
+  await seedPublicPage(services);
   await services.runDueTasks();
 }

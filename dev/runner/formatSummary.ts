@@ -1,6 +1,8 @@
+import {DEMO_PAGE} from 'dev/demo/seedPublicPage';
 import {TEST_LOGINS} from 'dev/demo/testLogins';
 import {getAddress, getFunctionsUrl, getOrigin, getPort, LOOPBACK_HOST, type Endpoints} from 'dev/endpoints';
 import {getPreviewUrl} from 'dev/preview/server';
+import {getPageUrl} from 'domain/publicPages/links';
 
 import {getLogPath} from './paths';
 
@@ -29,6 +31,7 @@ function formatPhoneInstructions(endpoints: Endpoints): string {
 export function formatSummary(endpoints: Endpoints): string {
   const addresses = formatRows([
     ['Preview', getPreviewUrl(endpoints)],
+    ['Public page', getPageUrl(getFunctionsUrl(endpoints), DEMO_PAGE.slug)],
     ['Ingest', `${getFunctionsUrl(endpoints)}/ingest/v1/readings`],
     ['Auth', getAddress(endpoints, 'auth')],
     ['Firestore', getAddress(endpoints, 'firestore')],

@@ -7,6 +7,7 @@ import {ingestKeyCommands} from './ingestKeys';
 import {memberCommands} from './members';
 import {notebookCommands} from './notebooks';
 import {notificationCommands} from './notifications';
+import {publicPageCommands} from './publicPages';
 import {siteCommands} from './sites';
 import {visitCommands} from './visits';
 
@@ -19,6 +20,7 @@ export const commandDefinitions = {
   ...calibrationCommands,
   ...ingestKeyCommands,
   ...memberCommands,
+  ...publicPageCommands,
   ...notebookCommands,
   ...notificationCommands,
   ...siteCommands,

@@ -10,6 +10,7 @@ import {createIngestApp} from './ingest/createIngestApp';
 import {runJobById} from './jobs/runJob';
 import {createMediaApp} from './media/createMediaApp';
 import {processDueTasks} from './processDueTasks';
+import {createPagesApp} from './publicPages/createPagesApp';
 import {handleVisitWrite} from './visits/reviewVisits';
 
 const JOB_RUNTIME = {memory: '512MiB', timeoutSeconds: 540} as const;
@@ -17,6 +18,8 @@ const JOB_RUNTIME = {memory: '512MiB', timeoutSeconds: 540} as const;
 const INGEST_RUNTIME = {memory: '1GiB', timeoutSeconds: 300, concurrency: 20, maxInstances: 50} as const;
 /** A request holds a whole file in memory, in a few copies. */
 const MEDIA_RUNTIME = {memory: '1GiB', timeoutSeconds: 540, concurrency: 8, maxInstances: 50} as const;
+/** Anyone can call it, so the instance limit bounds the cost of a flood. */
+const PAGES_RUNTIME = {memory: '512MiB', timeoutSeconds: 30, concurrency: 80, maxInstances: 10} as const;
 
 /**
  * Returns the deployed functions by name. `createContext` is called once, at the first invocation,
@@ -29,6 +32,7 @@ export function createFunctions(createContext: () => ServerContext): Record<stri
   return {
     ingest: onRequest(INGEST_RUNTIME, createIngestApp(getContext)),
     media: onRequest(MEDIA_RUNTIME, createMediaApp(getContext)),
+    pages: onRequest(PAGES_RUNTIME, createPagesApp(getContext)),
     runCommand: onCall({memory: '512MiB'}, request => handleCommandCall(getContext(), request)),
     runJob: onDocumentCreated({...JOB_RUNTIME, document: 'jobs/{jobId}', concurrency: 8}, event =>
       runJobById(getContext(), event.params.jobId),

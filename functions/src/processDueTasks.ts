@@ -1,6 +1,7 @@
 import {startDueCalibrations} from './calibration/startDueCalibrations';
 import type {ServerContext} from './context';
 import {runDueJobs} from './jobs/runJob';
+import {startDueUpdates} from './publicPages/subscriptions/weeklyUpdates';
 import {sampleDuePortfolios} from './rollups/portfolio';
 import {runDueRollups} from './rollups/runRollups';
 import {refreshSilentSites, refreshStaleSites} from './sites/refreshDueSites';
@@ -16,6 +17,7 @@ const DUE_TASKS: ((context: ServerContext) => Promise<void>)[] = [
   refreshStaleSites,
   renewDueSiteOffsets,
   startDueCalibrations,
+  startDueUpdates,
   runDueJobs,
 ];
 

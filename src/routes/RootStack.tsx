@@ -15,6 +15,8 @@ import {MembersScreen} from 'src/components/screens/Members';
 import {NoteEditScreen} from 'src/components/screens/NoteEdit';
 import {NotificationPreferencesScreen} from 'src/components/screens/NotificationPreferences';
 import {PasswordScreen} from 'src/components/screens/Password';
+import {PublicPagePreviewScreen} from 'src/components/screens/PublicPagePreview';
+import {PublicPageSettingsScreen} from 'src/components/screens/PublicPageSettings';
 import {SiteScreen} from 'src/components/screens/Site';
 import {SiteAlertsScreen} from 'src/components/screens/SiteAlerts';
 import {SiteEditScreen} from 'src/components/screens/SiteEdit';
@@ -50,6 +52,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="AlertRuleEdit" component={AlertRuleEditScreen} />
       <Stack.Screen name="NotificationPreferences" component={NotificationPreferencesScreen} />
       <Stack.Screen name="SiteVisits" component={SiteVisitsScreen} />
+      <Stack.Screen name="PublicPageSettings" component={PublicPageSettingsScreen} />
+      <Stack.Screen name="PublicPagePreview" component={PublicPagePreviewScreen} />
       <Stack.Screen name="SiteQrCode" component={SiteQrCodeScreen} />
       <Stack.Screen name="VisitStart" component={VisitStartScreen} />
       <Stack.Screen name="Visit" component={VisitScreen} getId={({params}) => params.visitId} />

@@ -42,6 +42,8 @@ export type RootStackParamList = {
   AlertRuleEdit: {assetId: string; ruleId?: string};
   NotificationPreferences: undefined;
   SiteVisits: {siteId: string};
+  PublicPageSettings: {siteId: string};
+  PublicPagePreview: {slug: string};
   SiteQrCode: {siteId: string};
   VisitStart: {siteId: string; alertId?: string};
   Visit: {visitId: string};

@@ -37,6 +37,7 @@ const EXPECTED_CALLERS = {
 
   createIngestKey: MANAGERS,
   revokeIngestKey: MANAGERS,
+  savePublicPage: MANAGERS,
 
   resetCalibration: MANAGERS,
   saveAlertRule: MANAGERS,

@@ -2,14 +2,13 @@ import {HttpsError, type CallableRequest} from 'firebase-functions/https';
 
 import {CommandError, type CommandErrorDetails} from 'domain/commands/commandError';
 import type {ServerContext} from 'functions/src/context';
+import {getIpAddress} from 'functions/src/ipAddress';
 
 import {dispatchCommand, type Caller} from './dispatchCommand';
 
 function getCaller({auth, rawRequest}: CallableRequest): Caller {
-  // Google's front end appends the peer's address to X-Forwarded-For; earlier entries are the caller's claim.
-  const forwardedAddress = rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim();
   return {
-    ipAddress: forwardedAddress ?? rawRequest.socket.remoteAddress ?? 'unknown',
+    ipAddress: getIpAddress(rawRequest),
     account: auth
       ? {
           userId: auth.uid,

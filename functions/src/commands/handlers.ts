@@ -8,6 +8,7 @@ import {ingestKeyCommandHandlers} from 'functions/src/ingest/keyCommands';
 import {memberCommandHandlers} from 'functions/src/members/commands';
 import {notebookCommandHandlers} from 'functions/src/notebooks/commands';
 import {notificationCommandHandlers} from 'functions/src/notifications/commands';
+import {publicPageCommandHandlers} from 'functions/src/publicPages/commands';
 import {siteCommandHandlers} from 'functions/src/sites/commands';
 import {visitCommandHandlers} from 'functions/src/visits/commands';
 
@@ -21,6 +22,7 @@ export const commandHandlers: CommandHandlers<typeof commandDefinitions> = {
   ...calibrationCommandHandlers,
   ...ingestKeyCommandHandlers,
   ...memberCommandHandlers,
+  ...publicPageCommandHandlers,
   ...notebookCommandHandlers,
   ...notificationCommandHandlers,
   ...siteCommandHandlers,

@@ -3,6 +3,7 @@ import {getSiteCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import {deleteSiteKeys} from 'functions/src/ingest/keys';
 import type {JobDefinition} from 'functions/src/jobs/job';
+import {deleteSitePage} from 'functions/src/publicPages/collections';
 import {markPortfolioStale} from 'functions/src/rollups/portfolio';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 
@@ -11,6 +12,7 @@ import {MAX_PURGE_ATTEMPT_COUNT} from './deleteMatches';
 /** What goes with a site, apart from its assets, in running order. Each step may be repeated. Visits stay. */
 const PURGE_STEPS: ((context: ServerContext, site: SiteAddress) => Promise<unknown>)[] = [
   deleteSiteKeys,
+  deleteSitePage,
   purgeSiteAlerts,
   markPortfolioStale,
   ({firestore}, {orgId, siteId}) =>

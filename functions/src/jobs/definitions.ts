@@ -4,6 +4,8 @@ import {purgeAssetsJob} from 'functions/src/deletion/purgeAssets';
 import {purgeSiteJob} from 'functions/src/deletion/purgeSite';
 import {deliverAlertJob} from 'functions/src/notifications/deliverAlertJob';
 import {notifyMembersJob} from 'functions/src/notifications/notifyMembersJob';
+import {sendConfirmationJob} from 'functions/src/publicPages/subscriptions/requestSubscription';
+import {fanOutUpdateJob, sendUpdateJob} from 'functions/src/publicPages/subscriptions/weeklyUpdates';
 import {samplePortfolioJob} from 'functions/src/rollups/portfolio';
 import {rollUpSiteJob} from 'functions/src/rollups/runRollups';
 
@@ -14,8 +16,11 @@ export const jobDefinitions: JobDefinition<unknown>[] = [
   deleteUserDataJob,
   deliverAlertJob,
   notifyMembersJob,
+  fanOutUpdateJob,
   purgeAssetsJob,
   purgeSiteJob,
   rollUpSiteJob,
   samplePortfolioJob,
+  sendConfirmationJob,
+  sendUpdateJob,
 ];

@@ -11,6 +11,7 @@ import type {CommandHandlers} from 'functions/src/commands/handler';
 import {deleteAssets} from 'functions/src/deletion/purgeAssets';
 import {purgeSiteJob} from 'functions/src/deletion/purgeSite';
 import {enqueueJob} from 'functions/src/jobs/job';
+import {getPageRef} from 'functions/src/publicPages/collections';
 import {requestSiteRollup} from 'functions/src/rollups/rollupState';
 
 import {buildSite, generateQrCode} from './buildSite';
@@ -74,6 +75,7 @@ export const siteCommandHandlers: CommandHandlers<typeof siteCommands> = {
       );
       deleteAssets(context, transaction, {orgId, siteId, assetIds: assets.docs.map(({id}) => id)});
       transaction.delete(getSiteCollection(firestore, orgId).doc(siteId));
+      transaction.delete(getPageRef(firestore, {orgId, siteId}));
       enqueueJob(context, transaction, purgeSiteJob, {orgId, siteId});
       return null;
     }),

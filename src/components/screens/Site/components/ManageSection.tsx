@@ -24,6 +24,13 @@ export function ManageSection({siteId}: {siteId: string}): ReactElement {
           subtitle="The QR code that engineers scan on site"
           onPress={() => navigation.navigate('SiteQrCode', {siteId})}
         />
+        <ListRow
+          icon="public"
+          tone="wind"
+          title="Public page"
+          subtitle="Share live figures with your community"
+          onPress={() => navigation.navigate('PublicPageSettings', {siteId})}
+        />
       </Card>
     </>
   );

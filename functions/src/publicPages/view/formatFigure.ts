@@ -1,0 +1,28 @@
+import {formatNumber, formatPercent, formatQuantity, type Quantity} from 'domain/format/numbers';
+import {toEnergyQuantity, toMassQuantity, toPowerQuantity} from 'domain/format/units';
+
+import type {Figure, Unit} from './types';
+
+/** From this share of a period, missing readings are not worth a remark. */
+export const FULL_COVERAGE_RATIO = 0.98;
+
+const QUANTITY_CONVERTERS: Record<Unit, (value: number | null) => Quantity> = {
+  kW: toPowerQuantity,
+  kWh: toEnergyQuantity,
+  kg: toMassQuantity,
+  '%': value => ({value: formatNumber(value), unit: '%'}),
+};
+
+export function toFigureQuantity({value, unit}: Pick<Figure, 'value' | 'unit'>): Quantity {
+  return QUANTITY_CONVERTERS[unit](value);
+}
+
+export function formatFigure(figure: Pick<Figure, 'value' | 'unit'>): string {
+  return formatQuantity(toFigureQuantity(figure));
+}
+
+export function describeCoverage(coverageRatio: number | null, periodName: string): string | null {
+  return coverageRatio !== null && coverageRatio < FULL_COVERAGE_RATIO
+    ? `Readings cover ${formatPercent(coverageRatio * 100)} of this ${periodName}.`
+    : null;
+}

@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+
+import {Button, DataBoundary, Screen, Skeleton} from 'src/components/common';
+import {useIsOnline} from 'src/hooks/useIsOnline';
+import {usePublicPage} from 'src/hooks/usePublicPage';
+import {useSite} from 'src/hooks/useSites';
+import type {RootScreenProps} from 'src/routes/types';
+
+import {PageSettings} from './components/PageSettings';
+
+export function PublicPageSettingsScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PublicPageSettings'>): ReactElement {
+  const {siteId} = route.params;
+  const {data: site} = useSite(siteId);
+  const source = usePublicPage(siteId);
+  const isOnline = useIsOnline();
+  const page = source.data;
+  // A site without a page has the default settings, so only a deleted site is missing.
+  const data = site && (page === undefined ? undefined : {site, page});
+  return (
+    <Screen
+      title="Public page"
+      subtitle={site?.name}
+      footer={
+        page?.enabled && (
+          <Button
+            label="Preview"
+            icon="visibility"
+            disabledReason={isOnline ? null : 'Needs a connection'}
+            onPress={() => navigation.navigate('PublicPagePreview', {slug: page.slug})}
+          />
+        )
+      }>
+      <DataBoundary
+        source={{...source, data}}
+        skeleton={[84, 380].map(height => (
+          <Skeleton key={height} height={height} />
+        ))}
+        missing={{message: 'This site has been deleted.'}}>
+        {loaded => <PageSettings {...loaded} />}
+      </DataBoundary>
+    </Screen>
+  );
+}
