@@ -271,6 +271,15 @@ service cloud.firestore {
         allow read: if hasRole(orgId, ['engineer', 'manager']);
       }
 
+      match /reports/{reportId} {
+        allow read: if isMember(orgId);
+      }
+
+      // Holds the addresses of people outside the organisation.
+      match /reportSchedules/{siteId} {
+        allow get: if isManager(orgId);
+      }
+
       // The settings of a site's keys. Their hashes are in /keyHashes, which nobody reads.
       match /ingestKeys/{keyId} {
         allow read: if isManager(orgId);

@@ -14,9 +14,9 @@ import {
   type UtcOffsets,
 } from 'domain/time';
 
+import {calculateRoundStep} from './roundStep';
 import type {ValueDomain} from './types';
 
-const VALUE_INTERVAL_COUNT = 4;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const CLOCK_STEPS_MS = [0.25, 0.5, 1, 2, 3, 6, 12].map(hours => hours * HOUR_MS);
 /** The longest ranges whose ticks are times of day, weekdays, days and months. */
@@ -39,9 +39,7 @@ export function calculateValueDomain(values: readonly number[], minSpan = 0): Va
   if (min === max) {
     return [min === 0 ? 0 : min - 1, max + 1];
   }
-  const roughStep = (max - min) / VALUE_INTERVAL_COUNT;
-  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
-  const step = magnitude * ([1, 2, 5].find(factor => factor * magnitude * Math.SQRT2 >= roughStep) ?? 10);
+  const step = calculateRoundStep(max - min);
   // A standby draw just below zero must not cost the chart a whole step.
   const isStandbyDraw = min < 0 && -min < step / 10;
   return [isStandbyDraw ? min : Math.floor(min / step) * step, Math.ceil(max / step) * step];

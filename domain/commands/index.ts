@@ -8,6 +8,7 @@ import {memberCommands} from './members';
 import {notebookCommands} from './notebooks';
 import {notificationCommands} from './notifications';
 import {publicPageCommands} from './publicPages';
+import {reportCommands} from './reports';
 import {siteCommands} from './sites';
 import {visitCommands} from './visits';
 
@@ -23,6 +24,7 @@ export const commandDefinitions = {
   ...publicPageCommands,
   ...notebookCommands,
   ...notificationCommands,
+  ...reportCommands,
   ...siteCommands,
   ...visitCommands,
 };

@@ -2,6 +2,7 @@ import {startDueCalibrations} from './calibration/startDueCalibrations';
 import type {ServerContext} from './context';
 import {runDueJobs} from './jobs/runJob';
 import {startDueUpdates} from './publicPages/subscriptions/weeklyUpdates';
+import {startDueReports} from './reports/startDueReports';
 import {sampleDuePortfolios} from './rollups/portfolio';
 import {runDueRollups} from './rollups/runRollups';
 import {refreshSilentSites, refreshStaleSites} from './sites/refreshDueSites';
@@ -17,6 +18,7 @@ const DUE_TASKS: ((context: ServerContext) => Promise<void>)[] = [
   refreshStaleSites,
   renewDueSiteOffsets,
   startDueCalibrations,
+  startDueReports,
   startDueUpdates,
   runDueJobs,
 ];

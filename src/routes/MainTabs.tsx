@@ -5,6 +5,7 @@ import {ReadOnlyNotice} from 'src/components/account/ReadOnlyNotice';
 import {createTabOptions, TabBar} from 'src/components/common';
 import {AlertsScreen} from 'src/components/screens/Alerts';
 import {PortfolioScreen} from 'src/components/screens/Portfolio';
+import {ReportsScreen} from 'src/components/screens/Reports';
 import {SettingsScreen} from 'src/components/screens/Settings';
 import {VisitsScreen} from 'src/components/screens/Visits';
 import {VisitBar} from 'src/components/visits/VisitBar';
@@ -51,6 +52,11 @@ export function MainTabs(): ReactElement {
           options={createTabOptions('Visits', 'engineering')}
         />
       )}
+      <Tab.Screen
+        name="Reports"
+        component={ReportsScreen}
+        options={createTabOptions('Reports', 'description')}
+      />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

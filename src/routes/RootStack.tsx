@@ -12,11 +12,14 @@ import {InviteMemberScreen} from 'src/components/screens/InviteMember';
 import {LogEntryEditScreen} from 'src/components/screens/LogEntryEdit';
 import {MediaViewerScreen} from 'src/components/screens/MediaViewer';
 import {MembersScreen} from 'src/components/screens/Members';
+import {MonthlyReportScreen} from 'src/components/screens/MonthlyReport';
 import {NoteEditScreen} from 'src/components/screens/NoteEdit';
 import {NotificationPreferencesScreen} from 'src/components/screens/NotificationPreferences';
 import {PasswordScreen} from 'src/components/screens/Password';
 import {PublicPagePreviewScreen} from 'src/components/screens/PublicPagePreview';
 import {PublicPageSettingsScreen} from 'src/components/screens/PublicPageSettings';
+import {ReportScreen} from 'src/components/screens/Report';
+import {ReportCreateScreen} from 'src/components/screens/ReportCreate';
 import {SiteScreen} from 'src/components/screens/Site';
 import {SiteAlertsScreen} from 'src/components/screens/SiteAlerts';
 import {SiteEditScreen} from 'src/components/screens/SiteEdit';
@@ -63,6 +66,9 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="SiteNotebooks" component={SiteNotebooksScreen} />
       <Stack.Screen name="NoteEdit" component={NoteEditScreen} />
       <Stack.Screen name="UnsentWork" component={UnsentWorkScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} getId={({params}) => params.reportId} />
+      <Stack.Screen name="ReportCreate" component={ReportCreateScreen} />
+      <Stack.Screen name="MonthlyReport" component={MonthlyReportScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
       <Stack.Screen name="Password" component={PasswordScreen} />

@@ -18,6 +18,7 @@ export type MainTabParamList = {
   Portfolio: undefined;
   Alerts: undefined;
   Visits: undefined;
+  Reports: undefined;
   Settings: undefined;
 };
 
@@ -53,6 +54,9 @@ export type RootStackParamList = {
   SiteNotebooks: {siteId: string};
   NoteEdit: {siteId: string; assetId: string; section: NoteSection; noteId?: string};
   UnsentWork: undefined;
+  Report: {reportId: string};
+  ReportCreate: {siteId?: string};
+  MonthlyReport: {siteId: string};
   Members: undefined;
   InviteMember: undefined;
   Password: undefined;

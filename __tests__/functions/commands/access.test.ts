@@ -35,6 +35,12 @@ const EXPECTED_CALLERS = {
   deleteAsset: MANAGERS,
   editNotebook: FIELD_MEMBERS,
 
+  createReport: MANAGERS,
+  createServiceRecord: MANAGERS,
+  regenerateReport: MANAGERS,
+  deleteReport: MANAGERS,
+  saveReportRecipients: MANAGERS,
+
   createIngestKey: MANAGERS,
   revokeIngestKey: MANAGERS,
   savePublicPage: MANAGERS,

@@ -9,6 +9,7 @@ import {memberCommandHandlers} from 'functions/src/members/commands';
 import {notebookCommandHandlers} from 'functions/src/notebooks/commands';
 import {notificationCommandHandlers} from 'functions/src/notifications/commands';
 import {publicPageCommandHandlers} from 'functions/src/publicPages/commands';
+import {reportCommandHandlers} from 'functions/src/reports/commands';
 import {siteCommandHandlers} from 'functions/src/sites/commands';
 import {visitCommandHandlers} from 'functions/src/visits/commands';
 
@@ -25,6 +26,7 @@ export const commandHandlers: CommandHandlers<typeof commandDefinitions> = {
   ...publicPageCommandHandlers,
   ...notebookCommandHandlers,
   ...notificationCommandHandlers,
+  ...reportCommandHandlers,
   ...siteCommandHandlers,
   ...visitCommandHandlers,
 };

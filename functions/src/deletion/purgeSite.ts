@@ -4,6 +4,7 @@ import type {ServerContext} from 'functions/src/context';
 import {deleteSiteKeys} from 'functions/src/ingest/keys';
 import type {JobDefinition} from 'functions/src/jobs/job';
 import {deleteSitePage} from 'functions/src/publicPages/collections';
+import {purgeSiteReports} from 'functions/src/reports/purgeReports';
 import {markPortfolioStale} from 'functions/src/rollups/portfolio';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 
@@ -14,6 +15,7 @@ const PURGE_STEPS: ((context: ServerContext, site: SiteAddress) => Promise<unkno
   deleteSiteKeys,
   deleteSitePage,
   purgeSiteAlerts,
+  purgeSiteReports,
   markPortfolioStale,
   ({firestore}, {orgId, siteId}) =>
     firestore.recursiveDelete(getSiteCollection(firestore, orgId).doc(siteId)),

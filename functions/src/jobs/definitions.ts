@@ -6,6 +6,9 @@ import {deliverAlertJob} from 'functions/src/notifications/deliverAlertJob';
 import {notifyMembersJob} from 'functions/src/notifications/notifyMembersJob';
 import {sendConfirmationJob} from 'functions/src/publicPages/subscriptions/requestSubscription';
 import {fanOutUpdateJob, sendUpdateJob} from 'functions/src/publicPages/subscriptions/weeklyUpdates';
+import {generateMonthlyReportJob, generateReportJob} from 'functions/src/reports/generateReport';
+import {mailReportJob} from 'functions/src/reports/mailReport';
+import {purgeReportJob} from 'functions/src/reports/purgeReports';
 import {samplePortfolioJob} from 'functions/src/rollups/portfolio';
 import {rollUpSiteJob} from 'functions/src/rollups/runRollups';
 
@@ -15,9 +18,13 @@ export const jobDefinitions: JobDefinition<unknown>[] = [
   calibrateAssetsJob,
   deleteUserDataJob,
   deliverAlertJob,
+  generateMonthlyReportJob,
+  generateReportJob,
+  mailReportJob,
   notifyMembersJob,
   fanOutUpdateJob,
   purgeAssetsJob,
+  purgeReportJob,
   purgeSiteJob,
   rollUpSiteJob,
   samplePortfolioJob,

@@ -12,6 +12,7 @@ import {deleteAssets} from 'functions/src/deletion/purgeAssets';
 import {purgeSiteJob} from 'functions/src/deletion/purgeSite';
 import {enqueueJob} from 'functions/src/jobs/job';
 import {getPageRef} from 'functions/src/publicPages/collections';
+import {scheduleMonthlyReports} from 'functions/src/reports/schedule';
 import {requestSiteRollup} from 'functions/src/rollups/rollupState';
 
 import {buildSite, generateQrCode} from './buildSite';
@@ -40,6 +41,7 @@ export const siteCommandHandlers: CommandHandlers<typeof siteCommands> = {
         throw new CommandError('already-exists', 'This site is already saved. Open it to change it.');
       }
       transaction.create(siteRef, site);
+      scheduleMonthlyReports(context, transaction, site);
       scheduleCalibration(
         context,
         transaction,

@@ -4,6 +4,7 @@ import type {HistoryFilter, HistoryItem} from 'domain/notebooks/history';
 import type {UtcOffsets} from 'domain/time';
 import {AlertRow} from 'src/components/alerts/AlertRow';
 import {ChipRow, DataBoundary, EmptyState, ScreenList, type Option} from 'src/components/common';
+import {ServiceRecordCard} from 'src/components/reports/ServiceRecordCard';
 import {AssetTabScreen, useAssetScope} from 'src/components/screens/AssetDetail/AssetTabScreen';
 import {VisitRow} from 'src/components/visits/VisitRow';
 import {useAssetHistory} from 'src/hooks/useAssetHistory';
@@ -44,6 +45,7 @@ export function AssetHistoryScreen(): ReactElement {
   const source = useAssetHistory(asset.id, filter);
   return (
     <AssetTabScreen hasConnectionNotice={false} isScrollable={false}>
+      <ServiceRecordCard assetId={asset.id} />
       <ChipRow
         options={FILTER_OPTIONS.filter(({value}) => hasFieldRole || value !== 'snapshot')}
         value={filter}

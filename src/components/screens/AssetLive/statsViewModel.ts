@@ -1,3 +1,4 @@
+import {calculateCycleCount, calculateSpecificYield} from 'domain/energy/assetRatios';
 import {sumKnown} from 'domain/energy/flowTree';
 import {calculateGenerationValue} from 'domain/energy/generationValue';
 import {calculateEnergyValue, type EnergyValue, type SiteDayEnergy} from 'domain/energy/money';
@@ -57,7 +58,9 @@ function buildGenerationStats({
       label: 'Generated',
       quantity: toEnergyQuantity(generatedKwh),
       context:
-        generatedKwh === null ? null : `${formatMeasurement(generatedKwh / asset.capacityKw)} ${yieldUnit}`,
+        generatedKwh === null
+          ? null
+          : `${formatMeasurement(calculateSpecificYield(asset, generatedKwh))} ${yieldUnit}`,
     },
     lostKwh !== null && {
       label: 'Lost',
@@ -83,8 +86,7 @@ function buildGenerationStats({
 
 function buildStorageStats({state: {asset}, days}: StatsInput): OptionalStat[] {
   const dischargedKwh = sumDays(days, 'forwardKwh');
-  const cycleCount =
-    dischargedKwh !== null && asset.storageCapacityKwh ? dischargedKwh / asset.storageCapacityKwh : null;
+  const cycleCount = calculateCycleCount(asset, dischargedKwh);
   return [
     {label: 'Charged', quantity: toEnergyQuantity(sumDays(days, 'reverseKwh')), context: 'into the battery'},
     {

@@ -1,0 +1,51 @@
+import {useCallback, useState} from 'react';
+
+import type {Report, ReportSchedule} from 'domain/reports/types';
+import {
+  observeLatestReports,
+  observeReport,
+  observeReportSchedule,
+  type ReportFilter,
+} from 'src/networking/reports';
+
+import {useLiveDocument, useLiveList, type LiveData} from './useLiveData';
+
+const PAGE_SIZE = 20;
+
+/** The newest `maxCount` reports, newest first. */
+export function useLatestReports({siteId, assetId}: ReportFilter, maxCount: number): LiveData<Report[]> {
+  return useLiveList<Report>(
+    'reports',
+    `latest/${assetId ?? siteId ?? 'all'}`,
+    useCallback(
+      (backend, observer) => observeLatestReports(backend, {siteId, assetId}, maxCount, observer),
+      [siteId, assetId, maxCount],
+    ),
+  );
+}
+
+export function usePagedReports(filter: ReportFilter): LiveData<Report[]> & {loadMore(): void} {
+  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
+  const source = useLatestReports(filter, maxCount);
+  return {
+    ...source,
+    loadMore: () => setMaxCount(source.data?.length === maxCount ? maxCount + PAGE_SIZE : maxCount),
+  };
+}
+
+export function useReport(reportId: string): LiveData<Report | null> {
+  return useLiveDocument<Report>(
+    'reports',
+    reportId,
+    useCallback((backend, observer) => observeReport(backend, reportId, observer), [reportId]),
+  );
+}
+
+/** Only managers may read it. */
+export function useReportSchedule(siteId: string): LiveData<ReportSchedule | null> {
+  return useLiveDocument<ReportSchedule>(
+    'reportSchedules',
+    siteId,
+    useCallback((backend, observer) => observeReportSchedule(backend, siteId, observer), [siteId]),
+  );
+}
