@@ -65,6 +65,11 @@ module.exports = {
       displayName: 'app',
       testRegex: '__tests__/(app|acceptance)/.*\\.test\\.tsx?$',
     },
-    {...nodeOptions, ...serialOptions, displayName: 'e2e', testRegex: '__tests__/e2e/.*\\.test\\.ts$'},
+    {
+      ...nodeOptions,
+      ...serialOptions,
+      displayName: 'e2e',
+      testRegex: '__tests__/(e2e|release)/.*\\.test\\.ts$',
+    },
   ],
 };

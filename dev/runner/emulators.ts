@@ -10,11 +10,12 @@ import {getEnvironmentVariables, type DevEnvironment} from 'dev/environment';
 import {writeJsonFile} from 'dev/jsonFile';
 
 import firebaseConfig from '../../firebase.json';
-import {buildDevFunctions, waitForFunctions} from './functionsBundle';
+import type {FunctionsSource} from './functionsBundle';
 import {getLogPath, getRuntimeDirectory, PROJECT_ROOT} from './paths';
 
 export interface EmulatorOptions {
-  hasFunctions: boolean;
+  /** Null starts only Auth and Firestore. */
+  functions: FunctionsSource | null;
   /** The data is imported from this directory if it exists, and exported to it on `stop`. */
   exportDirectory?: string;
   javaOptions: string;
@@ -49,11 +50,11 @@ function writeEmulatorConfig(environment: DevEnvironment): void {
   });
 }
 
-function getArguments({hasFunctions, exportDirectory}: EmulatorOptions): string[] {
+function getArguments({functions, exportDirectory}: EmulatorOptions): string[] {
   return [
     'emulators:start',
     `--project=${PROJECT_ID}`,
-    `--only=auth,firestore${hasFunctions ? ',functions' : ''}`,
+    `--only=auth,firestore${functions ? ',functions' : ''}`,
     ...(exportDirectory ? [`--export-on-exit=${exportDirectory}`] : []),
     ...(exportDirectory && existsSync(exportDirectory) ? [`--import=${exportDirectory}`] : []),
   ];
@@ -64,9 +65,7 @@ export async function startEmulators(
   options: EmulatorOptions,
 ): Promise<Emulators> {
   writeEmulatorConfig(environment);
-  if (options.hasFunctions) {
-    await buildDevFunctions(environment);
-  }
+  await options.functions?.build(environment);
   // The CLI locates its hub through a file in TMPDIR that is named after the project only.
   const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'fieldwatt-'));
   const cli = spawn('firebase', getArguments(options), {
@@ -103,7 +102,7 @@ export async function startEmulators(
   });
 
   return {
-    ready: options.hasFunctions ? started.then(() => waitForFunctions(environment)) : started,
+    ready: started.then(() => options.functions?.waitUntilLoaded(environment)),
     exited,
     async stop() {
       if (options.exportDirectory) {

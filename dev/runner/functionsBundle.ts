@@ -11,9 +11,16 @@ import {getBundleOptions} from 'functions/scripts/bundleOptions';
 import functionsPackage from '../../functions/package.json';
 import {getLogPath, getRuntimeDirectory} from './paths';
 
+const DEV_ENTRY_PATH = 'dev/functions/index.ts';
 const LOAD_TIMEOUT_MS = 240_000;
 
-function getBundlePath({portOffset}: Endpoints): string {
+/** The code that the Functions emulator serves. */
+export interface FunctionsSource {
+  build(endpoints: Endpoints): Promise<void>;
+  waitUntilLoaded(endpoints: Endpoints): Promise<void>;
+}
+
+export function getBundlePath({portOffset}: Endpoints): string {
   return path.join(getRuntimeDirectory(portOffset), 'functions', 'index.js');
 }
 
@@ -28,21 +35,21 @@ function writeChangedBundle({outputFiles = []}: BuildResult): void {
   }
 }
 
-function getDevBundleOptions(endpoints: Endpoints): BuildOptions {
+export function getEmulatorBundleOptions(entryPath: string, endpoints: Endpoints): BuildOptions {
   return {
-    ...getBundleOptions('dev/functions/index.ts', getBundlePath(endpoints)),
+    ...getBundleOptions(entryPath, getBundlePath(endpoints)),
     write: false,
     plugins: [{name: 'write-changed-bundle', setup: ({onEnd}) => onEnd(writeChangedBundle)}],
   };
 }
 
 export async function buildDevFunctions(endpoints: Endpoints): Promise<void> {
-  await build(getDevBundleOptions(endpoints));
+  await build(getEmulatorBundleOptions(DEV_ENTRY_PATH, endpoints));
 }
 
 /** Builds again after each change to the source, until this process exits. */
 export async function watchDevFunctions(endpoints: Endpoints): Promise<void> {
-  await (await context(getDevBundleOptions(endpoints))).watch();
+  await (await context(getEmulatorBundleOptions(DEV_ENTRY_PATH, endpoints))).watch();
 }
 
 /** Resolves when the emulator runs the bundle that is on disk. It prints "ready" also when loading failed. */
@@ -59,3 +66,5 @@ export async function waitForFunctions(endpoints: Endpoints): Promise<void> {
     },
   );
 }
+
+export const DEV_FUNCTIONS: FunctionsSource = {build: buildDevFunctions, waitUntilLoaded: waitForFunctions};

@@ -12,6 +12,7 @@ import {readDevEnvironment} from 'dev/environment';
 import {SharedClock} from 'dev/functions/sharedClock';
 
 import {startEmulators} from './emulators';
+import {DEV_FUNCTIONS} from './functionsBundle';
 import {getRuntimeDirectory} from './paths';
 import {runScript} from './runScript';
 import {waitForSignal} from './waitForSignal';
@@ -24,7 +25,7 @@ runScript(async () => {
   const signalled = waitForSignal();
   new SharedClock(environment.dataDirectory).setState({fixedTime: FIXED_START_TIME});
   const emulators = await startEmulators(environment, {
-    hasFunctions: process.argv.includes('--functions'),
+    functions: process.argv.includes('--functions') ? DEV_FUNCTIONS : null,
     // The optimising compiler costs a short-lived JVM more time than it saves.
     javaOptions: '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
   });

@@ -15,7 +15,7 @@ import {SECOND_MS} from 'domain/time';
 
 import {startEmulators, type Emulators} from './emulators';
 import {formatSummary} from './formatSummary';
-import {watchDevFunctions} from './functionsBundle';
+import {DEV_FUNCTIONS, watchDevFunctions} from './functionsBundle';
 import {startMetro} from './metro';
 import {getLogPath} from './paths';
 import {listUnavailablePorts} from './ports';
@@ -83,7 +83,7 @@ runScript(async () => {
   console.log('Starting the Firebase emulators…');
   const signalled = waitForSignal();
   const emulators = await startEmulators(environment, {
-    hasFunctions: true,
+    functions: DEV_FUNCTIONS,
     exportDirectory: path.join(environment.dataDirectory, 'emulators'),
     javaOptions: '-Xmx2g -XX:+UseSerialGC',
     onLogLine: printFunctionLog,
