@@ -4,6 +4,7 @@ import {number} from 'yup';
 
 import {sendReadings, setAssetOverride} from 'dev/demo/sendReadings';
 import type {DevServices} from 'dev/functions/devServices';
+import {getDiskMediaStore} from 'dev/functions/diskMediaStore';
 import {DAY_MS} from 'domain/time';
 import {getAssetCollection, getSiteCollection} from 'functions/src/collections';
 
@@ -68,6 +69,13 @@ export function createSimulationRoutes(services: DevServices, simulation: Simula
       const {source, metric, value} = request.body;
       const reading = {sourceId: source.sourceId, ts: clock.now(), metric, value};
       response.json(await sendReadings(services, source.orgId, source.siteId, [reading]));
+    })
+    .get('/control/media-faults', (_request, response) =>
+      response.json(getDiskMediaStore(services.context).getFaults()),
+    )
+    .put('/control/media-faults', (request, response) => {
+      getDiskMediaStore(services.context).setFaults(request.body);
+      response.json(null);
     })
     .put('/control/override', async (request, response) => {
       await setAssetOverride(services, request.body.source, request.body.values);

@@ -11,6 +11,8 @@ import {VisitsScreen} from 'src/components/screens/Visits';
 import {VisitBar} from 'src/components/visits/VisitBar';
 import {useOpenAlertCount} from 'src/hooks/useAlerts';
 import {useHasFieldRole} from 'src/hooks/useHasFieldRole';
+import {useQueueState} from 'src/hooks/useQueue';
+import {hasFailed} from 'src/sync/queueItem';
 
 import type {MainTabParamList} from './types';
 
@@ -33,6 +35,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export function MainTabs(): ReactElement {
   const hasFieldRole = useHasFieldRole();
   const openAlertCount = useOpenAlertCount();
+  const failedItemCount = useQueueState(({items}) => items.filter(hasFailed).length);
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
       <Tab.Screen
@@ -60,7 +63,7 @@ export function MainTabs(): ReactElement {
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}
-        options={createTabOptions('Settings', 'settings')}
+        options={createTabOptions('Settings', 'settings', failedItemCount)}
       />
     </Tab.Navigator>
   );

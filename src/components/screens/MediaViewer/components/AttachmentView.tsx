@@ -5,12 +5,13 @@ import {EmptyState, ErrorState} from 'src/components/common';
 import {useDevice} from 'src/device';
 import {useAttachmentUri} from 'src/hooks/useLogbook';
 import type {Attachment} from 'src/sync/logbook/overlayLogbook';
-import {createThemedStyles, RADII, useTheme} from 'src/theme';
+import {createThemedStyles, RADII, THEMES, useTheme} from 'src/theme';
 
 import {ZoomablePhoto} from './ZoomablePhoto';
 
 function AttachmentContent({attachment}: {attachment: Attachment}): ReactElement {
   const {text} = useTheme();
+  const styles = useStyles();
   const {VideoPlayer} = useDevice().views;
   const {data: uri, isError, refetch} = useAttachmentUri(attachment);
   const [failedUri, setFailedUri] = useState<string>();
@@ -46,7 +47,11 @@ function AttachmentContent({attachment}: {attachment: Attachment}): ReactElement
     );
   }
   const Viewer = kind === 'photo' ? ZoomablePhoto : VideoPlayer;
-  return <Viewer uri={uri} onError={() => setFailedUri(uri)} />;
+  return (
+    <View style={styles.media}>
+      <Viewer uri={uri} onError={() => setFailedUri(uri)} />
+    </View>
+  );
 }
 
 export function AttachmentView({attachment}: {attachment: Attachment}): ReactElement {
@@ -58,6 +63,8 @@ export function AttachmentView({attachment}: {attachment: Attachment}): ReactEle
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  // Dark in both modes, as the controls of a video player expect.
+  media: {flex: 1, backgroundColor: THEMES.dark.colors.card},
   frame: {
     flex: 1,
     justifyContent: 'center',

@@ -10,6 +10,7 @@ import {LogbookSection} from 'src/components/logbook/LogbookSection';
 import {UnsentCheckInNotice} from 'src/components/visits/UnsentCheckInNotice';
 import {useDevice} from 'src/device';
 import {useSiteAssets} from 'src/hooks/useAssets';
+import {useLogbook} from 'src/hooks/useLogbook';
 import {useTrackerState, useVisitTracker} from 'src/hooks/useVisitTracker';
 
 import {describeCheckOut, listAssetChoices} from '../viewModel';
@@ -24,10 +25,14 @@ export function SummaryForm({visit}: {visit: Visit}): ReactElement {
     localVisits.some(local => local.visit.id === visit.id && local.isSummaryDue),
   );
   const assetChoices = listAssetChoices(useSiteAssets(visit.siteId).data ?? [], visit);
+  const loggedAssetIds = new Set(useLogbook(visit.id).data?.flatMap(({assetId}) => assetId ?? []));
   const [shouldResolveAlert, setShouldResolveAlert] = useState(false);
   const {control, formState, handleSubmit} = useForm({
     resolver: yupResolver(visitSummarySchema),
-    defaultValues: {assetIds: visit.assetIds, workDone: visit.workDone},
+    defaultValues: {
+      assetIds: visit.summarySavedAt === null ? [...loggedAssetIds] : visit.assetIds,
+      workDone: visit.workDone,
+    },
   });
   const assetIds = useController({control, name: 'assetIds'});
   const {discardPrompt, allowLeaving} = useDiscardPrompt(formState.isDirty);

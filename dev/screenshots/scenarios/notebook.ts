@@ -1,0 +1,75 @@
+import type {Page} from 'playwright-core';
+
+import {DEMO_SITES} from 'dev/demo/sites';
+import {DEMO_ENGINEER, DEMO_VIEWER} from 'dev/demo/testLogins';
+
+import {openAsset, openSite, pressButton, scrollToHeading, waitUntilLoaded} from '../navigation';
+import type {Scenario} from '../scenario';
+
+const [SITE] = DEMO_SITES;
+
+async function openTab(page: Page, name: string, expectedText: string): Promise<void> {
+  await page.getByRole('tab', {name}).click();
+  await waitUntilLoaded(page, expectedText);
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'notebook-engineer',
+    login: DEMO_ENGINEER,
+    async run({page, capture, setOnline}) {
+      await openSite(page, SITE.name);
+      await pressButton(page, 'Notebooks');
+      await waitUntilLoaded(page, 'Show access details');
+      await capture('site-notebooks--default');
+      await pressButton(page, 'Main hall roof › Inverter B');
+      await waitUntilLoaded(page, 'Wiring');
+      await capture('notebook--default');
+      await pressButton(page, 'Show access details');
+      await scrollToHeading(page, 'Quirks');
+      await capture('notebook--notes');
+      await pressButton(page, 'Edit access');
+      await waitUntilLoaded(page, 'Only engineers');
+      await capture('note-edit--access');
+      await pressButton(page, 'Back');
+
+      await openTab(page, 'History', 'Firmware changed');
+      await capture('history--default');
+      await pressButton(page, 'Show the notebook before');
+      await capture('history--prior-values');
+      await pressButton(page, 'Close');
+
+      await openTab(page, 'Notebook', 'Wiring');
+      await setOnline(false);
+      await pressButton(page, 'Edit firmware');
+      await page.getByLabel('Firmware', {exact: true}).fill('1.5');
+      await capture('note-edit--firmware');
+      await pressButton(page, 'Save');
+      await waitUntilLoaded(page, 'Waiting for signal');
+      await pressButton(page, 'Show access details');
+      await capture('notebook--offline');
+    },
+  },
+  {
+    name: 'notebook-empty',
+    login: DEMO_ENGINEER,
+    async run({page, capture}) {
+      await openSite(page, SITE.name);
+      await openAsset(page, 'Battery');
+      await openTab(page, 'Notebook', 'Wiring');
+      await capture('notebook--empty');
+      await openTab(page, 'History', 'Nothing here yet');
+      await capture('history--empty');
+    },
+  },
+  {
+    name: 'notebook-viewer',
+    login: DEMO_VIEWER,
+    async run({page, capture}) {
+      await openSite(page, SITE.name);
+      await openAsset(page, 'Heat pump');
+      await openTab(page, 'Notebook', 'Wiring');
+      await capture('notebook--read-only');
+    },
+  },
+];
