@@ -22,11 +22,14 @@ it('acceptance 5: scanning another site’s QR code shows an error and creates n
 });
 
 it('acceptance 6: moving 500 m away for 6 min completes a proximity visit with the reason left_site', async () => {
-  const {app, site, waitForVisit} = await openSiteAsEngineer();
+  const {app, site, waitForVisit, waitUntilSent} = await openSiteAsEngineer();
   await startVisit('Proximity');
 
   await act(async () => app.device.location.moveTo(offsetPosition(site, {eastM: 500, northM: 0})));
-  await app.advanceClock(6 * MINUTE_MS, MINUTE_MS);
+  for (let minute = 0; minute < 6; minute++) {
+    await waitUntilSent();
+    await app.advanceClock(MINUTE_MS);
+  }
 
   expect(await screen.findByText('Checked out when you left the site')).toBeOnTheScreen();
   expect(await waitForVisit(({state}) => state !== 'active')).toMatchObject({

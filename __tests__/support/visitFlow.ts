@@ -38,6 +38,9 @@ export async function openSiteAsEngineer({
     listVisits,
     listAlerts: async () =>
       (await getAlertCollection(firestore, site.orgId).get()).docs.map(doc => doc.data()),
+    /** Call it before advancing the clock: a minute's advance times out the queue's attempt in flight. */
+    waitUntilSent: () =>
+      waitUntil(() => !app.device.storage.getAllKeys().some(key => key.includes('/items/'))),
     /** Resolves to the stored visit once `isExpected` accepts it. */
     waitForVisit(isExpected: (visit: Visit) => boolean) {
       return waitUntil(async () => (await listVisits()).find(isExpected));
