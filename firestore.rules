@@ -103,6 +103,11 @@ service cloud.firestore {
       match /sites/{siteId} {
         allow read: if isMember(orgId);
 
+        // The channels that the site's loggers send, with their mappings, and what was rejected.
+        match /ingestLogs/{logName} {
+          allow read: if isManager(orgId);
+        }
+
         match /{seriesName}/{periodId} {
           allow read: if seriesName in ['readingDays', 'readingMonths', 'readingYears'] && isMember(orgId);
         }

@@ -39,6 +39,12 @@ export function toWallClockMs(utcOffsets: UtcOffsets, time: EpochMs): number {
   return time + getUtcOffsetMin(utcOffsets, time) * MINUTE_MS;
 }
 
+/** The inverse of `toWallClockMs`. A time that an offset change skips or repeats gives one of its two readings. */
+export function fromWallClockMs(utcOffsets: UtcOffsets, wallClockMs: number): EpochMs {
+  const estimate = wallClockMs - getUtcOffsetMin(utcOffsets, wallClockMs) * MINUTE_MS;
+  return wallClockMs - getUtcOffsetMin(utcOffsets, estimate) * MINUTE_MS;
+}
+
 /** Returns the latest multiple of `unitMs` that is not after `time`. */
 export function floorTime(time: EpochMs, unitMs: number): EpochMs {
   return Math.floor(time / unitMs) * unitMs;

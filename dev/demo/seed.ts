@@ -8,6 +8,7 @@ import {createOrganisation} from 'functions/src/members/createOrganisation';
 import {runManagerCommand} from './runCommand';
 import {seedPublicPage} from './seedPublicPage';
 import {seedVisits} from './seedVisits';
+import {seedLoggers} from './seedLoggers';
 import type {DemoServices} from './services';
 import {sendSimulatedReadings} from './simulator';
 import {DEMO_SITES} from './sites';
@@ -70,6 +71,7 @@ export async function seedDemo(services: DemoServices): Promise<void> {
   await seedVisits(services);
   const now = services.context.clock.now();
   await sendSimulatedReadings(services, {start: now - HISTORY_MS, end: now});
+  await seedLoggers(services);
   await seedPublicPage(services);
   await services.runDueTasks();
 }

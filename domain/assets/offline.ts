@@ -36,10 +36,13 @@ export function getOfflineTime(asset: OfflineSettings, site: Coordinates, silent
 }
 
 export function isSilent(
-  asset: OfflineSettings & Pick<Asset, 'lastSeenAt'>,
+  asset: OfflineSettings & Pick<Asset, 'lastSeenAt' | 'isReadManually'>,
   site: Coordinates,
   now: EpochMs,
 ): boolean {
+  if (asset.isReadManually) {
+    return false;
+  }
   return asset.lastSeenAt === null || now > getOfflineTime(asset, site, asset.lastSeenAt);
 }
 
@@ -48,6 +51,7 @@ export function getOfflineAlertTime(asset: Asset, site: Coordinates): EpochMs | 
   const {sourceId, lastSeenAt, monitoring, unresolvedAlerts} = asset;
   if (
     sourceId === '' ||
+    asset.isReadManually ||
     lastSeenAt === null ||
     monitoring.silenceCountsFrom === null ||
     unresolvedAlerts.some(({kind}) => kind === 'offline')

@@ -30,6 +30,7 @@ export const DEFAULT_ASSET_SETTINGS: Omit<AssetSettings, 'type' | 'name' | 'capa
   serial: '',
   firmware: '',
   sourceId: '',
+  isReadManually: false,
   counterKind: 'lifetime',
   offlineTimeoutMin: DEFAULT_OFFLINE_TIMEOUT_MIN,
   isNightStandbyEnabled: false,
@@ -69,8 +70,15 @@ export const assetSettingsSchema: ObjectSchema<AssetSettings> = object({
     MAX_POWER_KW,
     'This is too large. Enter the capacity in kW.',
   ),
-  sourceId: createLineSchema(MAX_SOURCE_ID_LENGTH),
-  counterKind: string().required().oneOf(COUNTER_KINDS, 'Choose how the energy reading counts.'),
+  sourceId: createLineSchema(MAX_SOURCE_ID_LENGTH).when('isReadManually', {
+    is: true,
+    then: field => field.required('Enter a short name to keep its readings under, such as meter-1.'),
+  }),
+  isReadManually: boolean().required(),
+  counterKind: string()
+    .required()
+    .oneOf(COUNTER_KINDS, 'Choose how the energy reading counts.')
+    .when('isReadManually', {is: true, then: field => field.transform(() => 'lifetime')}),
   offlineTimeoutMin: createRangeSchema(
     DEFAULT_OFFLINE_TIMEOUT_MIN,
     MAX_OFFLINE_TIMEOUT_MIN,
@@ -78,7 +86,9 @@ export const assetSettingsSchema: ObjectSchema<AssetSettings> = object({
   ).integer('Enter a whole number of minutes.'),
   isNightStandbyEnabled: boolean()
     .required()
-    .when('type', ([type], field) => (canHaveNightStandby(type) ? field : field.transform(() => false))),
+    .when(['type', 'isReadManually'], ([type, isReadManually], field) =>
+      canHaveNightStandby(type) && !isReadManually ? field : field.transform(() => false),
+    ),
   meterRole: restrictToType(
     'meter',
     string().oneOf(METER_ROLES, 'Choose what the meter measures.').defined().nullable(),

@@ -31,3 +31,7 @@ export function getGroupStatus(parts: readonly Pick<Asset, 'status'>[]): SiteSta
 export function isMonitored({type, sourceId, lastSeenAt}: Asset): boolean {
   return type !== 'component' || sourceId !== '' || lastSeenAt !== null;
 }
+
+export function takesLoggerReadings({sourceId, isReadManually}: Asset): boolean {
+  return sourceId !== '' && !isReadManually;
+}

@@ -46,6 +46,8 @@ export interface AssetSettings {
   capacityKw: number;
   /** Empty for an asset that takes its power and status from its children. */
   sourceId: string;
+  /** Its readings are entered by hand, so its silence is no problem. */
+  isReadManually: boolean;
   counterKind: CounterKind;
   offlineTimeoutMin: number;
   isNightStandbyEnabled: boolean;

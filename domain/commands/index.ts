@@ -2,9 +2,11 @@ import {accountCommands} from './accounts';
 import {alertCommands, alertRuleCommands} from './alerts';
 import {assetCommands} from './assets';
 import {calibrationCommands} from './calibration';
+import {channelCommands} from './channels';
 import type {InputOf, ResultOf} from './definition';
 import {ingestKeyCommands} from './ingestKeys';
 import {memberCommands} from './members';
+import {meterCommands} from './meters';
 import {notebookCommands} from './notebooks';
 import {notificationCommands} from './notifications';
 import {publicPageCommands} from './publicPages';
@@ -19,8 +21,10 @@ export const commandDefinitions = {
   ...alertRuleCommands,
   ...assetCommands,
   ...calibrationCommands,
+  ...channelCommands,
   ...ingestKeyCommands,
   ...memberCommands,
+  ...meterCommands,
   ...publicPageCommands,
   ...notebookCommands,
   ...notificationCommands,

@@ -12,7 +12,7 @@ function isMetric(value: unknown): value is Metric {
 }
 
 /** Returns null unless `text` is an ISO 8601 time with a UTC offset, on a date that exists. */
-function parseTimestamp(text: unknown): EpochMs | null {
+export function parseTimestamp(text: unknown): EpochMs | null {
   const match = typeof text === 'string' ? TIMESTAMP_PATTERN.exec(text) : null;
   if (match === null) {
     return null;

@@ -36,3 +36,12 @@ export interface IngestResult {
   acceptedCount: number;
   rejectedReadings: RejectedReading[];
 }
+
+/** `sites/{siteId}/ingestLogs/{channels | rejections}`: what a site's loggers have sent. */
+export interface IngestLog<Item> {
+  items: Item[];
+  /** When ingest last wrote it, which it does at most once a minute. */
+  writtenAt: EpochMs;
+}
+
+export type IngestLogName = 'channels' | 'rejections';

@@ -4,7 +4,7 @@ import {MINUTE_MS, type EpochMs} from 'domain/time';
 
 import type {ParsedReading, RejectedReading} from './types';
 
-const EARLIEST_READING_TIME = Date.UTC(2000, 0, 1);
+export const EARLIEST_READING_TIME = Date.UTC(2000, 0, 1);
 export const MAX_CLOCK_LEAD_MIN = 5;
 const WATTS_PER_KW = 1000;
 /** A reason quotes no more of the sender's text than this, which bounds the size of the reply. */

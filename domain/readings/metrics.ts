@@ -31,6 +31,7 @@ export const INTERVAL_METRIC_BY_COUNTER = {
 } as const;
 export type CounterMetric = keyof typeof INTERVAL_METRIC_BY_COUNTER;
 export type IntervalMetric = (typeof INTERVAL_METRIC_BY_COUNTER)[CounterMetric];
+export const COUNTER_METRICS = Object.keys(INTERVAL_METRIC_BY_COUNTER) as CounterMetric[];
 export const INTERVAL_METRICS: readonly IntervalMetric[] = Object.values(INTERVAL_METRIC_BY_COUNTER);
 
 export type Metric = (typeof SOURCE_METRICS)[number] | IntervalMetric;

@@ -118,6 +118,9 @@ export function calculatePerformanceSteps(
     referenceActualKwh: restrictSteps(production, reference),
     nominalKwh: restrictSteps(nominal, actual),
     nominalActualKwh: restrictSteps(actual, nominal),
-    ...(isGeneratorType(asset.type) && calculateAvailability(asset, flows, expectation, peerCapacityFactor)),
+    // The silence of a meter that is read by hand is no downtime.
+    ...(isGeneratorType(asset.type) &&
+      !asset.isReadManually &&
+      calculateAvailability(asset, flows, expectation, peerCapacityFactor)),
   };
 }

@@ -9,6 +9,7 @@ const ASSET_FIELDS = [
   'parentId',
   'meterRole',
   'counterKind',
+  'isReadManually',
   'isNightStandbyEnabled',
   ...MODEL_FIELDS,
 ] as const;

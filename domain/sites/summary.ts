@@ -41,7 +41,7 @@ function listAssetTypes(assets: readonly Asset[]): AssetType[] {
 /** Returns the times after which, with no new reading, the asset's part in the summary changes. */
 function listChangeTimes(asset: Asset, site: Site, now: EpochMs): EpochMs[] {
   const {sourceId, status, lastSeenAt, offlineTimeoutMin} = asset;
-  if (sourceId === '' || lastSeenAt === null) {
+  if (sourceId === '' || asset.isReadManually || lastSeenAt === null) {
     return [];
   }
   const powerLapseTime = (getPowerSample(asset)?.ts ?? -Infinity) + offlineTimeoutMin * MINUTE_MS;

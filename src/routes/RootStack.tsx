@@ -6,12 +6,15 @@ import {AlertRuleEditScreen} from 'src/components/screens/AlertRuleEdit';
 import {AlertRulesScreen} from 'src/components/screens/AlertRules';
 import {AssetDetailScreen} from 'src/components/screens/AssetDetail';
 import {AssetEditScreen} from 'src/components/screens/AssetEdit';
+import {ChannelMappingScreen} from 'src/components/screens/ChannelMapping';
+import {ChannelsScreen} from 'src/components/screens/Channels';
 import {DataSourcesScreen} from 'src/components/screens/DataSources';
 import {EmailCodeScreen} from 'src/components/screens/EmailCode';
 import {InviteMemberScreen} from 'src/components/screens/InviteMember';
 import {LogEntryEditScreen} from 'src/components/screens/LogEntryEdit';
 import {MediaViewerScreen} from 'src/components/screens/MediaViewer';
 import {MembersScreen} from 'src/components/screens/Members';
+import {MeterReadingScreen} from 'src/components/screens/MeterReading';
 import {MonthlyReportScreen} from 'src/components/screens/MonthlyReport';
 import {NoteEditScreen} from 'src/components/screens/NoteEdit';
 import {NotificationPreferencesScreen} from 'src/components/screens/NotificationPreferences';
@@ -49,6 +52,9 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="SiteEdit" component={SiteEditScreen} />
       <Stack.Screen name="AssetEdit" component={AssetEditScreen} />
       <Stack.Screen name="DataSources" component={DataSourcesScreen} />
+      <Stack.Screen name="Channels" component={ChannelsScreen} />
+      <Stack.Screen name="ChannelMapping" component={ChannelMappingScreen} />
+      <Stack.Screen name="MeterReading" component={MeterReadingScreen} />
       <Stack.Screen name="Alert" component={AlertScreen} getId={({params}) => params.alertId} />
       <Stack.Screen name="SiteAlerts" component={SiteAlertsScreen} />
       <Stack.Screen name="AlertRules" component={AlertRulesScreen} />

@@ -37,6 +37,9 @@ export type RootStackParamList = {
   SiteEdit: {siteId?: string} | undefined;
   AssetEdit: {siteId: string; assetId?: string; parentId?: string};
   DataSources: {siteId: string};
+  Channels: {siteId: string};
+  ChannelMapping: {siteId: string; channelId: string};
+  MeterReading: {siteId: string; assetId: string; isReplacement?: boolean};
   Alert: {alertId: string};
   SiteAlerts: {siteId: string};
   AlertRules: {assetId: string};

@@ -17,6 +17,7 @@ async function createKey() {
   await pressButton('Create a key');
   await pressButton('Create key');
   const key = await copyText('key');
+  await pressButton('Any logger or script');
   const example = await copyText('example');
   await pressButton('Done');
   return {app, key, example};
@@ -57,4 +58,18 @@ it('stops accepting a revoked key', async () => {
   await screen.findByText('No keys yet');
 
   expect(await runExample(example)).not.toHaveProperty('acceptedCount');
+});
+
+it('asks before leaving loses a new key', async () => {
+  await openTestSite();
+  await pressButton(/Data sources/);
+  await pressButton('Create a key');
+  await pressButton('Create key');
+  await screen.findByText('Copy it now');
+
+  await pressButton('Back');
+  await screen.findByText('Have you copied the key?');
+  await pressButton('Stay here');
+
+  expect(screen.getByRole('button', {name: 'Copy key'})).toBeOnTheScreen();
 });

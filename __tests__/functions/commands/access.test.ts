@@ -43,6 +43,10 @@ const EXPECTED_CALLERS = {
 
   createIngestKey: MANAGERS,
   revokeIngestKey: MANAGERS,
+  mapChannel: MANAGERS,
+  unmapChannel: MANAGERS,
+  saveMeterReading: FIELD_MEMBERS,
+  replaceMeter: FIELD_MEMBERS,
   savePublicPage: MANAGERS,
 
   resetCalibration: MANAGERS,

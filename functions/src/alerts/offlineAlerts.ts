@@ -12,11 +12,11 @@ function getOfflineAlertKey(asset: Asset): string {
   return getAlertKey({assetId: asset.id, kind: 'offline'});
 }
 
-/** Resolves the offline alert of an asset that reports again, or that no longer has a data source. */
+/** Resolves the offline alert of an asset that reports again, or that no longer has a logger. */
 export function clearOfflineAlert(update: AssetUpdate, site: Site, now: EpochMs): void {
   const {asset} = update;
   if (asset.sourceId === '' || !isSilent(asset, site, now)) {
-    const resolution = asset.sourceId === '' ? 'withdrawn' : 'cleared';
+    const resolution = asset.sourceId === '' || asset.isReadManually ? 'withdrawn' : 'cleared';
     removeAssetAlert(update, getOfflineAlertKey(asset), {resolution, resolvedAt: now});
   }
 }

@@ -4,8 +4,10 @@ import {alertCommandHandlers} from 'functions/src/alerts/alertCommands';
 import {alertRuleCommandHandlers} from 'functions/src/alerts/ruleCommands';
 import {assetCommandHandlers} from 'functions/src/assets/commands';
 import {calibrationCommandHandlers} from 'functions/src/calibration/commands';
+import {channelCommandHandlers} from 'functions/src/channels/commands';
 import {ingestKeyCommandHandlers} from 'functions/src/ingest/keyCommands';
 import {memberCommandHandlers} from 'functions/src/members/commands';
+import {meterCommandHandlers} from 'functions/src/meters/commands';
 import {notebookCommandHandlers} from 'functions/src/notebooks/commands';
 import {notificationCommandHandlers} from 'functions/src/notifications/commands';
 import {publicPageCommandHandlers} from 'functions/src/publicPages/commands';
@@ -21,8 +23,10 @@ export const commandHandlers: CommandHandlers<typeof commandDefinitions> = {
   ...alertRuleCommandHandlers,
   ...assetCommandHandlers,
   ...calibrationCommandHandlers,
+  ...channelCommandHandlers,
   ...ingestKeyCommandHandlers,
   ...memberCommandHandlers,
+  ...meterCommandHandlers,
   ...publicPageCommandHandlers,
   ...notebookCommandHandlers,
   ...notificationCommandHandlers,

@@ -1,6 +1,7 @@
 import type {Transaction} from 'firebase-admin/firestore';
 
 import {purgeAssetAlerts} from 'functions/src/alerts/purgeAlerts';
+import {unmapAssetChannels} from 'functions/src/channels/commands';
 import {getAssetCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import {enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
@@ -23,6 +24,7 @@ interface DeletedAssets extends Omit<DeletedAsset, 'assetId'> {
 /** What goes with an asset, in running order. Each step may be repeated. Visits stay. */
 const PURGE_STEPS: ((context: ServerContext, asset: DeletedAsset) => Promise<unknown>)[] = [
   purgeAssetAlerts,
+  unmapAssetChannels,
   purgeNotebook,
   ({firestore}, {orgId, assetId}) =>
     firestore.recursiveDelete(getAssetCollection(firestore, orgId).doc(assetId)),

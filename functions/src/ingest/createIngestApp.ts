@@ -1,13 +1,13 @@
 import express, {type ErrorRequestHandler, type Express} from 'express';
 import * as logger from 'firebase-functions/logger';
 
+import {createEmoncmsRouter} from 'functions/src/channels/emoncmsRouter';
+import {createInfluxRouter} from 'functions/src/channels/influxRouter';
 import type {ServerContext} from 'functions/src/context';
 
-import {createSenderAuthenticator} from './authenticateSender';
 import {HttpError} from './httpError';
-import {ingestReadings} from './ingestReadings';
-import {recordKeyUse} from './keys';
-import {getBearerKey, getRequestText, parseReadingsBody} from './parseRequest';
+import {createReadingsRouter} from './readingsRouter';
+import {createSenderServer} from './serveSender';
 
 const FAILURE_RETRY_AFTER_SEC = 5;
 
@@ -23,27 +23,25 @@ const sendError: ErrorRequestHandler = (error, request, response, _next) => {
   if (retryAfterSec !== null) {
     response.set('Retry-After', String(retryAfterSec));
   }
-  response.status(status).json({error: message});
+  // InfluxDB 2 clients show `message`, and all others `error`.
+  response.status(status).json(request.path.startsWith('/api/v2/') ? {message} : {error: message});
 };
 
 /** Returns the handler of the HTTP function `ingest`. Each route is a parser in front of `ingestReadings`. */
 export function createIngestApp(getContext: () => ServerContext): Express {
-  const authenticateSender = createSenderAuthenticator();
+  const serveSender = createSenderServer(getContext);
   const app = express().disable('x-powered-by').disable('etag');
 
-  app.post('/v1/readings', async (request, response) => {
-    const context = getContext();
-    const keyHash = await authenticateSender(context, getBearerKey(request));
-    const readings = parseReadingsBody(getRequestText(request));
-    const [result] = await Promise.all([
-      ingestReadings(context, keyHash, readings, {isImport: false}),
-      recordKeyUse(context, keyHash),
-    ]);
-    response.json(result);
-  });
-
+  app.use(
+    createReadingsRouter(serveSender),
+    createInfluxRouter(serveSender),
+    createEmoncmsRouter(serveSender),
+  );
   app.use(() => {
-    throw new HttpError(404, 'There is no such route. Send readings with POST /v1/readings.');
+    throw new HttpError(
+      404,
+      'There is no such route. Send readings to /v1/readings, /api/v2/write, /write, /input/post or /input/bulk.',
+    );
   });
   app.use(sendError);
   return app;

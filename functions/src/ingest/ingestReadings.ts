@@ -16,9 +16,11 @@ const OVERFLOW_REASON = `The limit is ${MAX_SAMPLES_PER_DAY} readings of one met
 export interface IngestOptions {
   /** Readings from a file are history: they open and clear no alert of a rule or a fault code. */
   isImport: boolean;
+  /** The site as the caller has just read it, which saves reading it again. */
+  initialState?: SiteState;
 }
 
-async function requireSiteState(context: ServerContext, address: SiteAddress): Promise<SiteState> {
+export async function requireSiteState(context: ServerContext, address: SiteAddress): Promise<SiteState> {
   const state = await readSiteState(context, address);
   if (state === null) {
     throw new HttpError(401, 'The site of this key has been deleted.');
@@ -34,9 +36,9 @@ export async function ingestReadings(
   context: ServerContext,
   address: SiteAddress,
   parsedReadings: readonly ParsedReading[],
-  {isImport}: IngestOptions,
+  {isImport, initialState}: IngestOptions,
 ): Promise<IngestResult> {
-  let state = await requireSiteState(context, address);
+  let state = initialState ?? (await requireSiteState(context, address));
   const assets = state.updates.map(({asset}) => asset);
   const {acceptedReadings, rejectedReadings} = validateReadings(parsedReadings, assets, context.clock.now());
 

@@ -44,6 +44,7 @@ export const ingestKeyCommandHandlers: CommandHandlers<typeof ingestKeyCommands>
         siteId,
         keyId: id,
         lastUsedAt: null,
+        lastBulk: null,
       });
       return hash;
     });

@@ -13,12 +13,21 @@ import {isWriteConflict} from 'functions/src/writeConflict';
 /** As hexadecimal this gives 32 characters, the only length that emonHub accepts. */
 const KEY_BYTE_COUNT = 16;
 
+/** What recognises an emoncms bulk request when it is sent again, and the time reference that it was given. */
+export interface BulkReceipt {
+  reference: EpochMs;
+  sampleCount: number;
+  samplesHash: string;
+  resendWindowMs: number;
+}
+
 /** `/keyHashes/{SHA-256 of the key}` */
 export interface KeyHash extends SiteAddress {
   id: string;
   keyId: string;
   /** Copied from the key's settings, so that a request need not read them. */
   lastUsedAt: EpochMs | null;
+  lastBulk: BulkReceipt | null;
 }
 
 export function getIngestKeyCollection(firestore: Firestore, orgId: string): CollectionReference<IngestKey> {

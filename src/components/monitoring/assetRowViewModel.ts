@@ -1,6 +1,7 @@
 import {isMonitored} from 'domain/assets/status';
 import {ASSET_TYPES, type Asset, type AssetStatus} from 'domain/assets/types';
 import {indexAssets} from 'domain/energy/flowTree';
+import {formatDate} from 'domain/format/dates';
 import {ASSET_TYPE_LABELS, STATUS_LABELS} from 'domain/format/labels';
 import {formatNumber, formatPercent, formatQuantity, type Quantity} from 'domain/format/numbers';
 import {toPowerQuantity} from 'domain/format/units';
@@ -18,7 +19,7 @@ export interface AssetRowViewModel extends Appearance {
   typeRank: number;
   status: DotStatus;
   statusLabel: string;
-  /** Null for a component that has no data source. */
+  /** Null for a component that has no data source, and for an asset that is read by hand. */
   power: Quantity | null;
   accessibilityLabel: string;
 }
@@ -32,6 +33,9 @@ function getDisplayedStatus({asset, shortfallPct}: AssetState): AssetStatus {
 
 function describeStatus(state: AssetState, utcOffsets: UtcOffsets, {now}: DataTime): string {
   const {asset, flow, powerKw, expected, shortfallPct, isHeldBack, isOnStandby, getValue} = state;
+  if (asset.isReadManually && asset.status === 'ok') {
+    return `Read by hand · ${asset.lastSeenAt === null ? 'no readings yet' : formatDate(utcOffsets, asset.lastSeenAt)}`;
+  }
   if (asset.status === 'offline') {
     return `Offline · ${asset.lastSeenAt === null ? 'no readings yet' : formatAge(utcOffsets, asset.lastSeenAt, now)}`;
   }
@@ -61,7 +65,7 @@ function buildAssetRow(state: AssetState, utcOffsets: UtcOffsets, time: DataTime
   const {asset, machineType} = state;
   const hasData = isMonitored(asset);
   const statusLabel = hasData ? describeStatus(state, utcOffsets, time) : 'Not monitored';
-  const power = hasData ? toPowerQuantity(getDisplayedPowerKw(state)) : null;
+  const power = hasData && !asset.isReadManually ? toPowerQuantity(getDisplayedPowerKw(state)) : null;
   const spokenPower = power !== null && state.powerKw !== null && formatQuantity(power);
   return {
     id: asset.id,

@@ -1,6 +1,8 @@
-import {getDocsFromServer, orderBy, query, where, type Bytes, type Query} from 'firebase/firestore';
+import {getDocsFromServer, limit, orderBy, query, where, type Bytes, type Query} from 'firebase/firestore';
 
 import type {IdRange, SeriesReader} from 'domain/charts/powerHistory';
+import {listMeterReadings, type MeterReading} from 'domain/meters/meterReadings';
+import {COUNTER_METRICS} from 'domain/readings/metrics';
 import type {ReadingDay, SeriesOwner} from 'domain/readings/readingDay';
 import type {PortfolioDay} from 'domain/rollups/portfolio';
 import type {RollupDocument} from 'domain/rollups/rollupDocument';
@@ -9,6 +11,9 @@ import {toAppError} from 'src/networking/errors';
 import {observeQuery, type Observer} from 'src/networking/observe';
 import {getOrganisationCollection, type OrganisationBackend} from 'src/networking/paths';
 import type {Unsubscribe} from 'src/types/common';
+
+/** Two years of monthly readings. */
+const METER_READING_COUNT = 24;
 
 async function fetchDocuments<Document>(documents: Query, {firstId, lastId}: IdRange): Promise<Document[]> {
   try {
@@ -25,12 +30,16 @@ function convertBytes(fields: Record<string, Bytes>): Record<string, Uint8Array>
   return Object.fromEntries(Object.entries(fields).map(([name, bytes]) => [name, bytes.toUint8Array()]));
 }
 
-async function fetchDays(days: Query, ids: IdRange): Promise<ReadingDay[]> {
-  return (await fetchDocuments<ReadingDay<Bytes>>(days, ids)).map(day => ({
+function convertDay(day: ReadingDay<Bytes>): ReadingDay {
+  return {
     ...day,
     series: convertBytes(day.series),
     expected: day.expected && {...day.expected, power: day.expected.power.toUint8Array()},
-  }));
+  };
+}
+
+async function fetchDays(days: Query, ids: IdRange): Promise<ReadingDay[]> {
+  return (await fetchDocuments<ReadingDay<Bytes>>(days, ids)).map(convertDay);
 }
 
 async function fetchRollups(rollups: Query, ids: IdRange): Promise<RollupDocument[]> {
@@ -61,4 +70,21 @@ export function observePortfolioDays(
     query(getOrganisationCollection(backend, 'portfolioDays'), where('id', '>=', firstDate), orderBy('id')),
     observer,
   );
+}
+
+export function observeMeterReadings(
+  backend: OrganisationBackend,
+  assetId: string,
+  observer: Observer<MeterReading[]>,
+): Unsubscribe {
+  const counterDays = query(
+    getOrganisationCollection(backend, 'assets', assetId, 'readingDays'),
+    where('energyMetrics', 'array-contains-any', COUNTER_METRICS),
+    orderBy('id', 'desc'),
+    limit(METER_READING_COUNT),
+  );
+  return observeQuery<ReadingDay<Bytes>>(counterDays, {
+    ...observer,
+    onData: days => observer.onData(listMeterReadings(days.map(convertDay).reverse(), METER_READING_COUNT)),
+  });
 }

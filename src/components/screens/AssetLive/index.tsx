@@ -7,9 +7,12 @@ import {getAssetState} from 'src/components/monitoring/assetState';
 import {ConnectSourceCard} from 'src/components/monitoring/ConnectSourceCard';
 import {AssetTabScreen, useAssetScope} from 'src/components/screens/AssetDetail/AssetTabScreen';
 import {useDataTime} from 'src/hooks/useDataTime';
+import {useHasFieldRole} from 'src/hooks/useHasFieldRole';
+import {ASSET_APPEARANCE} from 'src/theme';
 
 import {ComponentsSection} from './components/ComponentsSection';
 import {DetailsSection} from './components/DetailsSection';
+import {AddReadingButton, ManualMeterSection, ReplaceMeterRow} from './components/MeterSections';
 import {PowerCard} from './components/PowerCard';
 import {TotalsSection} from './components/TotalsSection';
 import {listDetails, listReadings, suggestBetterExpectation} from './viewModel';
@@ -22,11 +25,16 @@ export function AssetLiveScreen(): ReactElement {
   const isFedByComponents =
     asset.sourceId === '' &&
     siteAssets.some(({parentId, sourceId}) => parentId === asset.id && sourceId !== '');
+  const canAddReading = useHasFieldRole() && asset.isReadManually;
   const suggestion = suggestBetterExpectation(asset);
 
   return (
-    <AssetTabScreen>
-      {asset.lastSeenAt === null ? (
+    <AssetTabScreen footer={canAddReading && <AddReadingButton />}>
+      {asset.isReadManually ? (
+        <ManualMeterSection tone={ASSET_APPEARANCE[state.machineType].tone}>
+          <TotalsSection site={site} state={state} period="30d" now={time.now} />
+        </ManualMeterSection>
+      ) : asset.lastSeenAt === null ? (
         <ConnectSourceCard siteId={site.id} asset={isFedByComponents ? undefined : asset} />
       ) : (
         <>
@@ -38,6 +46,7 @@ export function AssetLiveScreen(): ReactElement {
       <ComponentsSection time={time} />
       <DetailsSection title="Latest readings" details={listReadings(state)} />
       <DetailsSection title="About" details={listDetails(asset)} />
+      <ReplaceMeterRow />
     </AssetTabScreen>
   );
 }

@@ -147,8 +147,8 @@ export function suggestBetterExpectation({type, expected, latestSamples, headM}:
     return 'Enter the head of this turbine to get an expectation from the water flow.';
   }
   return expected?.source === 'peers'
-    ? `Send readings from ${SENSOR_NAMES[type]} to also catch losses that affect the whole site.`
-    : `To be told when this asset underperforms, send readings from ${SENSOR_NAMES[type]} or from a similar asset on this site.`;
+    ? `Connect ${SENSOR_NAMES[type]} in Data sources to also catch losses that affect the whole site.`
+    : `To be told when this asset underperforms, connect ${SENSOR_NAMES[type]} or a similar asset on this site in Data sources.`;
 }
 
 /** Lists the asset's other current values, such as temperature and wind speed. */

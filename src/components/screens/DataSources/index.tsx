@@ -7,10 +7,12 @@ import {useOfflineReason} from 'src/hooks/useOfflineReason';
 import {useSite} from 'src/hooks/useSites';
 import type {RootScreenProps} from 'src/routes/types';
 
+import {ChannelsSection} from './components/ChannelsSection';
 import {CreateKeySheet} from './components/CreateKeySheet';
-import {ExampleSection} from './components/ExampleSection';
 import {KeysSection} from './components/KeysSection';
-import {NewKeyCard} from './components/NewKeyCard';
+import {LoggersSection} from './components/LoggersSection';
+import {NewKeyScreen} from './components/NewKeyScreen';
+import {RejectionsSection} from './components/RejectionsSection';
 import {SourceIdsSection} from './components/SourceIdsSection';
 import {listSourceAssets, type NewKey} from './viewModel';
 
@@ -27,14 +29,12 @@ export function DataSourcesScreen({route}: RootScreenProps<'DataSources'>): Reac
 
   if (newKey) {
     return (
-      <Screen
-        key="newKey"
-        title="Your new key"
-        onBack={() => setNewKey(null)}
-        subtitle={site.data?.name}
-        footer={<Button label="Done" onPress={() => setNewKey(null)} />}>
-        <NewKeyCard newKey={newKey} sourceIds={sourceIds} />
-      </Screen>
+      <NewKeyScreen
+        newKey={newKey}
+        siteName={site.data?.name}
+        sourceIds={sourceIds}
+        onClose={() => setNewKey(null)}
+      />
     );
   }
   return (
@@ -55,10 +55,14 @@ export function DataSourcesScreen({route}: RootScreenProps<'DataSources'>): Reac
         {({utcOffsets}) => (
           <>
             <KeysSection keys={keys} utcOffsets={utcOffsets} />
-            <SourceIdsSection siteId={siteId} assets={assets} utcOffsets={utcOffsets} />
+            <RejectionsSection siteId={siteId} keys={keys.data ?? []} utcOffsets={utcOffsets} />
             {keys.data?.[0] && (
-              <ExampleSection readingsUrl={keys.data[0].readingsUrl} sourceIds={sourceIds} />
+              <>
+                <ChannelsSection siteId={siteId} />
+                <LoggersSection readingsUrl={keys.data[0].readingsUrl} keyText={null} sourceIds={sourceIds} />
+              </>
             )}
+            <SourceIdsSection siteId={siteId} assets={assets} utcOffsets={utcOffsets} />
           </>
         )}
       </DataBoundary>

@@ -1,3 +1,4 @@
+import {takesLoggerReadings} from 'domain/assets/status';
 import type {Asset} from 'domain/assets/types';
 import type {IngestKey} from 'domain/ingest/types';
 import type {EpochMs, UtcOffsets} from 'domain/time';
@@ -12,9 +13,9 @@ export interface NewKey {
   readingsUrl: string;
 }
 
-/** Returns the assets that take readings, by name. */
+/** Returns the assets that take readings from a logger, by name. */
 export function listSourceAssets(assets: readonly Asset[]): Asset[] {
-  return assets.filter(({sourceId}) => sourceId !== '').sort((a, b) => a.name.localeCompare(b.name));
+  return assets.filter(takesLoggerReadings).sort((a, b) => a.name.localeCompare(b.name));
 }
 
 /** A POSIX shell expands nothing between single quotes; a quote itself is closed, escaped and reopened. */

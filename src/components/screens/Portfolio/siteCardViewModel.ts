@@ -32,7 +32,10 @@ function describeStatus({
     return {status: 'neutral', statusLabel: 'No assets yet'};
   }
   if (lastSeenAt === null) {
-    return {status: 'offline', statusLabel: 'Offline · no readings yet'};
+    // Assets that are read by hand are never offline.
+    return status === 'ok'
+      ? {status: 'neutral', statusLabel: 'No readings yet'}
+      : {status: 'offline', statusLabel: 'Offline · no readings yet'};
   }
   return {
     status,

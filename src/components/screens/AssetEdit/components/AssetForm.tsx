@@ -5,6 +5,7 @@ import {useWatch} from 'react-hook-form';
 import {assetSettingsSchema} from 'domain/assets/schemas';
 import type {Asset, AssetSettings, AssetType} from 'domain/assets/types';
 import {
+  Card,
   DeleteAction,
   FormFooter,
   NumberField,
@@ -12,6 +13,7 @@ import {
   SectionLabel,
   SelectField,
   showToast,
+  SwitchField,
   TextField,
   useDiscardPrompt,
 } from 'src/components/common';
@@ -50,7 +52,7 @@ export function AssetForm({siteId, siteAssets, asset, values}: AssetFormProps): 
   const {form, submitForm} = useSettingsForm({schema: assetSettingsSchema, values, onSave: saveAsset});
   const {control} = form;
   const {discardPrompt, allowLeaving} = useDiscardPrompt(form.formState.isDirty);
-  const type = useWatch({control, name: 'type'});
+  const [type, isReadManually] = useWatch({control, name: ['type', 'isReadManually']});
   const typeSection = TYPE_SECTIONS[type];
   const parentOptions = listParentOptions(assetId, siteAssets);
 
@@ -118,18 +120,30 @@ export function AssetForm({siteId, siteAssets, asset, values}: AssetFormProps): 
         control={control}
         name="sourceId"
         label="Data source ID"
-        hint="The name your logger sends its readings under. Leave it empty to add up its components instead."
+        hint={
+          isReadManually
+            ? 'A short name that its readings are kept under. Any will do.'
+            : 'The name a script sends its readings under; with Home Assistant or a similar logger, any will do. Leave it empty to add up its components instead.'
+        }
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
       />
+      <Card>
+        <SwitchField
+          control={control}
+          name="isReadManually"
+          label="Read by hand"
+          description="Someone enters its meter readings. It never counts as offline."
+        />
+      </Card>
       {parentOptions.length > 1 && (
         <SelectField control={control} name="parentId" label="Part of" options={parentOptions} />
       )}
       <SectionLabel>Optional</SectionLabel>
       {typeSection && <TypeFieldsSection key={type} form={form} type={type} section={typeSection} />}
       <NameplateSection form={form} />
-      <LoggerSection form={form} />
+      {!isReadManually && <LoggerSection form={form} />}
       {asset && (
         <DeleteAction
           label="Delete asset"

@@ -44,7 +44,7 @@ export function SourceIdsSection({siteId, assets, utcOffsets}: SourceIdsSectionP
                 icon="sensors"
                 tone="info"
                 title="Nothing to send to yet"
-                message="Each reading names the data source ID of an asset."
+                message="Readings belong to an asset, so add one first."
                 action={{
                   label: 'Add asset',
                   variant: 'secondary',

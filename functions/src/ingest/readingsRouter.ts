@@ -1,0 +1,51 @@
+import {Router} from 'express';
+
+import {parseJsonReading} from 'domain/ingest/parseJsonReading';
+import {MAX_READINGS_PER_REQUEST, type ParsedReading} from 'domain/ingest/types';
+
+import {HttpError} from './httpError';
+import {ingestReadings} from './ingestReadings';
+import {createReadingCountError, findCredentials, readRequestBytes} from './requestBody';
+import type {SenderServer} from './serveSender';
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new HttpError(400, 'The body is not valid JSON.');
+  }
+}
+
+export function parseReadingsBody(text: string): ParsedReading[] {
+  const entries = (parseJson(text) as {readings?: unknown} | null)?.readings;
+  if (!Array.isArray(entries)) {
+    throw new HttpError(400, 'The body must be an object with a "readings" array.');
+  }
+  if (entries.length > MAX_READINGS_PER_REQUEST) {
+    throw createReadingCountError();
+  }
+  return entries.map(parseJsonReading);
+}
+
+/** Fieldwatt's own JSON format. */
+export function createReadingsRouter(serveSender: SenderServer): Router {
+  return Router().post('/v1/readings', async (request, response) => {
+    const key = findCredentials(request, 'bearer');
+    if (key === undefined) {
+      throw new HttpError(401, 'Send the site’s key in the header "Authorization: Bearer <key>".');
+    }
+    const reply = await serveSender(key, async ({context, keyHash, rejectionCauses}) => {
+      const readings = parseReadingsBody((await readRequestBytes(request, response)).toString());
+      const result = await ingestReadings(context, keyHash, readings, {isImport: false});
+      for (const {index, reason} of result.rejectedReadings) {
+        const reading = readings[index];
+        rejectionCauses.push({
+          subject: 'sourceId' in reading ? reading.sourceId : `Reading ${index + 1}`,
+          reason,
+        });
+      }
+      return result;
+    });
+    response.json(reply);
+  });
+}
