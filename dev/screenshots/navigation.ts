@@ -7,6 +7,10 @@ export async function pressButton(page: Page, name: string): Promise<void> {
     .click();
 }
 
+export async function fillField(page: Page, label: string, text: string): Promise<void> {
+  await page.getByRole('textbox', {name: label, exact: true}).fill(text);
+}
+
 export async function waitUntilLoaded(page: Page, text: string): Promise<void> {
   await page.getByText(text).filter({visible: true}).first().waitFor();
   await page.getByLabel('Loading').filter({visible: true}).first().waitFor({state: 'hidden'});

@@ -1,7 +1,7 @@
 import type {Alert} from 'domain/alerts/alert';
 import type {Severity} from 'domain/alerts/types';
 import {describeAlert, describeAlertStart, describeAlertSubject} from 'domain/alerts/wording';
-import type {EpochMs, UtcOffsets} from 'domain/time';
+import {getUtcOffsetMin, type EpochMs, type UtcOffsets} from 'domain/time';
 
 export interface PushMessage {
   title: string;
@@ -37,14 +37,17 @@ export const TEST_MESSAGE: PushMessage = {
 export function buildAlertMessage(
   group: readonly Alert[],
   utcOffsets: UtcOffsets,
+  userOffsetMin: number,
   now: EpochMs,
 ): AlertMessage {
   const [alert] = group;
   const isSingle = group.length === 1;
   const subject = isSingle ? describeAlertSubject(alert) : alert.siteName;
+  const start = describeAlertStart(alert, utcOffsets, now);
+  const needsZoneNote = alert.kind !== 'degradation' && getUtcOffsetMin(utcOffsets, now) !== userOffsetMin;
   return {
     title: isSingle ? describeAlert(alert) : `${group.length} assets stopped sending readings`,
-    body: `${subject}. ${describeAlertStart(alert, utcOffsets, now)}`,
+    body: `${subject}. ${needsZoneNote ? start.replace(/\.$/, ', site time.') : start}`,
     severity: alert.severity,
     orgId: alert.orgId,
     alertId: alert.id,

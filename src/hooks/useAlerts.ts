@@ -23,7 +23,7 @@ export function useAlert(alertId: string): LiveData<Alert | null> {
   );
 }
 
-/** Newest first. Lists of one filter but different lengths need their own `listName` in the cache. */
+/** The last opened or resolved first. Lists of one filter but different lengths need their own `listName`. */
 export function useAlerts(
   listName: string,
   {isResolved, severity, siteId}: AlertFilter,

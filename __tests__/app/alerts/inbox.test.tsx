@@ -7,7 +7,7 @@ import {chooseOption, fillField, pressButton} from '__tests__/support/interactio
 import {renderApp} from '__tests__/support/renderApp';
 import {MINUTE_MS} from 'domain/time';
 import {getAlertCollection} from 'functions/src/alerts/collections';
-import {ALERT_PAGE_SIZE} from 'src/hooks/useAlerts';
+import {PAGE_SIZE} from 'src/hooks/usePaging';
 
 const FAULT_ROW = /^Reporting fault code 214/;
 
@@ -91,7 +91,7 @@ it('filters by severity, from the count on Portfolio', async () => {
 
 it('reads one page of closed alerts, and the next at the end of the list', async () => {
   const site = await createRoofSite();
-  const closedAlerts = Array.from({length: ALERT_PAGE_SIZE + 3}, (_, index) => ({
+  const closedAlerts = Array.from({length: PAGE_SIZE + 3}, (_, index) => ({
     state: 'resolved',
     isResolved: true,
     resolvedAt: site.clock.now() - index * MINUTE_MS,
@@ -101,7 +101,7 @@ it('reads one page of closed alerts, and the next at the end of the list', async
   await pressTab('Alerts');
   await chooseOption('Closed');
   const getList = () => screen.UNSAFE_getAllByType(FlashList).at(-1);
-  await waitFor(() => expect(getList().props.data).toHaveLength(ALERT_PAGE_SIZE));
+  await waitFor(() => expect(getList().props.data).toHaveLength(PAGE_SIZE));
 
   fireEvent(getList(), 'endReached');
 

@@ -93,6 +93,16 @@ describe('recipients', () => {
     expect(site.listPushedRoles()).toEqual(expectedRoles);
   });
 
+  it('says that the time is the site’s only to a member in another zone', async () => {
+    const site = await setUpSite();
+    await site.setPreferences('viewer', {timezone: 'Europe/London'});
+
+    await site.raiseOverheating();
+
+    expect(site.listMails('viewer')[0].text).toContain('Since 12:00.');
+    expect(site.listMails('manager')[0].text).toContain('Since 12:00, site time.');
+  });
+
   it('keeps an asset’s name as text in the e-mail', async () => {
     const site = await setUpSite({assets: {roof: {name: '<b>Roof</b>'}}});
 

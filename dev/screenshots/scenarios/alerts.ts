@@ -13,7 +13,7 @@ import {buildAlert} from 'domain/alerts/buildAlert';
 import {MINUTE_MS} from 'domain/time';
 import {getAlertCollection} from 'functions/src/alerts/collections';
 
-import {openAsset, openSite, pressButton, waitUntilLoaded} from '../navigation';
+import {fillField, openAsset, openSite, pressButton, waitUntilLoaded} from '../navigation';
 import type {Scenario} from '../scenario';
 
 async function openTab(page: Page, name: string): Promise<void> {
@@ -26,10 +26,6 @@ async function openTab(page: Page, name: string): Promise<void> {
 async function openAlert(page: Page, rowName: string): Promise<void> {
   await pressButton(page, rowName);
   await waitUntilLoaded(page, 'Alert opened');
-}
-
-async function fillField(page: Page, label: string, text: string): Promise<void> {
-  await page.getByRole('textbox', {name: label, exact: true}).fill(text);
 }
 
 async function openRoofAlerts(page: Page): Promise<void> {

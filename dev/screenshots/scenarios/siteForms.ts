@@ -2,6 +2,7 @@ import type {Page} from 'playwright-core';
 
 import {DEMO_MANAGER, EMPTY_MANAGER} from 'dev/demo/testLogins';
 
+import {fillField} from '../navigation';
 import type {Scenario} from '../scenario';
 
 /** A toast stays in the page after it has slid out of view, so there is no state to wait for. */
@@ -9,10 +10,6 @@ const TOAST_DURATION_MS = 3500;
 
 async function clickButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', {name, exact: true}).last().click();
-}
-
-async function fillField(page: Page, label: string, text: string): Promise<void> {
-  await page.getByRole('textbox', {name: label, exact: true}).fill(text);
 }
 
 async function scrollToButton(page: Page, name: string): Promise<void> {

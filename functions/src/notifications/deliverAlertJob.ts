@@ -25,6 +25,7 @@ import {buildAlertMail} from './alertMail';
 import {readPreferences} from './collections';
 import type {SendResult} from './pushService';
 import {getMutedUntil} from './quietHours';
+import {toUserTime} from './userTime';
 
 /** How long an alert waits for the delivery of a critical one that would stand for it. */
 const PRECEDENCE_TIMEOUT_MS = MINUTE_MS;
@@ -68,7 +69,8 @@ async function sendMessage(
   const [{orgId, siteId, severity}] = group;
   const site = (await getSiteCollection(firestore, orgId).doc(siteId).get()).data();
   const utcOffsets = site?.utcOffsets ?? [{from: 0, offsetMin: 0}];
-  const message = buildAlertMessage(group, utcOffsets, clock.now());
+  const userOffsetMin = toUserTime(preferences.timezone, clock.now()).offset;
+  const message = buildAlertMessage(group, utcOffsets, userOffsetMin, clock.now());
   if (channel === 'push') {
     return pushService.send(member.userId, message);
   }

@@ -1,9 +1,8 @@
-import {DateTime} from 'luxon';
-
 import type {Severity} from 'domain/alerts/types';
 import type {NotificationPreferences} from 'domain/notifications/preferences';
 import type {EpochMs} from 'domain/time';
-import {isKnownTimezone} from 'functions/src/sites/timezones';
+
+import {toUserTime} from './userTime';
 
 /** Returns the end of the quiet hours that mute `severity` at `now`, or null when it may be sent. */
 export function getMutedUntil(
@@ -14,8 +13,7 @@ export function getMutedUntil(
   if (severity === 'critical' || quietStart === null || quietEnd === null) {
     return null;
   }
-  // The phone writes the zone's name, and may know a zone that this runtime does not.
-  const localNow = DateTime.fromMillis(now, {zone: isKnownTimezone(timezone) ? timezone : 'UTC'});
+  const localNow = toUserTime(timezone, now);
   const timeOfDay = localNow.toFormat('HH:mm');
   const isAfterStart = timeOfDay >= quietStart;
   const isBeforeEnd = timeOfDay < quietEnd;

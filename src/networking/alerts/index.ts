@@ -34,7 +34,7 @@ export function observeAlerts(
       where('isResolved', '==', isResolved),
       ...(severity === null ? [] : [where('severity', '==', severity)]),
       ...(siteId === null ? [] : [where('siteId', '==', siteId)]),
-      orderBy('openedAt', 'desc'),
+      isResolved ? orderBy('resolvedAt', 'desc') : orderBy('openedAt', 'desc'),
       limit(maxCount),
     ),
     observer,
