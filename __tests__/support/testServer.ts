@@ -8,6 +8,7 @@ import {startSmtpInbox} from 'dev/control/smtpInbox';
 import {getFunctionsUrl} from 'dev/endpoints';
 import {createDevContext} from 'dev/functions/createDevContext';
 import {PushLog} from 'dev/functions/pushLog';
+import {OperationCounter} from 'dev/operationCounter';
 import {processDueTasks} from 'functions/src/processDueTasks';
 
 import {registerCleanup} from './cleanup';
@@ -44,6 +45,7 @@ export async function createTestServer({startTime = FIXED_START_TIME} = {}) {
     functionsUrl: getFunctionsUrl(environment),
     smtpAddress: inbox.address,
   });
+  const counter = new OperationCounter(context.firestore);
   registerCleanup(async () => {
     await inbox.stop();
     await context.firestore.terminate();
@@ -51,7 +53,15 @@ export async function createTestServer({startTime = FIXED_START_TIME} = {}) {
     await clearEmulatorData(projectId);
   });
   const pushLog = new PushLog(dataDirectory);
-  return {projectId, context, clock, inbox, pushLog, runDueTasks: () => processDueTasks(context)};
+  return {
+    projectId,
+    context,
+    clock,
+    inbox,
+    pushLog,
+    runDueTasks: () => processDueTasks(context),
+    countOperations: action => counter.countOperations(action),
+  };
 }
 
 export type TestServer = Awaited<ReturnType<typeof createTestServer>>;

@@ -19,7 +19,7 @@ import {holdSamples, spreadIntervalEnergy} from './sampleSteps';
 import {combineSteps, mapSteps, overlaySteps, type StepFunction} from './steps';
 
 /** The metrics that `calculateAssetFlows` reads. */
-const FLOW_METRICS: readonly Metric[] = ['power_kw', 'consumption_kw', ...ENERGY_METRICS];
+export const FLOW_METRICS: readonly Metric[] = ['power_kw', 'consumption_kw', ...ENERGY_METRICS];
 
 /** The counters of each direction, best first. Import and export are seen from the asset. */
 const COUNTER_METRICS: Record<FlowKind, {forward: CounterMetric[]; reverse: CounterMetric[]}> = {

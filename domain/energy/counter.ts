@@ -8,7 +8,7 @@ const MAX_CAPACITY_RATIO = 3;
 /** Some counters show whole kilowatt-hours only. */
 const COUNTER_RESOLUTION_KWH = 1;
 /** How long a counter may stay at a wrong value and still be recognised as having returned from it. */
-const MAX_GLITCH_MS = 6 * HOUR_MS;
+export const MAX_GLITCH_MS = 6 * HOUR_MS;
 
 /** Tells whether an asset of `capacityKw` can have moved its counter from `from` to `to`. */
 export function isPlausibleRise(from: Sample, to: Sample, capacityKw: number): boolean {

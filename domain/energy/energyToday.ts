@@ -20,6 +20,7 @@ import {summariseSteps, type StepFunction} from './steps';
 
 /** Apart from counters with long gaps, the energy at a time depends only on samples this close to it. */
 export const ENERGY_CONTEXT_MS = 12 * HOUR_MS;
+const ROUNDING_TOLERANCE_KWH = 1e-6;
 
 /** Returns the UTC dates whose documents hold what is needed for the energy of `range`, up to `now`. */
 export function listContextDates({start, end}: TimeRange, now: EpochMs): IsoDate[] {
@@ -35,22 +36,58 @@ export function listLiveEnergyDates(utcOffsets: UtcOffsets, now: EpochMs): IsoDa
   return listContextDates(getTodayRange(utcOffsets, now), now);
 }
 
+/** Today's integrals in kWh; null is unknown. Unlike the loss, the shortfall is signed, so its parts add up. */
+export type EnergyIntegrals = Record<'forward' | 'reverse' | 'consumption' | 'shortfall', number | null>;
+
+/** `days` are ascending. */
+export function integrateToday(
+  source: FlowSource,
+  days: readonly ReadingDay[],
+  now: EpochMs,
+): EnergyIntegrals {
+  const flows = unpackAssetFlows(source, days);
+  const expected = holdExpectedSamples(unpackExpectedSamples(days), isComparable);
+  const today = getTodayRange(source.utcOffsets, now);
+  const integrate = (steps: StepFunction): number | null =>
+    summariseSteps(steps, [today])[0]?.integral ?? null;
+  return {
+    forward: integrate(flows.forward),
+    reverse: integrate(flows.reverse),
+    consumption: integrate(flows.consumption),
+    shortfall: integrate(calculateShortfall(expected, flows.forward)),
+  };
+}
+
+export function toEnergyToday(
+  integrals: EnergyIntegrals,
+  utcOffsets: UtcOffsets,
+  now: EpochMs,
+): AssetEnergyToday {
+  return {
+    date: getLocalDate(utcOffsets, now),
+    forwardKwh: integrals.forward,
+    reverseKwh: integrals.reverse,
+    consumptionKwh: integrals.consumption,
+    lostKwh: getLostKwh(integrals.shortfall ?? undefined) ?? null,
+  };
+}
+
 /** `days` are ascending, and include those of `listLiveEnergyDates` that exist. */
 export function calculateEnergyToday(
   source: FlowSource,
   days: readonly ReadingDay[],
   now: EpochMs,
 ): AssetEnergyToday {
-  const flows = unpackAssetFlows(source, days);
-  const expected = holdExpectedSamples(unpackExpectedSamples(days), isComparable);
-  const today = getTodayRange(source.utcOffsets, now);
-  const integrateToday = (steps: StepFunction): number | undefined =>
-    summariseSteps(steps, [today])[0]?.integral;
-  return {
-    date: getLocalDate(source.utcOffsets, now),
-    forwardKwh: integrateToday(flows.forward) ?? null,
-    reverseKwh: integrateToday(flows.reverse) ?? null,
-    consumptionKwh: integrateToday(flows.consumption) ?? null,
-    lostKwh: getLostKwh(integrateToday(calculateShortfall(expected, flows.forward))) ?? null,
-  };
+  return toEnergyToday(integrateToday(source, days, now), source.utcOffsets, now);
+}
+
+/** Tells whether two results differ by no more than the rounding of sums in another order. */
+export function isSameEnergy(a: AssetEnergyToday, b: AssetEnergyToday | null): boolean {
+  return (
+    a.date === b?.date &&
+    (['forwardKwh', 'reverseKwh', 'consumptionKwh', 'lostKwh'] as const).every(
+      field =>
+        a[field] === b[field] || Math.abs((a[field] ?? NaN) - (b[field] ?? NaN)) <= ROUNDING_TOLERANCE_KWH,
+    )
+  );
 }

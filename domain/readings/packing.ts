@@ -8,6 +8,7 @@ export const FORMAT_VERSION = 1;
 
 const VALUE_SIZE = Float64Array.BYTES_PER_ELEMENT;
 const SECOND_SIZE = Uint32Array.BYTES_PER_ELEMENT;
+const SAMPLE_SIZE = VALUE_SIZE + SECOND_SIZE;
 const IS_LITTLE_ENDIAN = true;
 
 export interface ExpectedSample extends ExpectedPower {
@@ -57,7 +58,7 @@ export function unpackColumn(bytes: Uint8Array): number[] {
 
 /** Returns a column of Float64 values followed by a column of Uint32 seconds since `dayStart`. */
 export function packSeries({times, values}: Series, dayStart: EpochMs): Uint8Array {
-  const bytes = new Uint8Array(times.length * (VALUE_SIZE + SECOND_SIZE));
+  const bytes = new Uint8Array(times.length * SAMPLE_SIZE);
   const view = createView(bytes);
   writeValues(view, values);
   times.forEach((ts, index) =>
@@ -72,7 +73,7 @@ export function packSeries({times, values}: Series, dayStart: EpochMs): Uint8Arr
 
 export function unpackSeries(bytes: Uint8Array, dayStart: EpochMs): Series {
   const view = createView(bytes);
-  const count = bytes.byteLength / (VALUE_SIZE + SECOND_SIZE);
+  const count = countPackedSamples(bytes);
   const values = readValues(view, count);
   const times = values.map(
     (_, index) =>
@@ -81,16 +82,45 @@ export function unpackSeries(bytes: Uint8Array, dayStart: EpochMs): Series {
   return {times, values};
 }
 
+export function countPackedSamples(bytes: Uint8Array): number {
+  return bytes.byteLength / SAMPLE_SIZE;
+}
+
+/** Returns the samples of `first` followed by those of `second`, which are later ones of the same day. */
+export function concatPackedSeries(first: Uint8Array, second: Uint8Array): Uint8Array {
+  const firstValueEnd = countPackedSamples(first) * VALUE_SIZE;
+  const secondValueEnd = countPackedSamples(second) * VALUE_SIZE;
+  const bytes = new Uint8Array(first.length + second.length);
+  bytes.set(first.subarray(0, firstValueEnd));
+  bytes.set(second.subarray(0, secondValueEnd), firstValueEnd);
+  bytes.set(first.subarray(firstValueEnd), firstValueEnd + secondValueEnd);
+  bytes.set(second.subarray(secondValueEnd), first.length + secondValueEnd);
+  return bytes;
+}
+
+function appendOrigin(
+  origins: PackedExpectation['origins'],
+  origin: ExpectationOrigin,
+  sampleCount: number,
+): void {
+  const {source, modelVersion, isCurtailed} = origin;
+  const last = origins.at(-1);
+  if (last?.source === source && last.modelVersion === modelVersion && last.isCurtailed === isCurtailed) {
+    last.sampleCount += sampleCount;
+  } else {
+    origins.push({source, modelVersion, isCurtailed, sampleCount});
+  }
+}
+
+export function concatExpectations(first: PackedExpectation, second: PackedExpectation): PackedExpectation {
+  const origins: PackedExpectation['origins'] = [];
+  [...first.origins, ...second.origins].forEach(origin => appendOrigin(origins, origin, origin.sampleCount));
+  return {power: concatPackedSeries(first.power, second.power), origins};
+}
+
 export function packExpectation(samples: readonly ExpectedSample[], dayStart: EpochMs): PackedExpectation {
   const origins: PackedExpectation['origins'] = [];
-  for (const {source, modelVersion, isCurtailed} of samples) {
-    const last = origins.at(-1);
-    if (last?.source === source && last.modelVersion === modelVersion && last.isCurtailed === isCurtailed) {
-      last.sampleCount++;
-    } else {
-      origins.push({source, modelVersion, isCurtailed, sampleCount: 1});
-    }
-  }
+  samples.forEach(sample => appendOrigin(origins, sample, 1));
   const series = {times: samples.map(({ts}) => ts), values: samples.map(sample => sample.expectedPowerKw)};
   return {power: packSeries(series, dayStart), origins};
 }

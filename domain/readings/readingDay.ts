@@ -1,4 +1,5 @@
 import type {CounterKind} from 'domain/assets/types';
+import type {EnergyOffset} from 'domain/energy/tailEnergy';
 import {getUtcDayStart, MINUTE_MS, type EpochMs, type IsoDate} from 'domain/time';
 
 import {ENERGY_METRICS, isLatestOfMinute, mergeByTime, mergeSamples, type EnergyMetric} from './mergeSamples';
@@ -28,12 +29,25 @@ export interface SeriesOwner {
   assetId: string | null;
 }
 
-/** `readingDays/{UTC date}` under an asset or site. */
-export interface ReadingDay<Bytes = Uint8Array> extends SeriesOwner {
-  id: IsoDate;
-  formatVersion: number;
+export interface PackedSamples<Bytes = Uint8Array> {
   series: Partial<Record<Metric, Bytes>>;
   expected: PackedExpectation<Bytes> | null;
+}
+
+/** The newest samples of a day, kept apart so that a live request reads and writes only these. */
+export interface DayTail<Bytes = Uint8Array> extends PackedSamples<Bytes> {
+  /** The tail holds every sample from this time on, and some earlier ones. */
+  start: EpochMs;
+  /** What the samples outside the tail add to today's energy. */
+  energyOffset: EnergyOffset;
+}
+
+/** `readingDays/{UTC date}` under an asset or site. */
+export interface ReadingDay<Bytes = Uint8Array> extends SeriesOwner, PackedSamples<Bytes> {
+  id: IsoDate;
+  formatVersion: number;
+  /** Null once `joinTail` has moved its samples to `series` and `expected`, which every reader has done. */
+  tail: DayTail<Bytes> | null;
   /** The energy metrics with a value above zero, by which a query finds the samples beyond a long gap. */
   energyMetrics: EnergyMetric[];
   /** The times of a new meter's first readings. No energy is booked between the two meters. */
@@ -68,6 +82,7 @@ export function createReadingDay({orgId, siteId, assetId}: SeriesOwner, date: Is
     formatVersion: FORMAT_VERSION,
     series: {},
     expected: null,
+    tail: null,
     energyMetrics: [],
     meterReplacementTimes: [],
     isDerived: false,

@@ -15,11 +15,31 @@ export function isInRange({start, end}: TimeRange, ts: EpochMs): boolean {
   return ts >= start && ts < end;
 }
 
-export function sliceSeries({times, values}: Series, range: TimeRange): Series {
-  return {
-    times: times.filter(ts => isInRange(range, ts)),
-    values: values.filter((_, index) => isInRange(range, times[index])),
-  };
+/** Returns how many of the ascending `times` are before `ts`. */
+export function countTimesBefore(times: readonly EpochMs[], ts: EpochMs): number {
+  let low = 0;
+  let high = times.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (times[middle] < ts) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+export function sliceSeriesByIndex({times, values}: Series, startIndex: number, endIndex?: number): Series {
+  return {times: times.slice(startIndex, endIndex), values: values.slice(startIndex, endIndex)};
+}
+
+export function sliceSeries(series: Series, {start, end}: TimeRange): Series {
+  return sliceSeriesByIndex(
+    series,
+    countTimesBefore(series.times, start),
+    countTimesBefore(series.times, end),
+  );
 }
 
 export function groupByUtcDate<Item extends {ts: EpochMs}>(items: readonly Item[]): Map<IsoDate, Item[]> {

@@ -1,48 +1,115 @@
-import type {Timestamp} from 'firebase-admin/firestore';
+import type {DocumentReference, DocumentSnapshot, Firestore, Timestamp} from 'firebase-admin/firestore';
 
 import type {Asset} from 'domain/assets/types';
 import {groupBy} from 'domain/groupBy';
+import {concatSamples, joinTail, toTailDay} from 'domain/readings/dayTail';
+import {ENERGY_METRICS} from 'domain/readings/mergeSamples';
 import type {Metric, Reading, Sample} from 'domain/readings/metrics';
 import type {ExpectedSample} from 'domain/readings/packing';
-import {mergeExpectedSamples, mergeReadingDay, type ReadingDay} from 'domain/readings/readingDay';
+import {
+  mergeExpectedSamples,
+  mergeReadingDay,
+  type DayTail,
+  type ReadingDay,
+} from 'domain/readings/readingDay';
 import {groupByUtcDate} from 'domain/readings/series';
 import type {EpochMs, IsoDate} from 'domain/time';
-import type {ServerContext} from 'functions/src/context';
 import {getReadingDayCollection} from 'functions/src/readings/collections';
 import {getAssetOwner, sortDays} from 'functions/src/readings/readDays';
+
+/** The fields of a day that ingest needs beside its tail. */
+const TAIL_FIELDS = [
+  'tail',
+  'formatVersion',
+  'energyMetrics',
+  'meterReplacementTimes',
+  'rollupDueAt',
+] as const;
 
 export interface LoadedDay {
   day: ReadingDay;
   /** Null for a day that is not stored yet. */
   updateTime: Timestamp | null;
   isChanged: boolean;
+  storedTail: DayTail | null;
+  /** True while `day` has only the samples of the tail. */
+  isTailOnly: boolean;
 }
 
-/** The day documents of one asset that a request has in hand. */
+const UNSTORED_DAY = {updateTime: null, storedTail: null, isTailOnly: false};
+
+/** The day documents of one asset that a request has in hand: whole days, or only today's tail. */
 export type AssetDays = Map<IsoDate, LoadedDay>;
 
-/** Reads the given dates of each asset in one round trip. The result is keyed by asset id. */
-export async function readAssetDays(
-  {firestore}: ServerContext,
-  requests: readonly {asset: Asset; dates: readonly IsoDate[]}[],
-): Promise<Map<string, AssetDays>> {
-  const daysByAssetId = new Map<string, AssetDays>(requests.map(({asset}) => [asset.id, new Map()]));
-  const targets = requests.flatMap(({asset, dates}) => {
-    const days = getReadingDayCollection(firestore, getAssetOwner(asset));
-    return [...new Set(dates)].map(date => ({assetId: asset.id, ref: days.doc(date)}));
-  });
-  const snapshots = targets.length > 0 ? await firestore.getAll(...targets.map(({ref}) => ref)) : [];
+export interface DayRequest {
+  asset: Asset;
+  dates: readonly IsoDate[];
+  days: AssetDays;
+}
+
+function getStoredDayRef(firestore: Firestore, asset: Asset, date: IsoDate): DocumentReference {
+  return getReadingDayCollection(firestore, getAssetOwner(asset)).withConverter(null).doc(date);
+}
+
+async function readSnapshots(
+  firestore: Firestore,
+  refs: readonly DocumentReference[],
+  fieldMask?: string[],
+): Promise<DocumentSnapshot[]> {
+  return refs.length > 0 ? firestore.getAll(...refs, ...(fieldMask ? [{fieldMask}] : [])) : [];
+}
+
+/** Keeps the update time of `tailOnly`, so that a day that has changed since then fails the commit. */
+function completeDay(stored: ReadingDay, tailOnly: LoadedDay): LoadedDay {
+  const {series, expected} = concatSamples(stored, tailOnly.day);
+  return {...tailOnly, day: {...tailOnly.day, series, expected}, isTailOnly: false};
+}
+
+/** Adds the whole `dates` of each request to its `days`, in one round trip. A tail keeps its changes. */
+export async function readWholeDays(firestore: Firestore, requests: readonly DayRequest[]): Promise<void> {
+  const targets = requests.flatMap(({asset, dates, days}) =>
+    [...new Set(dates)].map(date => ({days, ref: getStoredDayRef(firestore, asset, date)})),
+  );
+  const snapshots = await readSnapshots(
+    firestore,
+    targets.map(({ref}) => ref),
+  );
   snapshots.forEach((snapshot, index) => {
-    if (snapshot.updateTime !== undefined) {
-      const loadedDay = {
-        day: snapshot.data() as ReadingDay,
-        updateTime: snapshot.updateTime,
-        isChanged: false,
-      };
-      daysByAssetId.get(targets[index].assetId)?.set(snapshot.id, loadedDay);
+    const {id, updateTime} = snapshot;
+    if (updateTime === undefined) {
+      return;
     }
+    const {days} = targets[index];
+    const stored = snapshot.data() as ReadingDay;
+    const tailOnly = days.get(id);
+    days.set(
+      id,
+      tailOnly
+        ? completeDay(stored, tailOnly)
+        : {day: joinTail(stored), updateTime, isChanged: false, storedTail: stored.tail, isTailOnly: false},
+    );
   });
-  return daysByAssetId;
+}
+
+/** Reads each asset's tail of `date` in one round trip. The result has null for an asset without one. */
+export async function readTails(
+  firestore: Firestore,
+  assets: readonly Asset[],
+  date: IsoDate,
+): Promise<(LoadedDay | null)[]> {
+  const refs = assets.map(asset => getStoredDayRef(firestore, asset, date));
+  return (await readSnapshots(firestore, refs, [...TAIL_FIELDS])).map((snapshot, index) => {
+    const {updateTime} = snapshot;
+    const fields = snapshot.data() as Pick<ReadingDay, (typeof TAIL_FIELDS)[number]> | undefined;
+    if (updateTime === undefined || !fields?.tail) {
+      return null;
+    }
+    const day = toTailDay(
+      {...fields, ...getAssetOwner(assets[index]), id: date, isDerived: false},
+      fields.tail,
+    );
+    return {day, updateTime, isChanged: false, storedTail: fields.tail, isTailOnly: true};
+  });
 }
 
 /** Ascending by date. */
@@ -64,8 +131,14 @@ export function mergeReadings(
     );
     const change = {owner: getAssetOwner(asset), date, samples, counterKind: asset.counterKind, now};
     const {day, isChanged, overflowSamples} = mergeReadingDay(stored?.day, change);
+    // The samples before the tail may be the ones above zero.
+    if (stored?.isTailOnly) {
+      day.energyMetrics = ENERGY_METRICS.filter(metric =>
+        [stored.day, day].some(({energyMetrics}) => energyMetrics.includes(metric)),
+      );
+    }
     if (isChanged) {
-      days.set(date, {day, updateTime: stored?.updateTime ?? null, isChanged});
+      days.set(date, {...(stored ?? UNSTORED_DAY), day, isChanged});
     }
     return overflowSamples;
   });

@@ -1,6 +1,6 @@
-import type {WriteBatch} from 'firebase-admin/firestore';
+import type {DocumentData, WriteBatch} from 'firebase-admin/firestore';
 
-import type {ReadingDay} from 'domain/readings/readingDay';
+import type {PackedSamples, ReadingDay} from 'domain/readings/readingDay';
 import {hasChanges, writeAssetUpdate, type AssetUpdate} from 'functions/src/assets/assetUpdate';
 import type {ServerContext} from 'functions/src/context';
 import {getReadingDayCollection} from 'functions/src/readings/collections';
@@ -19,20 +19,25 @@ interface WriteGroup {
   write(batch: WriteBatch): void;
 }
 
-function estimateByteCount({series, expected}: ReadingDay): number {
+function estimateByteCount({series, expected}: PackedSamples): number {
   const columns = [...Object.values(series), ...(expected ? [expected.power] : [])];
-  const fieldByteCount = DOCUMENT_OVERHEAD_BYTES + (expected?.origins.length ?? 0) * EXPECTATION_ORIGIN_BYTES;
-  return columns.reduce((sum, column) => sum + column.byteLength, fieldByteCount);
+  const originByteCount = (expected?.origins.length ?? 0) * EXPECTATION_ORIGIN_BYTES;
+  return columns.reduce((sum, column) => sum + column.byteLength, originByteCount);
 }
 
-function createDayWrite({firestore}: ServerContext, {day, updateTime}: LoadedDay): WriteGroup {
+function getTailChanges({series, expected, energyMetrics, rollupDueAt}: ReadingDay): DocumentData {
+  return {'tail.series': series, 'tail.expected': expected, energyMetrics, rollupDueAt};
+}
+
+function createDayWrite({firestore}: ServerContext, {day, updateTime, isTailOnly}: LoadedDay): WriteGroup {
   const ref = getReadingDayCollection(firestore, day).doc(day.id);
   return {
-    byteCount: estimateByteCount(day),
+    byteCount:
+      DOCUMENT_OVERHEAD_BYTES + estimateByteCount(day) + (day.tail ? estimateByteCount(day.tail) : 0),
     write: batch =>
       updateTime === null
         ? batch.create(ref, day)
-        : batch.update(ref, {...day}, {lastUpdateTime: updateTime}),
+        : batch.update(ref, isTailOnly ? getTailChanges(day) : {...day}, {lastUpdateTime: updateTime}),
   };
 }
 

@@ -5,14 +5,14 @@ import {findPeers} from 'domain/models/peers';
 import {MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
 import {WEATHER_METRICS, type Series, type SeriesByMetric} from 'domain/readings/metrics';
 import {unpackMetrics} from 'domain/readings/readingDay';
-import {toSeries} from 'domain/readings/series';
+import {countTimesBefore, sliceSeriesByIndex, toSeries} from 'domain/readings/series';
 import type {Site} from 'domain/sites/types';
 import type {EpochMs} from 'domain/time';
 
 import {listDays, type AssetDays} from './assetDays';
 
 /** Enough earlier samples to tell a series' usual interval. */
-const LOOKBACK_SAMPLE_COUNT = 8;
+export const LOOKBACK_SAMPLE_COUNT = 8;
 
 /** The times of the earliest and the latest sample that a request evaluates. */
 export interface EvaluationWindow {
@@ -65,9 +65,11 @@ export function listInputsToLoad(
   return assets.filter(asset => asset.sourceId !== '' && needsHistory(asset) && isInput(asset));
 }
 
-function trimSeries({times, values}: Series, firstTs: EpochMs): Series {
-  const startIndex = Math.max(0, times.findLastIndex(ts => ts < firstTs) + 1 - LOOKBACK_SAMPLE_COUNT);
-  return {times: times.slice(startIndex), values: values.slice(startIndex)};
+function trimSeries(series: Series, firstTs: EpochMs): Series {
+  return sliceSeriesByIndex(
+    series,
+    Math.max(0, countTimesBefore(series.times, firstTs) - LOOKBACK_SAMPLE_COUNT),
+  );
 }
 
 /** Returns an asset's series from just before `firstTs`, or its latest samples where `days` has none. */

@@ -10,12 +10,12 @@ import type {AssetUpdate} from 'functions/src/assets/assetUpdate';
 import {deriveAssetStates} from 'functions/src/assets/deriveStates';
 import {groupByUtcDate} from 'domain/readings/series';
 import type {ServerContext} from 'functions/src/context';
-import {calculateLiveEnergy} from 'functions/src/readings/liveEnergy';
 import type {SiteState} from 'functions/src/sites/siteState';
 
-import {listDays, mergeExpectations, mergeReadings, readAssetDays, type AssetDays} from './assetDays';
+import {mergeExpectations, mergeReadings, type AssetDays} from './assetDays';
 import {commitUpdates} from './commitUpdates';
 import {evaluateAsset, isEvaluated, type SiteEvaluation} from './evaluateAsset';
+import {loadDays, type DayNeed} from './loadDays';
 import {
   getRecentSeries,
   listInputsToLoad,
@@ -23,6 +23,7 @@ import {
   sumSeries,
   type EvaluationWindow,
 } from './recentSeries';
+import {updateEnergyToday} from './updateEnergyToday';
 
 /** The latest input at a reading's time may be this much older, with an hourly logger. */
 const INPUT_LOOKBACK_MS = 3 * HOUR_MS;
@@ -66,13 +67,13 @@ function findEvaluationWindow(targets: readonly Target[], now: EpochMs): Evaluat
   return firstTs <= lastTs ? {firstTs: floorTime(firstTs, SECOND_MS), lastTs} : null;
 }
 
-function readDays(
-  context: ServerContext,
+/** Returns the assets with readings, and those whose stored samples the evaluation needs. */
+function listDayNeeds(
   {site, updates}: SiteState,
   targets: readonly Target[],
   window: EvaluationWindow | null,
   now: EpochMs,
-): Promise<Map<string, AssetDays>> {
+): DayNeed[] {
   const liveDates = listLiveEnergyDates(site.utcOffsets, now);
   const windowDates = window
     ? listDates(getUtcDate(window.firstTs - INPUT_LOOKBACK_MS), getUtcDate(window.lastTs))
@@ -80,21 +81,18 @@ function readDays(
   const senders = targets.filter(({readings}) => readings.length > 0);
   const senderAssets = new Set(senders.map(({update}) => update.asset));
   const assets = updates.map(({asset}) => asset);
-  const inputs = window
-    ? listInputsToLoad(
-        site,
-        assets,
-        targets.map(({node}) => node),
-        window,
-      )
-    : [];
-  return readAssetDays(context, [
-    ...senders.map(({update, readingsByDate}) => ({
+  const nodes = targets.map(({node}) => node);
+  const inputs = window ? listInputsToLoad(site, assets, nodes, window) : [];
+  return [
+    ...senders.map(({update, readings, readingsByDate}) => ({
       asset: update.asset,
+      readings,
       dates: [...readingsByDate.keys(), ...liveDates, ...windowDates],
     })),
-    ...inputs.filter(asset => !senderAssets.has(asset)).map(asset => ({asset, dates: windowDates})),
-  ]);
+    ...inputs
+      .filter(asset => !senderAssets.has(asset))
+      .map(asset => ({asset, readings: [], dates: windowDates})),
+  ];
 }
 
 /** A late reading leaves the live values as they are; one with the same time corrects them. */
@@ -145,7 +143,12 @@ export async function storeSlice(
   const now = context.clock.now();
   const targets = listTargets(state, readings);
   const window = findEvaluationWindow(targets, now);
-  const daysByAssetId = await readDays(context, state, targets, window, now);
+  const daysByAssetId = await loadDays(
+    context.firestore,
+    listDayNeeds(state, targets, window, now),
+    window,
+    now,
+  );
   const senders = targets.flatMap(target => {
     const days = daysByAssetId.get(target.update.asset.id);
     return days && target.readings.length > 0 ? {...target, days} : [];
@@ -162,15 +165,17 @@ export async function storeSlice(
   if (window !== null) {
     evaluateTargets(state, targets, daysByAssetId, {site, firstTs: window.firstTs, isImport, now});
   }
-  await Promise.all(
-    senders.map(async ({update, node: {asset, flow}, days}) => {
-      clearOfflineAlert(update, site, now);
-      if (!isImport && !isSilent(asset, site, now)) {
-        asset.monitoring = {...asset.monitoring, silenceCountsFrom: asset.lastSeenAt};
-      }
-      const input = {asset, flow, utcOffsets: site.utcOffsets, now, days: listDays(days)};
-      asset.energyToday = await calculateLiveEnergy(context.firestore, input);
-    }),
+  for (const {update} of senders) {
+    const {asset} = update;
+    clearOfflineAlert(update, site, now);
+    if (!isImport && !isSilent(asset, site, now)) {
+      asset.monitoring = {...asset.monitoring, silenceCountsFrom: asset.lastSeenAt};
+    }
+  }
+  await updateEnergyToday(
+    context.firestore,
+    senders.map(({node: {asset, flow}, days}) => ({asset, flow, utcOffsets: site.utcOffsets, days})),
+    now,
   );
   const targetUpdates = targets.map(({update}) => update);
   deriveAssetStates(

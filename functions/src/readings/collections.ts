@@ -1,5 +1,12 @@
-import type {CollectionReference, DocumentReference, Firestore} from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentData,
+  DocumentReference,
+  Firestore,
+  FirestoreDataConverter,
+} from 'firebase-admin/firestore';
 
+import {joinTail} from 'domain/readings/dayTail';
 import type {ReadingDay, SeriesOwner} from 'domain/readings/readingDay';
 import type {RollupDocument} from 'domain/rollups/rollupDocument';
 import {getAssetCollection, getSiteCollection} from 'functions/src/collections';
@@ -10,11 +17,17 @@ function getOwnerRef(firestore: Firestore, {orgId, siteId, assetId}: SeriesOwner
     : getAssetCollection(firestore, orgId).doc(assetId);
 }
 
+const DAY_CONVERTER: FirestoreDataConverter<ReadingDay> = {
+  toFirestore: (day: DocumentData) => day,
+  fromFirestore: snapshot => joinTail(snapshot.data() as ReadingDay),
+};
+
+/** A snapshot's `data()` is the whole day, with its tail joined. */
 export function getReadingDayCollection(
   firestore: Firestore,
   owner: SeriesOwner,
 ): CollectionReference<ReadingDay> {
-  return getOwnerRef(firestore, owner).collection('readingDays') as CollectionReference<ReadingDay>;
+  return getOwnerRef(firestore, owner).collection('readingDays').withConverter(DAY_CONVERTER);
 }
 
 export function getReadingMonthCollection(

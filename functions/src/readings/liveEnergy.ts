@@ -1,8 +1,8 @@
 import type {Firestore} from 'firebase-admin/firestore';
 
-import type {Asset, AssetEnergyToday} from 'domain/assets/types';
+import type {Asset} from 'domain/assets/types';
 import type {FlowSource} from 'domain/energy/assetFlows';
-import {calculateEnergyToday, getTodayRange, listLiveEnergyDates} from 'domain/energy/energyToday';
+import {getTodayRange, listLiveEnergyDates} from 'domain/energy/energyToday';
 import type {ReadingDay} from 'domain/readings/readingDay';
 import type {EpochMs} from 'domain/time';
 
@@ -16,11 +16,11 @@ export interface LiveEnergyInput extends FlowSource {
   now: EpochMs;
 }
 
-/** Computes today's energy from the stored samples, as the rollup does, so that the two cannot drift apart. */
-export async function calculateLiveEnergy(
+/** Returns the ascending days from which today's energy is computed, as the rollup does. */
+export async function readLiveEnergyDays(
   firestore: Firestore,
   {days, now, ...source}: LiveEnergyInput,
-): Promise<AssetEnergyToday> {
+): Promise<ReadingDay[]> {
   const dates = listLiveEnergyDates(source.utcOffsets, now);
   const window = {
     days: sortDays(days.filter(({id, isDerived}) => dates.includes(id) && !isDerived)),
@@ -29,5 +29,5 @@ export async function calculateLiveEnergy(
   };
   const storedContext = await readCounterContext(firestore, source.asset, window);
   const unsavedContext = days.filter(({id, energyMetrics}) => id < dates[0] && energyMetrics.length > 0);
-  return calculateEnergyToday(source, sortDays([...storedContext, ...unsavedContext, ...window.days]), now);
+  return sortDays([...storedContext, ...unsavedContext, ...window.days]);
 }

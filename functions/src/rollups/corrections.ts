@@ -1,8 +1,6 @@
-import {isDeepStrictEqual} from 'node:util';
-
 import type {DocumentData, QueryDocumentSnapshot} from 'firebase-admin/firestore';
 
-import {calculateEnergyToday} from 'domain/energy/energyToday';
+import {calculateEnergyToday, isSameEnergy} from 'domain/energy/energyToday';
 import {getFlowKind, indexAssets} from 'domain/energy/flowTree';
 import {areExpectationsEqual} from 'domain/readings/packing';
 import type {OwnerRollup} from 'domain/rollups/rollupContext';
@@ -19,17 +17,30 @@ interface Correction {
   fields: DocumentData;
 }
 
-export function listExpectedCorrections(
+/**
+ * Returns the days whose expected values change. The tail of an asset with any correction is joined, because
+ * its energy offset may be wrong too; the next live request then computes from whole days.
+ */
+export function listDayCorrections(
   rollups: readonly OwnerRollup[],
   {snapshotsByOwner}: RollupDays,
+  energyCorrections: readonly Correction[],
 ): Correction[] {
-  return rollups.flatMap(({assetId, readingDays}) =>
-    readingDays.flatMap(({id, isDerived, expected}) => {
-      const snapshot = snapshotsByOwner.get(assetId)?.find(stored => stored.id === id);
-      const isChanged = snapshot && !isDerived && !areExpectationsEqual(snapshot.data().expected, expected);
+  const correctedAssetIds = new Set<string | null>(energyCorrections.map(({snapshot}) => snapshot.id));
+  return rollups.flatMap(({assetId, readingDays}) => {
+    const days = (snapshotsByOwner.get(assetId) ?? []).map(snapshot => {
+      const stored = snapshot.data();
+      const {expected} = readingDays.find(({id, isDerived}) => id === stored.id && !isDerived) ?? stored;
+      return {snapshot, stored, expected, isChanged: !areExpectationsEqual(stored.expected, expected)};
+    });
+    const isCorrected = correctedAssetIds.has(assetId) || days.some(({isChanged}) => isChanged);
+    return days.flatMap(({snapshot, stored, expected, isChanged}) => {
+      if (isCorrected && snapshot.get('tail')) {
+        return {snapshot, fields: {expected, series: stored.series, tail: null}};
+      }
       return isChanged ? {snapshot, fields: {expected}} : [];
-    }),
-  );
+    });
+  });
 }
 
 /** Today's energy changes without a reading when a setting does, or when a model's input arrives late. */
@@ -59,7 +70,7 @@ export function listEnergyCorrections(
       now,
     );
     const isRelevant = energyToday.forwardKwh !== null || asset.energyToday?.date === energyToday.date;
-    return isRelevant && !isDeepStrictEqual(energyToday, asset.energyToday)
+    return isRelevant && !isSameEnergy(energyToday, asset.energyToday)
       ? {snapshot: assetSnapshots[index], fields: {energyToday}}
       : [];
   });

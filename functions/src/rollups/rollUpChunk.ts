@@ -7,7 +7,7 @@ import type {ServerContext} from 'functions/src/context';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 import {markSiteStale} from 'functions/src/sites/staleSites';
 
-import {applyCorrections, listEnergyCorrections, listExpectedCorrections} from './corrections';
+import {applyCorrections, listDayCorrections, listEnergyCorrections} from './corrections';
 import {markPortfolioStale} from './portfolio';
 import {
   listStoredDates,
@@ -86,7 +86,10 @@ async function rollUpDates(
   const rollups = owners.map(rollup => ({...rollup, ...address}));
 
   const energyCorrections = listEnergyCorrections(rollupSite, rollups, stored, dates, now);
-  await applyCorrections(context, [...listExpectedCorrections(rollups, stored), ...energyCorrections]);
+  await applyCorrections(context, [
+    ...listDayCorrections(rollups, stored, energyCorrections),
+    ...energyCorrections,
+  ]);
   if (energyCorrections.length > 0) {
     const batch = firestore.batch();
     markSiteStale(context, batch, address);

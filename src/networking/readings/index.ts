@@ -2,8 +2,9 @@ import {getDocsFromServer, limit, orderBy, query, where, type Bytes, type Query}
 
 import type {IdRange, SeriesReader} from 'domain/charts/powerHistory';
 import {listMeterReadings, type MeterReading} from 'domain/meters/meterReadings';
+import {joinTail} from 'domain/readings/dayTail';
 import {COUNTER_METRICS} from 'domain/readings/metrics';
-import type {ReadingDay, SeriesOwner} from 'domain/readings/readingDay';
+import type {PackedSamples, ReadingDay, SeriesOwner} from 'domain/readings/readingDay';
 import type {PortfolioDay} from 'domain/rollups/portfolio';
 import type {RollupDocument} from 'domain/rollups/rollupDocument';
 import type {IsoDate} from 'domain/time';
@@ -30,12 +31,15 @@ function convertBytes(fields: Record<string, Bytes>): Record<string, Uint8Array>
   return Object.fromEntries(Object.entries(fields).map(([name, bytes]) => [name, bytes.toUint8Array()]));
 }
 
-function convertDay(day: ReadingDay<Bytes>): ReadingDay {
+function convertSamples({series, expected}: PackedSamples<Bytes>): PackedSamples {
   return {
-    ...day,
-    series: convertBytes(day.series),
-    expected: day.expected && {...day.expected, power: day.expected.power.toUint8Array()},
+    series: convertBytes(series),
+    expected: expected && {...expected, power: expected.power.toUint8Array()},
   };
+}
+
+function convertDay({tail, ...day}: ReadingDay<Bytes>): ReadingDay {
+  return joinTail({...day, ...convertSamples(day), tail: tail && {...tail, ...convertSamples(tail)}});
 }
 
 async function fetchDays(days: Query, ids: IdRange): Promise<ReadingDay[]> {

@@ -1,0 +1,151 @@
+/**
+ * Today's energy from a day's tail alone. While every series is steady, a new sample changes the energy
+ * only near the end of the tail, so the difference between the whole days' energy and the tail's is constant.
+ */
+import type {Asset} from 'domain/assets/types';
+import {countLargestSeries, MIN_TAIL_SAMPLE_COUNT, splitTail, toTailDay} from 'domain/readings/dayTail';
+import {MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
+import {ENERGY_METRICS, getCounterKind, MAX_SAMPLES_PER_DAY} from 'domain/readings/mergeSamples';
+import type {Series} from 'domain/readings/metrics';
+import {unpackSeries} from 'domain/readings/packing';
+import {unpackMetric, unpackMetrics, type DayTail, type ReadingDay} from 'domain/readings/readingDay';
+import {countTimesBefore, sliceSeriesByIndex, toSamples} from 'domain/readings/series';
+import {getUtcDayStart, type EpochMs} from 'domain/time';
+
+import {FLOW_METRICS, type FlowSource} from './assetFlows';
+import {isPlausibleRise, MAX_GLITCH_MS} from './counter';
+import {getTodayRange, integrateToday, type EnergyIntegrals} from './energyToday';
+import {MAX_ENERGY_INTERVAL_MS} from './sampleSteps';
+
+/** A longer tail is cut again, from a computation on whole days. */
+const MAX_TAIL_SAMPLE_COUNT = 120;
+/** A day with a tail takes this many samples of a metric in one request, and stays within its limit. */
+export const MAX_APPENDED_SAMPLE_COUNT = MAX_SAMPLES_PER_DAY / 4;
+const MAX_SPLIT_SAMPLE_COUNT = MAX_SAMPLES_PER_DAY / 2;
+
+export interface EnergyOffset extends EnergyIntegrals {
+  /** The day, the settings and the reporting series for which the offset holds. */
+  basis: string;
+}
+
+export interface TailSource extends FlowSource {
+  asset: FlowSource['asset'] & Pick<Asset, 'latestSamples'>;
+}
+
+function listEnergySeries(day: ReadingDay): [name: string, series: Series][] {
+  const expected = day.expected && unpackSeries(day.expected.power, getUtcDayStart(day.id));
+  return Object.entries({...unpackMetrics([day], FLOW_METRICS), ...(expected && {expected})});
+}
+
+/** Returns the series from its last sample before `start`. */
+function sliceFrom(series: Series, start: EpochMs): Series {
+  return sliceSeriesByIndex(series, Math.max(0, countTimesBefore(series.times, start) - 1));
+}
+
+/** Tells whether a series covers the time from `start` with enough samples, and with nothing like a gap. */
+function isContinuous(series: Series, start: EpochMs): boolean {
+  const {times} = sliceFrom(series, start);
+  return (
+    times[0] <= start &&
+    times.length >= MIN_TAIL_SAMPLE_COUNT &&
+    times.every((ts, index) => index === 0 || ts - times[index - 1] <= MIN_GAP_LIMIT_MS)
+  );
+}
+
+/** Tells whether no counter has a dropout, a reset or a spike from `start` on, which later samples reinterpret. */
+function areCountersRising({asset}: TailSource, days: readonly ReadingDay[], start: EpochMs): boolean {
+  return ENERGY_METRICS.filter(metric => getCounterKind(metric, asset.counterKind) !== 'interval').every(
+    metric =>
+      toSamples(sliceFrom(unpackMetric(days, metric), start)).every(
+        (sample, index, samples) =>
+          index === 0 ||
+          (samples[index - 1].value > 0 && isPlausibleRise(samples[index - 1], sample, asset.capacityKw)),
+      ),
+  );
+}
+
+/** The last interval of such a series may reach into the tail from an earlier document. */
+function hasOpenInterval({asset}: TailSource, start: EpochMs): boolean {
+  return ENERGY_METRICS.some(metric => {
+    const latestTs = asset.latestSamples[metric]?.ts ?? -Infinity;
+    const isInterval = getCounterKind(metric, asset.counterKind) === 'interval';
+    return isInterval && latestTs < start && start - latestTs <= MAX_ENERGY_INTERVAL_MS;
+  });
+}
+
+/** Returns null unless each series of `tailDay` either is steady from `start` on or has ended before it. */
+function describeBasis(source: TailSource, tailDay: ReadingDay, start: EpochMs, now: EpochMs): string | null {
+  const reportingSeries = listEnergySeries(tailDay).filter(([, {times}]) => times[times.length - 1] >= start);
+  const isSteady =
+    tailDay.meterReplacementTimes.length === 0 &&
+    reportingSeries.every(([, series]) => isContinuous(series, start)) &&
+    areCountersRising(source, [tailDay], start) &&
+    !hasOpenInterval(source, start);
+  const {asset, flow, utcOffsets} = source;
+  const today = getTodayRange(utcOffsets, now);
+  const settings = [today.start, today.end, asset.type, asset.capacityKw, asset.counterKind, flow];
+  return isSteady ? [...settings, ...reportingSeries.map(([name]) => name)].join() : null;
+}
+
+function addIntegrals(a: EnergyIntegrals, b: EnergyIntegrals, bSign: 1 | -1): EnergyIntegrals {
+  const add = (field: keyof EnergyIntegrals): number | null =>
+    b[field] === null ? a[field] : (a[field] ?? 0) + bSign * b[field];
+  return {
+    forward: add('forward'),
+    reverse: add('reverse'),
+    consumption: add('consumption'),
+    shortfall: add('shortfall'),
+  };
+}
+
+/** Returns the latest time from which each series that still reports has MIN_TAIL_SAMPLE_COUNT samples. */
+function findTailStart(day: ReadingDay): EpochMs | null {
+  const timesBySeries = listEnergySeries(day).map(([, {times}]) => times);
+  const lastTs = Math.max(...timesBySeries.map(times => times[times.length - 1]));
+  const start = Math.min(
+    ...timesBySeries
+      .filter(times => lastTs - times[times.length - 1] <= MIN_GAP_LIMIT_MS)
+      .map(times => times.at(-MIN_TAIL_SAMPLE_COUNT) ?? NaN),
+  );
+  return Number.isFinite(start) ? start : null;
+}
+
+/**
+ * Returns the stored form of `day`, the asset's newest: with a tail, if its series are steady.
+ * `integrals` are those of `days`, the ascending whole days that today's energy is computed from.
+ */
+export function createTail(
+  source: TailSource,
+  day: ReadingDay,
+  {days, integrals}: {days: readonly ReadingDay[]; integrals: EnergyIntegrals},
+  now: EpochMs,
+): ReadingDay {
+  const start = findTailStart(day);
+  if (start === null || countLargestSeries(day) > MAX_SPLIT_SAMPLE_COUNT) {
+    return day;
+  }
+  const {head, tail} = splitTail(day, start);
+  const tailDay = toTailDay(day, tail);
+  const basis = describeBasis(source, tailDay, start, now);
+  if (basis === null || !areCountersRising(source, days, start - MAX_GLITCH_MS)) {
+    return day;
+  }
+  const offset = addIntegrals(integrals, integrateToday(source, [tailDay], now), -1);
+  return {...day, ...head, tail: {...tail, start, energyOffset: {...offset, basis}}};
+}
+
+/**
+ * Returns today's integrals, or null when they need the whole days. `tailDay` has the samples of `tail`
+ * and new ones, each later than `tail.start` and than the stored samples of its series.
+ */
+export function integrateFromTail(
+  source: TailSource,
+  {start, energyOffset}: DayTail,
+  tailDay: ReadingDay,
+  now: EpochMs,
+): EnergyIntegrals | null {
+  return countLargestSeries(tailDay) <= MAX_TAIL_SAMPLE_COUNT &&
+    describeBasis(source, tailDay, start, now) === energyOffset.basis
+    ? addIntegrals(energyOffset, integrateToday(source, [tailDay], now), 1)
+    : null;
+}
