@@ -23,7 +23,11 @@ function VisitControls({phone, control}: SectionProps): ReactElement {
   const [siteId, setSiteId] = useState('');
   const {position, accuracyM, isReporting} = useStore(location.state);
 
-  const site = sites.find(({id}) => id === siteId) ?? sites.at(0);
+  // A restart of the app resets the choice, but not the position.
+  const nearestSite = [...sites]
+    .sort((first, second) => calculateDistanceM(first, position) - calculateDistanceM(second, position))
+    .at(0);
+  const site = sites.find(({id}) => id === siteId) ?? nearestSite;
   if (site === undefined) {
     return <p>Sign in, and add a site.</p>;
   }
