@@ -51,7 +51,7 @@ async function listForUser<Item>(
   ).flat();
 }
 
-/** The control routes behind the panel's clock, readings and sites. */
+/** The control routes behind the panel's clock, readings, sites and media storage. */
 export function createSimulationRoutes(services: DevServices, simulation: Simulation): Router {
   const {firestore, clock} = services.context;
   return Router()

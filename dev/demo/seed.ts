@@ -6,6 +6,8 @@ import {getMemberCollection} from 'functions/src/collections';
 import {createOrganisation} from 'functions/src/members/createOrganisation';
 
 import {runManagerCommand} from './runCommand';
+import {seedLogbooks} from './seedLogbooks';
+import {seedNotebooks} from './seedNotebooks';
 import {seedPublicPage} from './seedPublicPage';
 import {seedVisits} from './seedVisits';
 import {seedLoggers} from './seedLoggers';
@@ -69,6 +71,8 @@ export async function seedDemo(services: DemoServices): Promise<void> {
     await seedSite(services, site);
   }
   await seedVisits(services);
+  await seedLogbooks(services);
+  await seedNotebooks(services);
   const now = services.context.clock.now();
   await sendSimulatedReadings(services, {start: now - HISTORY_MS, end: now});
   await seedLoggers(services);
