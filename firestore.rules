@@ -295,6 +295,11 @@ service cloud.firestore {
         allow read: if isManager(orgId);
       }
 
+      // The settings, progress and summary of each file import.
+      match /imports/{importId} {
+        allow read: if isManager(orgId);
+      }
+
       // The samples behind Portfolio's summary curve.
       match /portfolioDays/{date} {
         allow read: if isMember(orgId);

@@ -4,6 +4,7 @@ import {assetCommands} from './assets';
 import {calibrationCommands} from './calibration';
 import {channelCommands} from './channels';
 import type {InputOf, ResultOf} from './definition';
+import {importCommands} from './imports';
 import {ingestKeyCommands} from './ingestKeys';
 import {memberCommands} from './members';
 import {meterCommands} from './meters';
@@ -22,6 +23,7 @@ export const commandDefinitions = {
   ...assetCommands,
   ...calibrationCommands,
   ...channelCommands,
+  ...importCommands,
   ...ingestKeyCommands,
   ...memberCommands,
   ...meterCommands,

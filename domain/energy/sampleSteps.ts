@@ -28,7 +28,7 @@ const REGULAR_TOLERANCE_MS = MINUTE_MS;
 /** An instantaneous value is never held for longer, however sparse its series is. */
 const MAX_HOLD_MS = 4 * HOUR_MS;
 /** An interval longer than this multiple of the usual one has a row missing. */
-const MISSING_ROW_INTERVAL_RATIO = 1.5;
+export const MISSING_ROW_INTERVAL_RATIO = 1.5;
 /** Monthly rows are the coarsest. */
 export const MAX_ENERGY_INTERVAL_MS = 32 * DAY_MS;
 /** A local day is 23 to 25 hours long. */

@@ -9,7 +9,11 @@ import {AssetEditScreen} from 'src/components/screens/AssetEdit';
 import {ChannelMappingScreen} from 'src/components/screens/ChannelMapping';
 import {ChannelsScreen} from 'src/components/screens/Channels';
 import {DataSourcesScreen} from 'src/components/screens/DataSources';
+import {DeleteReadingsScreen} from 'src/components/screens/DeleteReadings';
 import {EmailCodeScreen} from 'src/components/screens/EmailCode';
+import {ExportReadingsScreen} from 'src/components/screens/ExportReadings';
+import {ImportFileScreen} from 'src/components/screens/ImportFile';
+import {ImportStatusScreen} from 'src/components/screens/ImportStatus';
 import {InviteMemberScreen} from 'src/components/screens/InviteMember';
 import {LogEntryEditScreen} from 'src/components/screens/LogEntryEdit';
 import {MediaViewerScreen} from 'src/components/screens/MediaViewer';
@@ -60,6 +64,10 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="AlertRules" component={AlertRulesScreen} />
       <Stack.Screen name="AlertRuleEdit" component={AlertRuleEditScreen} />
       <Stack.Screen name="NotificationPreferences" component={NotificationPreferencesScreen} />
+      <Stack.Screen name="ImportFile" component={ImportFileScreen} />
+      <Stack.Screen name="ImportStatus" component={ImportStatusScreen} />
+      <Stack.Screen name="ExportReadings" component={ExportReadingsScreen} />
+      <Stack.Screen name="DeleteReadings" component={DeleteReadingsScreen} />
       <Stack.Screen name="SiteVisits" component={SiteVisitsScreen} />
       <Stack.Screen name="PublicPageSettings" component={PublicPageSettingsScreen} />
       <Stack.Screen name="PublicPagePreview" component={PublicPagePreviewScreen} />

@@ -1,12 +1,19 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
+import type {DateRange} from 'domain/energy/periods';
 import type {NoteSection} from 'domain/notebooks/types';
 
 export interface EmailCodeParams {
   /** A code has just been sent to this address. */
   email: string;
   purpose: 'signIn' | 'setPassword';
+}
+
+/** Without an asset, the screen offers those of the site. */
+export interface HistoryParams {
+  siteId: string;
+  assetId?: string;
 }
 
 export type SignedOutStackParamList = {
@@ -45,6 +52,10 @@ export type RootStackParamList = {
   AlertRules: {assetId: string};
   AlertRuleEdit: {assetId: string; ruleId?: string};
   NotificationPreferences: undefined;
+  ImportFile: HistoryParams;
+  ImportStatus: {siteId: string; importId: string};
+  ExportReadings: HistoryParams;
+  DeleteReadings: HistoryParams & {dates?: DateRange};
   SiteVisits: {siteId: string};
   PublicPageSettings: {siteId: string};
   PublicPagePreview: {slug: string};

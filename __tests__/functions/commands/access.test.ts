@@ -43,6 +43,11 @@ const EXPECTED_CALLERS = {
 
   createIngestKey: MANAGERS,
   revokeIngestKey: MANAGERS,
+
+  reviewImport: MANAGERS,
+  startImport: MANAGERS,
+  deleteReadings: MANAGERS,
+  exportReadings: MEMBERS,
   mapChannel: MANAGERS,
   unmapChannel: MANAGERS,
   saveMeterReading: FIELD_MEMBERS,

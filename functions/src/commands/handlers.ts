@@ -5,6 +5,7 @@ import {alertRuleCommandHandlers} from 'functions/src/alerts/ruleCommands';
 import {assetCommandHandlers} from 'functions/src/assets/commands';
 import {calibrationCommandHandlers} from 'functions/src/calibration/commands';
 import {channelCommandHandlers} from 'functions/src/channels/commands';
+import {importCommandHandlers} from 'functions/src/imports/commands';
 import {ingestKeyCommandHandlers} from 'functions/src/ingest/keyCommands';
 import {memberCommandHandlers} from 'functions/src/members/commands';
 import {meterCommandHandlers} from 'functions/src/meters/commands';
@@ -24,6 +25,7 @@ export const commandHandlers: CommandHandlers<typeof commandDefinitions> = {
   ...assetCommandHandlers,
   ...calibrationCommandHandlers,
   ...channelCommandHandlers,
+  ...importCommandHandlers,
   ...ingestKeyCommandHandlers,
   ...memberCommandHandlers,
   ...meterCommandHandlers,

@@ -4,6 +4,7 @@ import {purgeAssetAlerts} from 'functions/src/alerts/purgeAlerts';
 import {unmapAssetChannels} from 'functions/src/channels/commands';
 import {getAssetCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
+import {purgeAssetImports} from 'functions/src/imports/collections';
 import {enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
 import {purgeNotebook} from 'functions/src/notebooks/purgeNotebook';
 
@@ -24,6 +25,7 @@ interface DeletedAssets extends Omit<DeletedAsset, 'assetId'> {
 /** What goes with an asset, in running order. Each step may be repeated. Visits stay. */
 const PURGE_STEPS: ((context: ServerContext, asset: DeletedAsset) => Promise<unknown>)[] = [
   purgeAssetAlerts,
+  purgeAssetImports,
   unmapAssetChannels,
   purgeNotebook,
   ({firestore}, {orgId, assetId}) =>

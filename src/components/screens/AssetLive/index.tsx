@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import type {ChartPeriod} from 'domain/charts/powerChart';
 import {indexAssets} from 'domain/energy/flowTree';
 import {Notice} from 'src/components/common';
+import {HistorySection} from 'src/components/history/HistorySection';
 import {getAssetState} from 'src/components/monitoring/assetState';
 import {ConnectSourceCard} from 'src/components/monitoring/ConnectSourceCard';
 import {AssetTabScreen, useAssetScope} from 'src/components/screens/AssetDetail/AssetTabScreen';
@@ -47,6 +48,7 @@ export function AssetLiveScreen(): ReactElement {
       <DetailsSection title="Latest readings" details={listReadings(state)} />
       <DetailsSection title="About" details={listDetails(asset)} />
       <ReplaceMeterRow />
+      <HistorySection siteId={site.id} assetId={asset.id} />
     </AssetTabScreen>
   );
 }

@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 
 import {Button, DataBoundary, Screen} from 'src/components/common';
+import {HistorySection} from 'src/components/history/HistorySection';
 import {useSiteAssets} from 'src/hooks/useAssets';
 import {useIngestKeys} from 'src/hooks/useIngestKeys';
 import {useOfflineReason} from 'src/hooks/useOfflineReason';
@@ -63,6 +64,7 @@ export function DataSourcesScreen({route}: RootScreenProps<'DataSources'>): Reac
               </>
             )}
             <SourceIdsSection siteId={siteId} assets={assets} utcOffsets={utcOffsets} />
+            <HistorySection siteId={siteId} />
           </>
         )}
       </DataBoundary>

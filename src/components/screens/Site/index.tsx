@@ -10,6 +10,7 @@ import {
   SkeletonList,
   StatusLine,
 } from 'src/components/common';
+import {HistorySection} from 'src/components/history/HistorySection';
 import {ConnectSourceCard} from 'src/components/monitoring/ConnectSourceCard';
 import {StartVisitButton} from 'src/components/visits/StartVisitButton';
 import {useDataTime} from 'src/hooks/useDataTime';
@@ -87,6 +88,7 @@ export function SiteScreen({navigation, route}: RootScreenProps<'Site'>): ReactE
               {canVisit && site.summary.assetCount > 0 && <NotebooksCard siteId={siteId} />}
               <VisitsSection siteId={siteId} />
               {canEdit && <ManageSection siteId={siteId} />}
+              {site.summary.assetCount > 0 && <HistorySection siteId={siteId} />}
             </>
           );
         }}

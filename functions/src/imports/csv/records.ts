@@ -1,0 +1,56 @@
+import {CsvError, parse} from 'csv-parse/sync';
+
+import {FileError} from './fileError';
+
+export interface CsvRecord {
+  /** From 1. A record with a quoted line break has the number of its last line. */
+  line: number;
+  cells: string[];
+}
+
+/** Far above any real row; it stops an unclosed quote from taking in the rest of the file. */
+const MAX_RECORD_BYTES = 100_000;
+
+interface RecordRange {
+  fromLine?: number;
+  maxCount?: number;
+}
+
+/** Calls `visitRecord` for each record that has a non-empty cell, without keeping the records in memory. */
+export function visitRecords(
+  bytes: Buffer,
+  delimiter: string,
+  {fromLine, maxCount}: RecordRange,
+  visitRecord: (record: CsvRecord) => void,
+): void {
+  let lastLine = (fromLine ?? 1) - 1;
+  try {
+    parse(bytes, {
+      bom: true,
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      from_line: fromLine,
+      to: maxCount,
+      ltrim: true,
+      max_record_size: MAX_RECORD_BYTES,
+      relax_column_count: true,
+      relax_quotes: true,
+      skip_empty_lines: true,
+      on_record(record, {lines}) {
+        const cells = record.map(cell => cell.trim());
+        lastLine = lines;
+        if (cells.some(cell => cell !== '')) {
+          visitRecord({line: lines, cells});
+        }
+        // csv-parse counts only the records that it keeps towards `to`.
+        return maxCount === undefined ? null : record;
+      },
+    });
+  } catch (error) {
+    throw error instanceof CsvError
+      ? new FileError(
+          `Line ${lastLine + 1} can’t be read: a quotation mark isn’t closed, or this isn’t a CSV file.`,
+        )
+      : error;
+  }
+}
