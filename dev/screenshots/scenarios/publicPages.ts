@@ -59,7 +59,10 @@ export const scenarios: Scenario[] = [
       await capture('public-page-settings--embed');
 
       await pressButton(page, 'Preview');
-      await page.frameLocator('[data-testid=web-page]').getByText('Generating now').waitFor();
+      await page
+        .frameLocator('[data-testid=web-page]')
+        .getByText('Generating now')
+        .evaluate(() => document.fonts.ready);
       await capture('public-page-preview--default');
 
       await pressButton(page, 'Back');
@@ -89,6 +92,12 @@ export const scenarios: Scenario[] = [
         DESKTOP_WIDTH,
       );
       await captureWholePage(scenario, 'consumption', await publishSite(services, 'saguaro'), PHONE_WIDTH);
+      await captureWholePage(
+        scenario,
+        'embed-wide',
+        `${await publishSite(services, 'brent-moor')}/embed`,
+        640,
+      );
       await captureWholePage(scenario, 'not-found', `${demoUrl}-unknown`, PHONE_WIDTH);
 
       services.clock.advance(2 * HOUR_MS);

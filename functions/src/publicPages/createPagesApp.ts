@@ -57,7 +57,7 @@ async function handleSubscription(
   }
   return {
     title: 'Check your inbox',
-    text: 'Unless this address is subscribed or has been sent a link already, an e-mail is on its way. Open it to confirm.',
+    text: 'If this address is new to us, a link is on its way. Open it to confirm. If you’ve asked before, use the link from then.',
     link: {label: 'Back to the page', url: pageUrl},
   };
 }

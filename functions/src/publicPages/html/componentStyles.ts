@@ -42,7 +42,7 @@ const SUMMARY_STYLES = `
 .meter { display: block; width: 100%; max-width: 340px; height: 8px; margin: 8px 0 10px; fill: var(--summary-divider); }
 .meter rect + rect { fill: var(--summary-line); }
 .live-figures { display: flex; flex-wrap: wrap; gap: 8px 28px; margin-top: 20px; color: var(--on-summary); }
-.landscape { display: block; width: 100%; aspect-ratio: 2; fill: none; stroke-linecap: round; stroke-linejoin: round; }
+.landscape { display: block; width: 100%; max-height: 220px; aspect-ratio: 2; margin-top: -8px; fill: none; stroke-linecap: round; stroke-linejoin: round; }
 .halo, .sun { fill: var(--summary-line); opacity: .06; }
 .sun { opacity: .2; }
 .generating .sun { opacity: .9; }
@@ -59,8 +59,11 @@ const SUMMARY_STYLES = `
 .totals dd { font-size: clamp(19px, 3vw, 32px); }
 .totals [data-figure=co2Total] dd { color: var(--accent-text); }
 .embed .summary { height: 100vh; min-height: 280px; border-radius: 0; }
+.summary:has(.live-figures > :only-child) .landscape { margin-top: -56px; }
 .embed .landscape { min-height: 0; }
 .embed h1 { margin-top: 4px; overflow: hidden; font-size: 16px; line-height: 44px; text-overflow: ellipsis; white-space: nowrap; }
+.embed .badge { margin-bottom: 16px; }
+.embed .live-figures { margin-top: 8px; }
 .embed a { color: var(--on-summary); text-underline-offset: 4px; }
 @media (prefers-reduced-motion: no-preference) {
   .generating .rotor { animation: turn 6s linear infinite; }
@@ -102,6 +105,7 @@ span.step { opacity: .3; }
 .chart a:hover { opacity: .7; }
 .line { fill: none; stroke: currentColor; stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; vector-effect: non-scaling-stroke; }
 .empty { display: grid; place-items: center; height: 200px; color: var(--secondary); }
+details:last-child:not([open]) { margin-bottom: -10px; }
 table { width: 100%; margin-bottom: 12px; border-collapse: collapse; font-size: 13px; }
 th, td { height: 44px; border-top: 1px solid var(--divider); font-weight: 400; text-align: right; }
 th:first-child { text-align: left; }
@@ -111,11 +115,10 @@ th a { display: inline-block; padding: 12px 0; }
 const FORM_STYLES = `
 #subscribe { display: grid; align-items: center; gap: 16px 48px; margin-top: clamp(28px, 5vw, 48px); }
 #subscribe div p, .message .card > p { color: var(--secondary); }
-.subscription { display: flex; flex-wrap: wrap; gap: 8px; text-align: left; }
-.subscription label, .subscription p { width: 100%; font-size: 13px; }
-.subscription input { flex: 99 1 220px; min-width: 0; height: 52px; padding: 0 20px; border: 1px solid var(--input-border); border-radius: 26px; background: var(--muted); color: inherit; font: inherit; font-size: 16px; }
+.subscription { display: grid; gap: 8px; text-align: left; }
+.subscription label { font-size: 13px; }
+.subscription input { width: 100%; height: 52px; padding: 0 20px; border: 1px solid var(--input-border); border-radius: 26px; background: var(--muted); color: inherit; font: inherit; font-size: 16px; }
 .subscription input[aria-invalid=true] { border-color: var(--fault-text); }
-.subscription button { flex: 1 0 auto; }
 footer { display: flex; flex-wrap: wrap; align-items: start; justify-content: space-between; gap: 0 32px; margin-top: 20px; }
 footer details { flex: 1 1 280px; }
 code { display: block; margin-bottom: 8px; padding: 12px; border-radius: 12px; background: var(--card); color: var(--primary); font-size: 12px; user-select: all; }
@@ -130,16 +133,21 @@ code { display: block; margin-bottom: 8px; padding: 12px; border-radius: 12px; b
 
 const RESPONSIVE_STYLES = `
 @media (max-width: 559px) {
-  .outlined, .year-tick:nth-of-type(odd) { display: none; }
+  .outlined, .year-tick:nth-of-type(odd), .embed .live-figures { display: none; }
+}
+@media (min-width: 560px) {
+  .summary { display: block; min-height: 340px; }
+  .summary-text { width: 56%; padding-bottom: 40px; }
+  .landscape { position: absolute; right: 0; bottom: 0; width: 66%; max-height: 100%; }
 }
 @media (min-width: 720px) {
-  .summary { display: block; min-height: 340px; }
-  .summary-text { width: 52%; padding-bottom: 40px; }
-  .landscape { position: absolute; right: 0; bottom: 0; width: 66%; }
   .totals { grid-template-columns: none; grid-auto-flow: column; grid-auto-columns: 1fr; }
   .totals > :last-child:nth-child(odd) { grid-column: auto; }
   .periods > div { flex: 0 1 300px; }
   #subscribe { grid-template-columns: 1fr 1fr; }
+  #subscribe form { grid-template-columns: 1fr auto; }
+  #subscribe form :is(label, p) { grid-column: span 2; }
+  #subscribe button { grid-area: 2 / 2; }
 }
 `;
 

@@ -45,7 +45,7 @@ export function renderLandscape(assetTypes: readonly AssetType[], isGenerating: 
   return html`<svg
     class="landscape ${isGenerating ? 'generating' : ''}"
     viewBox="0 0 600 300"
-    preserveAspectRatio="xMaxYMax slice"
+    preserveAspectRatio="xMaxYMax meet"
     aria-hidden="true">
     ${[96, 66].map(radius => html`<circle class="halo" cx="470" cy="104" r="${radius}" />`)}
     <circle class="sun" cx="470" cy="104" r="38" />

@@ -56,9 +56,9 @@ export function renderSubscriptionForm({pageUrl, email, errorMessage}: Subscript
       value="${email}"
       aria-describedby="email-note"
       aria-invalid="${String(errorMessage !== undefined)}" />
-    <button class="button">Subscribe</button>
     <p id="email-note" class="${errorMessage ? 'error' : 'note'}">
       ${errorMessage ?? 'We’ll ask you to confirm, and use your address for nothing else.'}
     </p>
+    <button class="button">Subscribe</button>
   </form>`;
 }

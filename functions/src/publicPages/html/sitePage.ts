@@ -17,6 +17,8 @@ import {renderHistorySection} from './historySection';
 import {renderLandscape} from './landscape';
 import {renderFigures, renderLogo, renderQuantity, renderSubscriptionForm, type Markup} from './parts';
 
+const EMBED_TOTAL_COUNT = 2;
+
 const FRESHNESS_LABELS: Record<Freshness, string> = {
   live: 'Live',
   standby: 'Resting overnight',
@@ -24,10 +26,10 @@ const FRESHNESS_LABELS: Record<Freshness, string> = {
   waiting: 'No readings yet',
 };
 
-/** "Live solar and wind energy" */
+/** "solar and wind energy", for a label in capitals. */
 function describeTechnology({assetTypes}: PageView): string {
   const labels = assetTypes.filter(isGeneratorType).map(type => ASSET_TYPE_LABELS[type].toLowerCase());
-  return `Live ${new Intl.ListFormat('en-GB').format(labels)} energy`;
+  return labels.length > 0 ? `${new Intl.ListFormat('en-GB').format(labels)} energy` : 'Site energy';
 }
 
 function formatReadingTime({utcOffsets, lastReadingAt, generatedAt}: PageView): string | null {
@@ -137,7 +139,8 @@ export function renderSitePage(view: PageView, pageUrl: string): HtmlDocument {
 
 /** The summary card alone, filling a frame on another website. */
 export function renderEmbed(view: PageView, pageUrl: string): HtmlDocument {
-  const link = html`<h1><a href="${pageUrl}" target="_blank" rel="noopener">${view.siteName}</a></h1>`;
-  const body = html`<main id="now" class="embed" data-refresh>${renderSummary(view, link)}</main>`;
+  const footer = html`<h1><a href="${pageUrl}" target="_blank" rel="noopener">${view.siteName}</a></h1>
+    ${renderFigures(arrangeFigures(view).totals.slice(0, EMBED_TOTAL_COUNT), 'live-figures')}`;
+  const body = html`<main id="now" class="embed" data-refresh>${renderSummary(view, footer)}</main>`;
   return {title: view.siteName, body, preview: buildPreview(view, pageUrl)};
 }

@@ -49,7 +49,7 @@ const FLOW_POLICIES: Record<FlowKind, FlowPolicy> = {
 };
 
 const FRESHNESS_ACTIVITIES: Record<Freshness, string> = {
-  live: 'Reporting',
+  live: 'Online',
   standby: 'Resting overnight',
   stale: 'Not reporting',
   waiting: 'No readings yet',
@@ -76,7 +76,7 @@ export function listShownAssets({data: {assets}, metrics}: ViewInput): ListedAss
     });
 }
 
-/** A parent without a data source has no timeout of its own: its values hold for as long as the site summary does. */
+/** A parent without a data source has no timeout: its values hold for as long as the site summary does. */
 function isCurrent({data, now}: ViewInput, asset: Asset, ts: EpochMs): boolean {
   return asset.sourceId === ''
     ? asset.status !== 'offline' && now <= (data.site.summary.refreshAt ?? Infinity) + SUMMARY_DELAY_MS

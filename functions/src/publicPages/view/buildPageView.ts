@@ -24,7 +24,8 @@ interface ViewSelection {
 
 function listLiveFigures({data, metrics}: ViewInput, freshness: Freshness): Figure[] {
   const {power} = freshness === 'stale' ? EMPTY_SITE_SUMMARY : data.site.summary;
-  const gridLabel = (power.gridKw ?? 0) < 0 ? 'Exporting now' : 'Importing now';
+  const gridDirection =
+    (power.gridKw ?? 0) < 0 ? {id: 'export', label: 'Exporting now'} : {id: 'import', label: 'Importing now'};
   return selectFigures(metrics, [
     {
       requiredMetrics: ['power'],
@@ -42,8 +43,7 @@ function listLiveFigures({data, metrics}: ViewInput, freshness: Freshness): Figu
     },
     {
       requiredMetrics: ['consumption'],
-      id: 'grid',
-      label: gridLabel,
+      ...gridDirection,
       value: power.gridKw && Math.abs(power.gridKw),
       unit: 'kW',
     },
@@ -80,14 +80,14 @@ function listTotals({data, metrics, now}: ViewInput): Figure[] {
     {
       requiredMetrics: ['energy'],
       id: 'generationTotal',
-      label: 'Since records began',
+      label: 'All time',
       value: allTime.totals.generationKwh,
       unit: 'kWh',
     },
     {
       requiredMetrics: ['co2'],
       id: 'co2Total',
-      label: 'CO₂ avoided so far',
+      label: 'CO₂ avoided',
       value: calculateCo2AvoidedKg(data.site, allTime),
       unit: 'kg',
     },

@@ -1,10 +1,12 @@
 import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import {getPageUrl} from 'domain/publicPages/links';
 import {ErrorState, Screen} from 'src/components/common';
 import {useDevice} from 'src/device';
 import {useBackend} from 'src/networking/backend';
 import type {RootScreenProps} from 'src/routes/types';
+import {SPACING} from 'src/theme';
 
 export function PublicPagePreviewScreen({route}: RootScreenProps<'PublicPagePreview'>): ReactElement {
   const {WebPage} = useDevice().views;
@@ -18,8 +20,15 @@ export function PublicPagePreviewScreen({route}: RootScreenProps<'PublicPagePrev
           onRetry={() => setHasFailed(false)}
         />
       ) : (
-        <WebPage uri={pageUrl} onError={() => setHasFailed(true)} />
+        <View style={styles.page}>
+          <WebPage uri={pageUrl} onError={() => setHasFailed(true)} />
+        </View>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The page has margins of its own.
+  page: {flex: 1, marginHorizontal: -SPACING.lg},
+});
