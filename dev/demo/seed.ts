@@ -9,6 +9,7 @@ import {runManagerCommand} from './runCommand';
 import {seedLogbooks} from './seedLogbooks';
 import {seedNotebooks} from './seedNotebooks';
 import {seedPublicPage} from './seedPublicPage';
+import {seedReports} from './seedReports';
 import {seedVisits} from './seedVisits';
 import {seedLoggers} from './seedLoggers';
 import type {DemoServices} from './services';
@@ -78,4 +79,5 @@ export async function seedDemo(services: DemoServices): Promise<void> {
   await seedLoggers(services);
   await seedPublicPage(services);
   await services.runDueTasks();
+  await seedReports(services);
 }

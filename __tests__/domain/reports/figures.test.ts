@@ -1,7 +1,7 @@
 import {buildAlert} from 'domain/alerts/buildAlert';
 import {calculateAssetFigures, listReportAssets} from 'domain/reports/assetFigures';
 import {getAvailabilityRatio, getExpectedKwh} from 'domain/reports/periodFigures';
-import {calculatePortfolioFigures} from 'domain/reports/portfolioFigures';
+import {PortfolioAccumulator} from 'domain/reports/portfolioAccumulator';
 import {summariseInSentences} from 'domain/reports/sentences';
 import {calculateEnergyChange} from 'domain/reports/siteFigures';
 import {HOUR_MS} from 'domain/time';
@@ -150,9 +150,29 @@ describe('an asset', () => {
 describe('a portfolio', () => {
   const days = listDays(MAY, {generationKwh: 100});
 
+  function sumSites(sites) {
+    const accumulator = new PortfolioAccumulator(MAY);
+    sites.forEach(site => accumulator.addSite(site));
+    return accumulator.calculateFigures();
+  }
+
+  it('sums the days of many sites, and only of those that generate', () => {
+    const depot = buildSiteFigures({
+      assets: [buildTestAsset({type: 'ev_charger'})],
+      days: listDays(MAY, {consumptionKwh: 7}),
+    });
+    const {profile, period} = sumSites([depot, ...Array(50).fill(buildSiteFigures({days: days.slice(1)}))]);
+    expect({profile, ...period, days: period.days.slice(0, 2)}).toMatchObject({
+      profile: 'generation',
+      totals: {generationKwh: 150_000},
+      coverageRatio: expect.closeTo(30 / 31),
+      days: [{coverageRatio: 0}, {coverageRatio: 1, totals: {generationKwh: 5000}}],
+    });
+  });
+
   it('adds money within a currency only', () => {
     const sites = ['EUR', 'GBP', 'EUR'].map(currency => buildSiteFigures({site: {currency}, days}));
-    expect(calculatePortfolioFigures(sites, MAY).exportRevenue).toEqual([
+    expect(sumSites(sites).exportRevenue).toEqual([
       {currency: 'EUR', amount: 620},
       {currency: 'GBP', amount: 310},
     ]);
@@ -165,7 +185,7 @@ describe('a portfolio', () => {
       buildSiteFigures({site: silentSite, assets: [buildTestAsset({capacityKw: 30})]}),
       buildSiteFigures(),
     ];
-    expect(calculatePortfolioFigures(sites, MAY).period.coverageRatio).toBe(0.25);
+    expect(sumSites(sites).period.coverageRatio).toBe(0.25);
   });
 });
 

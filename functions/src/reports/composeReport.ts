@@ -1,6 +1,6 @@
 import {getEnergyKwh, getPerformanceRatio} from 'domain/reports/periodFigures';
 import {getReportDates} from 'domain/reports/periods';
-import {calculatePortfolioFigures} from 'domain/reports/portfolioFigures';
+import {PortfolioAccumulator} from 'domain/reports/portfolioAccumulator';
 import type {SiteFigures, SummaryFigures} from 'domain/reports/siteFigures';
 import type {Report, ReportHeadline} from 'domain/reports/types';
 import {getOrganisationRef, getSiteCollection} from 'functions/src/collections';
@@ -42,11 +42,16 @@ export async function composeReport(
   const origin: ReportOrigin = {organisationName: organisation.get('name'), createdAt: clock.now()};
 
   if (siteId === null) {
-    const {docs} = await getSiteCollection(firestore, orgId).orderBy('name').select().get();
-    const readSite = async ({id}: {id: string}): Promise<SiteFigures | undefined> =>
-      (await readSiteFigures(context, {orgId, siteId: id}, dates))?.figures;
-    const sites = (await mapInBatches(docs, readSite, onProgress)).flatMap(figures => figures ?? []);
-    const portfolio = calculatePortfolioFigures(sites, dates);
+    const {docs} = await getSiteCollection(firestore, orgId).select().get();
+    const accumulator = new PortfolioAccumulator(dates);
+    const addSite = async ({id}: {id: string}): Promise<void> => {
+      const stored = await readSiteFigures(context, {orgId, siteId: id}, dates);
+      if (stored !== null) {
+        accumulator.addSite(stored.figures);
+      }
+    };
+    await mapInBatches(docs, addSite, onProgress);
+    const [portfolio, sites] = [accumulator.calculateFigures(), accumulator.listSites()];
     return {
       headline: toHeadline(portfolio),
       sites,

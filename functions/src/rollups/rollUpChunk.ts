@@ -4,6 +4,7 @@ import {listCounterReach, listUtcDates, listWrittenDates, selectChunk} from 'dom
 import {calculateSiteRollup} from 'domain/rollups/siteRollup';
 import {addDays, getUtcDate, type EpochMs, type IsoDate} from 'domain/time';
 import type {ServerContext} from 'functions/src/context';
+import {markOutdatedReports} from 'functions/src/reports/outdatedReports';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 import {markSiteStale} from 'functions/src/sites/staleSites';
 
@@ -152,6 +153,10 @@ export async function rollUpChunk(context: ServerContext, address: SiteAddress):
   const yesterday = addDays(getUtcDate(clock.now()), -1);
   if (writes.some(({ref}) => ref.parent.id === 'readingDays' && ref.id >= yesterday)) {
     await markPortfolioStale(context, address);
+  }
+  if (writes.some(({ref}) => ref.parent.id === 'readingYears')) {
+    const [firstDate] = [...work.changedDates, ...work.staleDates].sort();
+    await markOutdatedReports(context, address, listWrittenDates([firstDate])[0]);
   }
   return hasPendingDates(remainingWork);
 }

@@ -27,6 +27,9 @@ export function measureWidth(pdf: Pdf, text: string, style: TextStyle): number {
 
 /** Returns the longest start of `text` that fits, and at least one character. */
 function takeFitting(text: string, isFitting: (start: string) => boolean): string {
+  if (isFitting(text)) {
+    return text;
+  }
   let start = '';
   for (const character of text) {
     if (start !== '' && !isFitting(start + character)) {

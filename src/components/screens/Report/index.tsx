@@ -12,6 +12,7 @@ import {ReadyReport} from './components/ReadyReport';
 import {ReportProgress} from './components/ReportProgress';
 
 const OUTDATED_MESSAGE = 'Out of date: this period’s readings have changed since the report was made.';
+const FAILED_UPDATE_MESSAGE = 'The update failed, so this is still the earlier version.';
 
 export function ReportScreen({navigation, route}: RootScreenProps<'Report'>): ReactElement {
   const {reportId} = route.params;
@@ -45,12 +46,14 @@ export function ReportScreen({navigation, route}: RootScreenProps<'Report'>): Re
     ),
   };
 
-  if (report?.state === 'ready' && report.fileKey !== null) {
-    const notices = report.isOutdated && (
+  // A failed update leaves the earlier PDF readable.
+  if (report?.fileKey && report.state !== 'queued') {
+    const isFailed = report.state === 'failed';
+    const notices = (report.isOutdated || isFailed) && (
       <Notice
         tone="warning"
         icon="update"
-        message={OUTDATED_MESSAGE}
+        message={isFailed ? FAILED_UPDATE_MESSAGE : OUTDATED_MESSAGE}
         action={isManager ? {label: 'Update', onPress: regenerateReport} : undefined}
       />
     );

@@ -27,7 +27,7 @@ const COMMON_DEFINITIONS: Definitions = {
 
 const GENERATION_DEFINITIONS: Definitions = {
   'Expected output':
-    'From the supplier’s figure, measured weather or similar assets on the site, adjusted to each asset’s recent healthy days. It is not a budget.',
+    'From the supplier’s figure, measured weather or similar assets on the site. It starts from the nameplate, and adapts to an asset’s recent healthy days. It is not a budget.',
   Availability:
     'Hours with output, over those plus the hours without output although it was expected. Missing data is neither, but a generator that is silent while its peers produce is unavailable, unless its counter rose.',
   'Lost energy':

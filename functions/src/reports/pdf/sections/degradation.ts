@@ -8,6 +8,8 @@ import {LOW_PERFORMANCE_RATIO, toRatioCell} from '../cells';
 import type {PageFlow} from '../pageFlow';
 import {addTable, type Column} from '../table';
 
+const MAX_ROW_COUNT = 15;
+
 type DegradationRow = Degradation & {name: string};
 
 function formatRate(ratePct: number): string {
@@ -57,7 +59,11 @@ export function addDegradation(flow: PageFlow, assets: readonly AssetFigures[]):
     'Degradation',
     'Output for the same weather, against each generator’s first healthy months. Unlike the expected output, this reference never adapts, so it shows a slow loss.',
   );
-  addTable(flow, COLUMNS, rows);
+  rows.sort((a, b) => (a.referenceRatio ?? 1) - (b.referenceRatio ?? 1));
+  addTable(flow, COLUMNS, rows.slice(0, MAX_ROW_COUNT));
+  if (rows.length > MAX_ROW_COUNT) {
+    flow.addFootnote(`These are the ${MAX_ROW_COUNT} lowest of ${formatCount(rows.length, 'asset')}.`);
+  }
   const omission =
     modelled.length > rows.length
       ? ` Not listed: ${formatCount(modelled.length - rows.length, 'asset')} with less history.`
