@@ -5,6 +5,7 @@ import {
   describeChannel,
   exceedsReadingLimit,
   findUnitSuffix,
+  getCached,
   LONG_NAME_REASON,
   parseDecimal,
 } from './parsing';
@@ -14,6 +15,8 @@ const DEFAULT_NODE = '0';
 const VALUE_REASON = 'An input’s value must be a number.';
 const FRAME_REASON = 'A frame must read: [time, node, values].';
 const TIME_REASON = 'The time must be seconds since 1970, or ISO 8601 with a UTC offset.';
+/** Python writes these for a failed sensor. They are not JSON, and must not cost the rest of a batch. */
+const NON_FINITE_PATTERN = /([[,:] ?)-?(?:NaN|Infinity)(?=[,\]}])/g;
 /** Later than any reading, and early enough that sums of times stay exact. */
 const MAX_SECONDS = 1e12;
 
@@ -51,7 +54,7 @@ function isRecord(value: unknown): value is Record<string, unknown> {
 /** Returns undefined when `text` is not JSON. */
 function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text);
+    return JSON.parse(text.replace(NON_FINITE_PATTERN, '$1null'));
   } catch {
     return undefined;
   }
@@ -81,11 +84,7 @@ function addInput(state: ParserState, {location, node, ts}: Frame, input: string
     state.errors.push({location, reason: value === null ? VALUE_REASON : LONG_NAME_REASON});
     return;
   }
-  let channel = state.channelsByName.get(name);
-  if (channel === undefined) {
-    channel = describeChannel(name, findUnitSuffix(name));
-    state.channelsByName.set(name, channel);
-  }
+  const channel = getCached(state.channelsByName, name, () => describeChannel(name, findUnitSuffix(name)));
   state.samples.push({channel, ts, value});
 }
 

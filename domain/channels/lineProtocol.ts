@@ -1,7 +1,7 @@
 import {HOUR_MS, MINUTE_MS, SECOND_MS, type EpochMs} from 'domain/time';
 
 import {describeField, parseSeriesKey, type SeriesKey} from './influxChannels';
-import {exceedsReadingLimit, LONG_NAME_REASON, parseDecimal} from './parsing';
+import {exceedsReadingLimit, getCached, LONG_NAME_REASON, parseDecimal} from './parsing';
 import {MAX_CHANNEL_NAME_LENGTH, type ChannelDescriptor, type ParsedSamples} from './types';
 
 /** Converts the digits of a timestamp. */
@@ -32,7 +32,7 @@ const BOOLEAN_VALUES = new Map([
 ]);
 
 const SHAPE_REASON = 'A line must read: measurement,tag=value field=value timestamp.';
-const VALUE_REASON = 'A field’s value must be a number, true, false or text in double quotes.';
+const VALUE_REASON = 'A value isn’t a number, true, false or text in double quotes.';
 const STRING_REASON = 'A text value has no closing quote.';
 const TIMESTAMP_REASON = 'The timestamp must be a whole number.';
 
@@ -76,22 +76,10 @@ function readUntil(state: ParserState, pattern: RegExp): string {
 
 function readSeries(state: ParserState): CachedSeries | null {
   const text = readUntil(state, SERIES_END);
-  let series = state.seriesByText.get(text);
-  if (series === undefined) {
+  return getCached(state.seriesByText, text, () => {
     const key = text.length <= MAX_SERIES_KEY_LENGTH ? parseSeriesKey(text) : null;
-    series = key && {key, channelsByField: new Map()};
-    state.seriesByText.set(text, series);
-  }
-  return series;
-}
-
-function getChannel({key, channelsByField}: CachedSeries, field: string): ChannelDescriptor | null {
-  let channel = channelsByField.get(field);
-  if (channel === undefined) {
-    channel = describeField(key, field);
-    channelsByField.set(field, channel);
-  }
-  return channel;
+    return key && {key, channelsByField: new Map()};
+  });
 }
 
 /** A string may span lines. One that is not closed is not skipped, so that the next lines are still read. */
@@ -128,7 +116,7 @@ function readFields(state: ParserState, series: CachedSeries, now: EpochMs): str
       if (value === null) {
         return VALUE_REASON;
       }
-      const channel = getChannel(series, field);
+      const channel = getCached(series.channelsByField, field, () => describeField(series.key, field));
       if (channel !== null) {
         if (channel.name.length > MAX_CHANNEL_NAME_LENGTH) {
           return LONG_NAME_REASON;

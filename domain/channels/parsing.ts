@@ -4,6 +4,8 @@ import {MAX_CHANNEL_NAME_LENGTH, type ChannelDescriptor, type ParsedSamples} fro
 
 export const LONG_NAME_REASON = `A channel’s name can have ${MAX_CHANNEL_NAME_LENGTH} characters.`;
 
+/** Bounds the memory for a request in which no name repeats. */
+const MAX_CACHE_SIZE = 10_000;
 const DECIMAL_PATTERN = /^[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const UNIT_SUFFIX_PATTERN = /[_ ](k?wh?)$/i;
 const UNITS_BY_SUFFIX: Record<string, string> = {w: 'W', kw: 'kW', wh: 'Wh', kwh: 'kWh'};
@@ -27,4 +29,17 @@ export function describeChannel(name: string, unit: string | null): ChannelDescr
 
 export function exceedsReadingLimit({samples, errors}: ParsedSamples): boolean {
   return samples.length + errors.length > MAX_READINGS_PER_REQUEST;
+}
+
+/** Names repeat on every line of a request, so what is derived from one is computed once. */
+export function getCached<Value>(cache: Map<string, Value>, name: string, createValue: () => Value): Value {
+  let value = cache.get(name);
+  if (value === undefined) {
+    value = createValue();
+    if (cache.size === MAX_CACHE_SIZE) {
+      cache.clear();
+    }
+    cache.set(name, value);
+  }
+  return value;
 }

@@ -29,4 +29,5 @@ export const meterCommands = {
     FIELD_ROLES,
     readingSchema.shape({values: meterValuesSchema, finalValues: meterValuesSchema}),
   ),
+  deleteMeterReading: defineCommand()(FIELD_ROLES, readingSchema),
 };

@@ -170,8 +170,17 @@ export function calculateSiteEnergyToday(
   if (!assets.some(asset => getMeasuredEnergy(asset, date))) {
     return null;
   }
-  const flows = calculateSiteFlows(buildFlowTree(assets), isOffGrid, asset => {
-    const energy = getMeasuredEnergy(asset, date);
+  const roots = buildFlowTree(assets);
+  // A meter that is read by hand knows the day only up to its reading, so the assets behind it stand in.
+  const supersededAssets = listNodes(roots)
+    .filter(
+      ({asset, children, flow}) =>
+        asset.isReadManually &&
+        listNodes(children).some(node => node.flow === flow && getMeasuredEnergy(node.asset, date)),
+    )
+    .map(({asset}) => asset);
+  const flows = calculateSiteFlows(roots, isOffGrid, asset => {
+    const energy = supersededAssets.includes(asset) ? undefined : getMeasuredEnergy(asset, date);
     return {
       forward: energy?.forwardKwh ?? undefined,
       reverse: energy?.reverseKwh ?? undefined,

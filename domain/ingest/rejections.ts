@@ -1,6 +1,8 @@
 import type {EpochMs} from 'domain/time';
 
 export const MAX_REJECTION_COUNT = 20;
+/** Matches a subject that is a position in a request. */
+export const POSITION_PATTERN = /^(Line|Frame|Input|Reading) \d+$/;
 const MAX_SUBJECT_LENGTH = 160;
 
 /** The readings that one key sent and that were refused for one cause. */
@@ -28,7 +30,7 @@ export function createRejection(
 
 /** Rejections that differ only in a value or a position have the same cause. */
 export function getCauseKey({keyId, subject, reason}: Rejection): string {
-  const subjectKey = subject.replace(/^(Line|Frame|Input|Reading) \d+$/, '$1');
+  const subjectKey = subject.replace(POSITION_PATTERN, '$1');
   return `${keyId}\n${subjectKey}\n${reason.replace(/-?\d[\d.e+-]*/g, '')}`;
 }
 

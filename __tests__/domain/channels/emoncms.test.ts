@@ -83,6 +83,10 @@ describe('parseEmoncmsBulk', () => {
     expect(listValues(parseEmoncmsBulk('[[0,16,1,null,3]]'))).toEqual({'16.1': 1, '16.3': 3});
   });
 
+  it('skips the NaN and Infinity that Python writes', () => {
+    expect(listValues(parseEmoncmsBulk('[[0,16,NaN,-Infinity,3]]'))).toEqual({'16.3': 3});
+  });
+
   it('reads named values', () => {
     expect(listValues(parseEmoncmsBulk('[[0,"tx",{"a":1,"b":2},{"c":3}]]'))).toEqual({
       'tx.a': 1,

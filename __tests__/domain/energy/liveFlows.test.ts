@@ -126,6 +126,14 @@ describe('calculateSiteEnergyToday', () => {
     expect(calculateSiteEnergyToday(SITE, assets, NOW)).toMatchObject({date: '2026-06-10', generationKwh: 4});
   });
 
+  it('prefers the inverters to the morning’s reading of their meter', () => {
+    const assets = [
+      createAsset('meter', {}, {...GENERATION_METER, isReadManually: true, ...createEnergy(1)}),
+      createAsset('roof', {}, {parentId: 'meter', ...createEnergy(9)}),
+    ];
+    expect(calculateSiteEnergyToday(SITE, assets, NOW)).toMatchObject({generationKwh: 9});
+  });
+
   it('is null before the first reading of the day', () => {
     expect(calculateSiteEnergyToday(SITE, [createAsset('roof', {})], NOW)).toBeNull();
   });

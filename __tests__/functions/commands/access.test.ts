@@ -52,6 +52,7 @@ const EXPECTED_CALLERS = {
   unmapChannel: MANAGERS,
   saveMeterReading: FIELD_MEMBERS,
   replaceMeter: FIELD_MEMBERS,
+  deleteMeterReading: FIELD_MEMBERS,
   savePublicPage: MANAGERS,
 
   resetCalibration: MANAGERS,

@@ -88,6 +88,17 @@ describe('a meter that is read by hand', () => {
 
     await expect(site.saveReading(ageDays, kwh)).rejects.toThrow(expectedText);
   });
+
+  it('forgets a deleted reading', async () => {
+    const site = await createMeterSite();
+    await site.saveReading(9, 100);
+    await site.saveReading(6, 130);
+    await site.saveReading(3, 310);
+    await site.runDueTasks();
+    await site.run('deleteMeterReading', {assetId: 'meter', ts: site.getTime(3)});
+
+    expect(await site.getTotal()).toBeCloseTo(30);
+  });
 });
 
 describe('a meter replacement', () => {

@@ -1,4 +1,7 @@
-import {DEMO_MANAGER} from 'dev/demo/testLogins';
+import {runManagerCommand} from 'dev/demo/runCommand';
+import {DEMO_MANAGER, DEMO_ORGANISATION} from 'dev/demo/testLogins';
+import {DEFAULT_ASSET_SETTINGS} from 'domain/assets/schemas';
+import {MINUTE_MS} from 'domain/time';
 
 import {openSite, pressButton, scrollToHeading, waitUntilLoaded} from '../navigation';
 import type {Scenario} from '../scenario';
@@ -58,6 +61,10 @@ export const scenarios: Scenario[] = [
       await scrollToHeading(page, 'Meter readings');
       await capture('asset-live--manual-readings');
 
+      await pressButton(page, 'Delete the reading');
+      await capture('asset-live--manual-delete');
+      await pressButton(page, 'Cancel');
+
       await pressButton(page, '.*Meter replaced');
       await capture('meter-reading--replacement');
       await pressButton(page, 'Back');
@@ -73,6 +80,42 @@ export const scenarios: Scenario[] = [
 
       await pressButton(page, 'Edit asset');
       await capture('asset-edit--manual');
+    },
+  },
+  {
+    name: 'manual-grid-meter',
+    login: DEMO_MANAGER,
+    async run({page, capture, services, advanceClock}) {
+      await runManagerCommand(services, DEMO_ORGANISATION.id, 'createAsset', {
+        ...DEFAULT_ASSET_SETTINGS,
+        assetId: 'annexe',
+        siteId: 'ashcombe',
+        type: 'meter',
+        meterRole: 'grid',
+        name: 'Annexe meter',
+        capacityKw: 20,
+        sourceId: 'annexe',
+        isReadManually: true,
+      });
+      await openSite(page, 'Ashcombe School');
+      await pressButton(page, 'Annexe meter,');
+      await waitUntilLoaded(page, 'Add the number');
+      await capture('asset-live--manual-empty');
+
+      await pressButton(page, 'Add reading');
+      await page.getByRole('textbox', {name: 'Imported', exact: true}).fill('1048211');
+      await page.getByRole('textbox', {name: 'Exported', exact: true}).fill('9120.5');
+      await pressButton(page, 'Save reading');
+      await waitUntilLoaded(page, 'Meter readings');
+      await advanceClock(2 * MINUTE_MS);
+      await pressButton(page, '.*Meter replaced');
+      await page.getByRole('textbox', {name: 'Imported on the new meter'}).fill('0');
+      await page.getByRole('textbox', {name: 'Exported on the new meter'}).fill('0');
+      await capture('meter-reading--replacement-two-registers');
+      await pressButton(page, 'Record replacement');
+      await waitUntilLoaded(page, 'New meter fitted');
+      await scrollToHeading(page, 'Meter readings');
+      await capture('asset-live--manual-replaced');
     },
   },
 ];

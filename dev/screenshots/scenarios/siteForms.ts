@@ -136,6 +136,13 @@ export const scenarios: Scenario[] = [
       await page.getByText('Copy it now').waitFor();
       await capture('data-sources--new-key');
 
+      await clickButton(page, 'Back');
+      await capture('data-sources--leave-new-key');
+      await clickButton(page, 'Stay here');
+      await clickButton(page, 'emonHub');
+      await scrollToButton(page, 'emonHub');
+      await capture('data-sources--emonhub');
+
       await clickButton(page, 'Done');
       await setOnline(false);
       await capture('data-sources--offline');

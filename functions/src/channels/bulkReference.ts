@@ -20,8 +20,8 @@ function hashSamples(samples: readonly ChannelSample[]): string {
  * With frames numbered from 0 and constant values, the next batch looks the same, but starts after this one.
  */
 function getResendWindowMs(samples: readonly ChannelSample[]): number {
-  const lastValues = new Map(samples.map(({channel, value}) => [channel, value]));
-  const hasChange = samples.some(({channel, value}) => value !== lastValues.get(channel));
+  const lastValues = new Map(samples.map(({channel, value}) => [channel.id, value]));
+  const hasChange = samples.some(({channel, value}) => value !== lastValues.get(channel.id));
   const [firstTime, lastTime] = [samples[0].ts, samples[samples.length - 1].ts];
   return hasChange || firstTime > DAY_MS ? DAY_MS : Math.max(MIN_RESEND_WINDOW_MS, lastTime - firstTime);
 }

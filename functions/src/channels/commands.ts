@@ -7,7 +7,8 @@ import type {channelCommands} from 'domain/commands/channels';
 import {CommandError} from 'domain/commands/commandError';
 import {toMetricQuantity} from 'domain/format/labels';
 import {formatQuantity} from 'domain/format/numbers';
-import {validateReadings} from 'domain/ingest/validateReadings';
+import {getValueRejection} from 'domain/ingest/validateReadings';
+import {listInputUnits} from 'domain/readings/inputUnits';
 import {readAsset} from 'functions/src/assets/readAsset';
 import type {CommandHandlers} from 'functions/src/commands/handler';
 import type {ServerContext} from 'functions/src/context';
@@ -77,7 +78,7 @@ function applyMapping(channels: readonly Channel[], channelId: string, mapping: 
 
 export const channelCommandHandlers: CommandHandlers<typeof channelCommands> = {
   async mapChannel(context, {siteId, channelId, ...mapping}) {
-    const {firestore, clock, orgId, runOnce} = context;
+    const {firestore, orgId, runOnce} = context;
     const address = {orgId, siteId};
     const latestReading = await runOnce(async transaction => {
       const asset = await readAsset(context, transaction, mapping.assetId);
@@ -103,13 +104,12 @@ export const channelCommandHandlers: CommandHandlers<typeof channelCommands> = {
         ts: sample.ts,
         value: convertValue(sample.value, mapping),
       };
-      const now = clock.now();
-      if (validateReadings([{...reading, ts: now}], [asset], now).rejectedReadings.length > 0) {
+      if (getValueRejection(reading, asset.capacityKw) !== null) {
         const quantity = formatQuantity(toMetricQuantity(metric, reading.value));
         throw new CommandError(
           'invalid-argument',
-          `That makes the latest value ${quantity}, which isn’t possible for ${asset.name}. Check the unit and the sign.`,
-          'unit',
+          `That makes the latest value ${quantity}, which isn’t possible for ${asset.name}. Check what it measures, and in which unit.`,
+          listInputUnits(metric).length > 1 ? 'unit' : 'metric',
         );
       }
       writeChannels(firestore, transaction, address, applyMapping(channels, channelId, mapping));

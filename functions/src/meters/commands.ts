@@ -13,6 +13,7 @@ import {readAsset} from 'functions/src/assets/readAsset';
 import type {CommandHandlers, MemberCommandContext} from 'functions/src/commands/handler';
 import {ingestReadings} from 'functions/src/ingest/ingestReadings';
 import {getReadingDayCollection} from 'functions/src/readings/collections';
+import {deleteReadingRange} from 'functions/src/readings/deleteReadings';
 import {getAssetOwner, sortDays} from 'functions/src/readings/readDays';
 import {requestSiteRollup} from 'functions/src/rollups/rollupState';
 
@@ -164,4 +165,14 @@ export const meterCommandHandlers: CommandHandlers<typeof meterCommands> = {
       requestSiteRollup(context, transaction, asset, [dayRef.id]);
       return [...listDisplacedReadings(firstEntries), ...entries.map(({reading}) => reading)];
     }),
+
+  async deleteMeterReading(context, {assetId, ts}) {
+    const address = await context.runOnce(async transaction => {
+      const asset = await readAsset(context, transaction, assetId);
+      assertReadManually(asset);
+      return {id: assetId, orgId: asset.orgId, siteId: asset.siteId};
+    });
+    await deleteReadingRange(context, address, {start: ts, end: ts + 1}, COUNTER_METRICS);
+    return null;
+  },
 };

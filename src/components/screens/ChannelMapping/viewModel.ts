@@ -5,10 +5,12 @@ import type {Channel, ChannelMapping} from 'domain/channels/types';
 import {getFlowKind, indexAssets} from 'domain/energy/flowTree';
 import {ASSET_TYPE_LABELS, METRIC_LABELS, toMetricQuantity} from 'domain/format/labels';
 import {formatQuantity} from 'domain/format/numbers';
+import {getValueRejection} from 'domain/ingest/validateReadings';
 import {INPUT_UNITS, listInputUnits, type InputUnit} from 'domain/readings/inputUnits';
-import {METRICS, type Metric} from 'domain/readings/metrics';
+import {isCounterMetric, METRICS, type Metric} from 'domain/readings/metrics';
 import type {Option} from 'src/components/common/option';
 import {describeDirection} from 'src/components/monitoring/assetState';
+import {COUNTER_KIND_OPTIONS} from 'src/components/screens/AssetEdit/viewModel';
 import {ASSET_APPEARANCE} from 'src/theme/appearance';
 
 /** A mapping while it is being entered. */
@@ -103,7 +105,7 @@ export function describeResult(
   {latestSample}: Channel,
   {assetId, metric, unit, isInverted}: MappingValues,
   assets: readonly Asset[],
-): string | null {
+): {message: string; isPossible: boolean} | null {
   const asset = assets.find(({id}) => id === assetId);
   if (asset === undefined || metric === null || unit === null) {
     return null;
@@ -112,7 +114,22 @@ export function describeResult(
   const direction =
     metric === 'power_kw' ? describeDirection(getFlowKind(asset, indexAssets(assets)), value) : null;
   const quantity = formatQuantity(toMetricQuantity(metric, direction === null ? value : Math.abs(value)));
-  return `${asset.name} would show: ${direction ?? METRIC_LABELS[metric].name} ${quantity}`;
+  return {
+    message: `${asset.name} would show: ${direction ?? METRIC_LABELS[metric].name} ${quantity}`,
+    isPossible: getValueRejection({metric, value}, asset.capacityKw) === null,
+  };
+}
+
+/** The kind of counter is a setting of the asset, and the wrong one gives wrong totals. */
+export function describeCounterKind(
+  {assetId, metric}: MappingValues,
+  assets: readonly Asset[],
+): string | undefined {
+  const counterKind = assets.find(({id}) => id === assetId)?.counterKind;
+  const option = COUNTER_KIND_OPTIONS.find(({value}) => value === counterKind);
+  return option && metric !== null && isCounterMetric(metric)
+    ? `Read as “${option.label}”. If it counts differently, edit the asset under “How it reports”.`
+    : undefined;
 }
 
 /** Warns that saving takes the asset's metric away from another channel. */

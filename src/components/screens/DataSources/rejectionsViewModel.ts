@@ -1,6 +1,6 @@
 import {METRIC_LABELS, toMetricQuantity} from 'domain/format/labels';
 import {formatCount, formatQuantity} from 'domain/format/numbers';
-import {getCauseKey, type Rejection} from 'domain/ingest/rejections';
+import {getCauseKey, POSITION_PATTERN, type Rejection} from 'domain/ingest/rejections';
 import type {IngestKey} from 'domain/ingest/types';
 import {METRICS} from 'domain/readings/metrics';
 import {DAY_MS, HOUR_MS, type EpochMs, type UtcOffsets} from 'domain/time';
@@ -40,7 +40,7 @@ export function buildRejectionRows(
     .filter(({lastAt}) => now - lastAt <= MAX_SHOWN_AGE_MS)
     .map(rejection => ({
       id: getCauseKey(rejection),
-      subject: rejection.subject,
+      subject: rejection.subject.replace(POSITION_PATTERN, '$& of a request'),
       channelId: rejection.channelId,
       reason: describeReason(rejection),
       context: [

@@ -80,7 +80,7 @@ export function SiteScreen({navigation, route}: RootScreenProps<'Site'>): ReactE
           return (
             <>
               {hasReadings && <EnergyFlowCard site={site} isLive={Boolean(freshness?.isLive)} />}
-              {!hasReadings && site.summary.assetCount > 0 && <ConnectSourceCard siteId={siteId} />}
+              {!hasReadings && site.summary.offlineAssetCount > 0 && <ConnectSourceCard siteId={siteId} />}
               {site.summary.openAlertCount > 0 && <AlertsSection site={site} />}
               <AssetsSection site={site} />
               {hasReadings && <EnergySection site={site} now={time.now} />}

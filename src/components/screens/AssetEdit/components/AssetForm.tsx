@@ -129,7 +129,7 @@ export function AssetForm({siteId, siteAssets, asset, values}: AssetFormProps): 
         autoCorrect={false}
         returnKeyType="done"
       />
-      <Card>
+      <Card padding="rows">
         <SwitchField
           control={control}
           name="isReadManually"

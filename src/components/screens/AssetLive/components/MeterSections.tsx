@@ -8,17 +8,20 @@ import {
   Button,
   Card,
   DataBoundary,
+  DeleteAction,
   Divider,
   EmptyState,
   ListRow,
   QuantityText,
   Row,
   SectionLabel,
+  showToast,
   Skeleton,
   Stack,
   Text,
 } from 'src/components/common';
 import {useAssetScope} from 'src/components/screens/AssetDetail/AssetTabScreen';
+import {useCommand} from 'src/hooks/useCommand';
 import {useHasFieldRole} from 'src/hooks/useHasFieldRole';
 import {useMeterReadings} from 'src/hooks/useMeterReadings';
 import type {Tone} from 'src/theme';
@@ -49,12 +52,36 @@ function LatestReadingCard({row, tone}: {row: MeterRow; tone: Tone}): ReactEleme
 }
 
 function ReadingRow({row}: {row: MeterRow}): ReactElement {
+  const {asset} = useAssetScope();
+  const deleteCommand = useCommand('deleteMeterReading');
+
+  async function deleteReading(): Promise<void> {
+    await deleteCommand.mutateAsync({assetId: asset.id, ts: row.ts});
+    showToast('Reading deleted');
+  }
+
   return (
     <ListRow
       icon={row.isNewMeter ? 'swap-horiz' : 'edit-note'}
       tone={row.isNewMeter ? 'info' : 'neutral'}
       title={row.title}
       subtitle={[...(row.isNewMeter ? ['New meter fitted'] : []), ...row.lines].join('\n')}
+      trailing={
+        useHasFieldRole() && (
+          <DeleteAction
+            label={`Delete the reading of ${row.title}`}
+            isCompact
+            title="Delete this reading?"
+            removedItems={[
+              `The reading of ${row.title}`,
+              ...(row.isNewMeter ? ['The record of the meter’s replacement'] : []),
+            ]}
+            keptItems={['The other readings. Energy is worked out again from them.']}
+            confirmLabel="Delete reading"
+            onDelete={deleteReading}
+          />
+        )
+      }
     />
   );
 }

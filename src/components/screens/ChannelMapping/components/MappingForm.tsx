@@ -34,6 +34,7 @@ import {formatAge} from 'src/utils/freshness';
 import {
   canInvert,
   createMappingValues,
+  describeCounterKind,
   describeReplacement,
   describeResult,
   listAssetOptions,
@@ -119,7 +120,7 @@ export function MappingForm({site, assets, channels, channel}: MappingFormProps)
             {`As sent ${formatAge(site.utcOffsets, channel.receivedAt, now)}`}
           </Text>
         </Stack>
-        {result !== null && <Notice tone="ok" icon="subdirectory-arrow-right" message={result} />}
+        {result !== null && <Notice tone={result.isPossible ? 'ok' : 'warning'} message={result.message} />}
       </Card>
       {assetOptions.length === 0 ? (
         <Notice
@@ -130,7 +131,13 @@ export function MappingForm({site, assets, channels, channel}: MappingFormProps)
       ) : (
         <SelectField control={control} name="assetId" label="Asset" options={assetOptions} />
       )}
-      <SelectField control={control} name="metric" label="What it measures" options={METRIC_OPTIONS} />
+      <SelectField
+        control={control}
+        name="metric"
+        label="What it measures"
+        hint={describeCounterKind(values, assets)}
+        options={METRIC_OPTIONS}
+      />
       {unitOptions.length > 1 && (
         <SegmentedField
           control={control}
@@ -141,7 +148,7 @@ export function MappingForm({site, assets, channels, channel}: MappingFormProps)
       )}
       {replacement !== null && <Notice tone="warning" message={replacement} />}
       {metric !== null && canHoldZero(metric) && (
-        <Card>
+        <Card padding="rows">
           {canInvert(metric) && (
             <SwitchField
               control={control}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {MINUTE_MS} from 'domain/time';
-import {CodeBlock, CollapsibleCard, Notice, SectionLabel, Text} from 'src/components/common';
+import {CodeBlock, CollapsibleCard, FieldFrame, Notice, SectionLabel, Text} from 'src/components/common';
 import {useNow} from 'src/hooks/useNow';
 
 import {listLoggerSettings} from '../loggerSettings';
@@ -28,10 +28,14 @@ export function LoggersSection({readingsUrl, keyText, sourceIds}: LoggersSection
   return (
     <>
       <SectionLabel>Connect a logger</SectionLabel>
-      {listLoggerSettings(connection).map(({name, instructions, code, note, ...card}) => (
+      {listLoggerSettings(connection).map(({name, instructions, snippets, note, ...card}) => (
         <CollapsibleCard key={name} title={name} {...card}>
           <Text variant="bodySmall">{instructions}</Text>
-          <CodeBlock code={code} name={`${name} settings`} />
+          {snippets.map(({label, code}) => (
+            <FieldFrame key={label} label={label}>
+              <CodeBlock code={code} name={label} />
+            </FieldFrame>
+          ))}
           {placeholderNotice}
           <Text variant="caption" color="secondary">
             {note}
