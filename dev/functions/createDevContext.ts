@@ -5,6 +5,7 @@ import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import type {ServerClock, ServerContext} from 'functions/src/context';
+import {SiteCache} from 'functions/src/ingest/siteCache';
 import {createSmtpMailer} from 'functions/src/mail/mailer';
 import {MediaUrlSigner} from 'functions/src/media/urlSigner';
 import {InboxPushService} from 'functions/src/notifications/inboxPushService';
@@ -46,5 +47,6 @@ export function createDevContext({
       new PushLog(dataDirectory),
       clock,
     ),
+    siteCache: new SiteCache(),
   };
 }

@@ -117,7 +117,11 @@ export function findLifetimeRuns(
 
 /** Spreads each rise evenly over the time between its two samples, however long that is. */
 export function spreadCounterRuns(runs: readonly Sample[][]): Step[] {
-  return runs.flatMap(run =>
-    run.slice(1).map(({ts, value}, index) => spreadEnergy(run[index].ts, ts, value - run[index].value)),
-  );
+  const steps: Step[] = [];
+  for (const run of runs) {
+    for (let index = 1; index < run.length; index++) {
+      steps.push(spreadEnergy(run[index - 1].ts, run[index].ts, run[index].value - run[index - 1].value));
+    }
+  }
+  return steps;
 }

@@ -27,5 +27,5 @@ export function splitReadings(readings: readonly Reading[]): Reading[][] {
       slices.push({days: [day], assetDayCount: assetCount});
     }
   }
-  return slices.map(({days}) => days.flat());
+  return slices.map(({days}) => ([] as Reading[]).concat(...days));
 }

@@ -1,4 +1,5 @@
 import type {ExpectationSource, ExpectedPower} from 'domain/assets/types';
+import type {ExpectedSample} from 'domain/readings/packing';
 import type {EpochMs} from 'domain/time';
 
 import {applyCorrection} from './correction';
@@ -95,7 +96,17 @@ export function calculateExpectedPower(
   inputs: ModelInputs,
 ): ExpectedPower | null {
   const expectation = selectExpectation(model, ts, inputs);
-  return expectation && {...expectation, ts, modelVersion: getModelVersion(model)};
+  if (expectation === null) {
+    return null;
+  }
+  const {source, expectedPowerKw} = expectation;
+  return {ts, expectedPowerKw, source, modelVersion: getModelVersion(model)};
+}
+
+/** Names each field, because a spread with a further field costs more than the models themselves. */
+export function toExpectedSample(expected: ExpectedPower, isCurtailed: boolean): ExpectedSample {
+  const {ts, expectedPowerKw, source, modelVersion} = expected;
+  return {ts, expectedPowerKw, source, modelVersion, isCurtailed};
 }
 
 /** Returns the nameplate estimate behind `expected`, or null when it does not suit a long-term comparison. */

@@ -1,6 +1,7 @@
 import {isGeneratorType, type Asset} from 'domain/assets/types';
 import {getGapLimitMs} from 'domain/readings/gapLimit';
 import type {Metric, Series, SeriesByMetric} from 'domain/readings/metrics';
+import {countTimesBefore} from 'domain/readings/series';
 import type {EpochMs} from 'domain/time';
 
 import {isCurtailed, type CurtailmentSettings} from './curtailment';
@@ -23,6 +24,8 @@ export interface InputSample {
 
 /** More peers barely move their median, and would make a site's work grow with the square of its assets. */
 const MAX_PEER_COUNT = 12;
+/** Likewise for the sensors that stand in for a silent one. */
+const MAX_SOURCE_COUNT = 12;
 
 /** Returns the latest value at or before `ts`, unless that is older than the series' gap limit. */
 type ValueReader = (ts: EpochMs) => number | undefined;
@@ -32,17 +35,8 @@ export function createValueReader({times, values}: Series): ValueReader {
   let gapLimitMs: number | undefined;
   return ts => {
     gapLimitMs ??= getGapLimitMs(times);
-    let low = 0;
-    let high = times.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (times[middle] <= ts) {
-        low = middle + 1;
-      } else {
-        high = middle;
-      }
-    }
-    return low > 0 && ts - times[low - 1] <= gapLimitMs ? values[low - 1] : undefined;
+    const index = countTimesBefore(times, ts + 1) - 1;
+    return index >= 0 && ts - times[index] <= gapLimitMs ? values[index] : undefined;
   };
 }
 
@@ -100,22 +94,37 @@ function getImpairmentStart({unresolvedAlerts}: InputAsset): EpochMs {
   return Math.min(...alerts.map(({startedAt}) => startedAt));
 }
 
-/** Returns the assets whose `metric` applies to `asset`, best first: itself, its ancestors, then the rest. */
-function listInputSources(
-  asset: InputAsset,
-  siteAssets: readonly InputAsset[],
-  metric: InputMetric,
-): InputAsset[] {
+/** Returns the assets that report `metric` and whose value applies to `asset`: itself, its ancestors, the rest. */
+function listInputSources(asset: InputAsset, readings: SiteReadings, metric: InputMetric): InputAsset[] {
+  const {assets, seriesByAssetId} = readings;
+  const isReporting = ({id}: InputAsset): boolean => seriesByAssetId[id]?.[metric] !== undefined;
   // The temperature of a component, such as an inverter, is not that of the modules.
-  const array = findSolarArray(asset, siteAssets) ?? asset;
+  const array = findSolarArray(asset, assets) ?? asset;
   if (metric === 'temp_c' || metric === 'expected_power_kw') {
-    return [metric === 'temp_c' ? array : asset];
+    return [metric === 'temp_c' ? array : asset].filter(isReporting);
   }
-  const nearIds = [asset, ...listAncestors(asset, siteAssets)].map(({id}) => id);
-  const others = siteAssets.filter(({id}) => !nearIds.includes(id)).sort((a, b) => (a.id < b.id ? -1 : 1));
-  return [...nearIds.flatMap(nearId => siteAssets.filter(({id}) => id === nearId)), ...others].filter(
-    source => metric !== 'poa_irradiance_w_m2' || !hasOtherOrientation(array, source),
+  const sources = assets.filter(
+    source =>
+      isReporting(source) && (metric !== 'poa_irradiance_w_m2' || !hasOtherOrientation(array, source)),
   );
+  if (sources.length <= 1) {
+    return sources;
+  }
+  const nearIds = [asset, ...listAncestors(asset, assets)].map(({id}) => id);
+  const getRank = ({id}: InputAsset): number => (nearIds.includes(id) ? nearIds.indexOf(id) : nearIds.length);
+  return sources.sort((a, b) => getRank(a) - getRank(b) || (a.id < b.id ? -1 : 1)).slice(0, MAX_SOURCE_COUNT);
+}
+
+/** Tells whether the asset's readings decide when the site's output is curtailed. */
+export function isCurtailmentInput(
+  {isOffGrid, exportLimitKw}: CurtailmentSettings,
+  asset: InputAsset & Pick<Asset, 'latestSamples'>,
+  hasGridMeter: boolean,
+): boolean {
+  if (isOffGrid) {
+    return asset.latestSamples.soc_pct !== undefined;
+  }
+  return exportLimitKw !== null && (hasGridMeter ? asset.meterRole === 'grid' : isGeneratorType(asset.type));
 }
 
 function createCurtailmentReader(
@@ -135,15 +144,44 @@ function createCurtailmentReader(
   );
   const socReaders = createValueReaders(readings, assets, 'soc_pct');
   const gridReaders = createValueReaders(readings, gridMeters, 'power_kw');
-  const generationReaders = createValueReaders(readings, generators, 'power_kw');
+  const generationReaders = createValueReaders(readings, site.isOffGrid ? [] : generators, 'power_kw');
   const reduceValues = (values: number[], combine: (a: number, b: number) => number): number | null =>
     values.length > 0 ? values.reduce(combine) : null;
-  return ts =>
-    isCurtailed(site, {
+  return ts => {
+    const gridKw = reduceValues(readValues(gridReaders, ts), (a, b) => a + b);
+    return isCurtailed(site, {
       batterySocPct: reduceValues(readValues(socReaders, ts), (a, b) => Math.min(a, b)),
-      gridKw: reduceValues(readValues(gridReaders, ts), (a, b) => a + b),
-      generationKw: reduceValues(readValues(generationReaders, ts), (a, b) => a + b),
+      gridKw,
+      generationKw: gridKw === null ? reduceValues(readValues(generationReaders, ts), (a, b) => a + b) : null,
     });
+  };
+}
+
+function createPeerReader(asset: InputAsset, readings: SiteReadings): ValueReader {
+  let peerReaders: {capacityKw: number; impairedFrom: EpochMs; readers: ValueReader[]}[] | undefined;
+  return ts => {
+    peerReaders ??= selectPeers(asset, readings).map(peer => ({
+      capacityKw: peer.capacityKw,
+      impairedFrom: getImpairmentStart(peer),
+      readers: createValueReaders(readings, [peer], 'power_kw'),
+    }));
+    const peers: PeerPower[] = [];
+    for (const {capacityKw, impairedFrom, readers} of peerReaders) {
+      const powerKw = ts < impairedFrom ? readFirstValue(readers, ts) : undefined;
+      if (powerKw !== undefined) {
+        peers.push({powerKw, capacityKw});
+      }
+    }
+    return calculatePeerCapacityFactor(peers);
+  };
+}
+
+/** Returns the assets whose weather and power the models of `asset` read. Only the presence of a series counts. */
+export function listModelSources(asset: InputAsset, readings: SiteReadings): InputAsset[] {
+  return [
+    ...INPUT_METRICS.flatMap(metric => listInputSources(asset, readings, metric)),
+    ...selectPeers(asset, readings),
+  ];
 }
 
 /** Returns a function that gives the inputs of `asset`'s models at a time. `readings.assets` includes `asset`. */
@@ -154,24 +192,13 @@ export function createInputReader(
 ): (ts: EpochMs) => InputSample {
   const metricReaders = INPUT_METRICS.map(metric => ({
     metric,
-    readers: createValueReaders(readings, listInputSources(asset, readings.assets, metric), metric),
+    readers: createValueReaders(readings, listInputSources(asset, readings, metric), metric),
   })).filter(({readers}) => readers.length > 0);
-  const peerReaders = selectPeers(asset, readings).map(peer => ({
-    capacityKw: peer.capacityKw,
-    impairedFrom: getImpairmentStart(peer),
-    readers: createValueReaders(readings, [peer], 'power_kw'),
-  }));
+  const readPeerCapacityFactor = createPeerReader(asset, readings);
   const readCurtailment = createCurtailmentReader(site, readings);
 
   return ts => {
-    const peers: PeerPower[] = [];
-    for (const {capacityKw, impairedFrom, readers} of peerReaders) {
-      const powerKw = ts < impairedFrom ? readFirstValue(readers, ts) : undefined;
-      if (powerKw !== undefined) {
-        peers.push({powerKw, capacityKw});
-      }
-    }
-    const inputs: ModelInputs = {peerCapacityFactor: calculatePeerCapacityFactor(peers)};
+    const inputs: ModelInputs = {readPeerCapacityFactor: () => readPeerCapacityFactor(ts)};
     for (const {metric, readers} of metricReaders) {
       inputs[metric] = readFirstValue(readers, ts);
     }

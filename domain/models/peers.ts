@@ -21,7 +21,7 @@ export function listAncestors<SiteAsset extends TreeAsset>(
   asset: TreeAsset,
   siteAssets: readonly SiteAsset[],
 ): SiteAsset[] {
-  const parent = siteAssets.find(({id}) => id === asset.parentId);
+  const parent = asset.parentId === null ? undefined : siteAssets.find(({id}) => id === asset.parentId);
   return parent ? [parent, ...listAncestors(parent, siteAssets)] : [];
 }
 
@@ -56,10 +56,8 @@ export function calculatePeerCapacityFactor(peers: readonly PeerPower[]): number
 }
 
 /** Returns null without a current peer. */
-export function estimatePeerPower(
-  asset: ModelAsset,
-  {peerCapacityFactor}: ModelInputs,
-): NameplateEstimate | null {
+export function estimatePeerPower(asset: ModelAsset, inputs: ModelInputs): NameplateEstimate | null {
+  const peerCapacityFactor = inputs.readPeerCapacityFactor?.();
   if (peerCapacityFactor === undefined) {
     return null;
   }

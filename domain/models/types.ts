@@ -16,8 +16,8 @@ export type InputMetric = (typeof INPUT_METRICS)[number];
 
 /** The inputs that are current at one time. They never include the asset's own power. */
 export interface ModelInputs extends Partial<Record<InputMetric, number>> {
-  /** The peers' power as a share of their capacity. */
-  peerCapacityFactor?: number;
+  /** Returns the peers' power as a share of their capacity. It is costly, and most models never ask. */
+  readPeerCapacityFactor?(): number | undefined;
 }
 
 export type ModelAsset = Pick<AssetSettings, (typeof MODEL_FIELDS)[number]>;

@@ -10,7 +10,13 @@ export function calculateGapLimitMs(usualIntervalMs: number): number {
 
 /** Returns the longest time between two of the ascending `times` that is not a gap. */
 export function getGapLimitMs(times: readonly EpochMs[]): number {
-  const intervalsMs = times.slice(1).map((ts, index) => ts - times[index]);
-  const usualIntervalMs = intervalsMs.length > 0 ? calculateMedian(intervalsMs) : 0;
-  return calculateGapLimitMs(usualIntervalMs);
+  let longIntervalCount = 0;
+  for (let index = 1; index < times.length; index++) {
+    longIntervalCount += calculateGapLimitMs(times[index] - times[index - 1]) > MIN_GAP_LIMIT_MS ? 1 : 0;
+  }
+  // Then the median is short too, which saves sorting the intervals of most series.
+  if (longIntervalCount === 0 || longIntervalCount * 2 < times.length - 1) {
+    return MIN_GAP_LIMIT_MS;
+  }
+  return calculateGapLimitMs(calculateMedian(times.slice(1).map((ts, index) => ts - times[index])));
 }

@@ -27,8 +27,9 @@ interface Timed {
 export function mergeByTime<Item extends Timed>(stored: readonly Item[], incoming: readonly Item[]): Item[] {
   const flooredIncoming = [...incoming]
     .sort((a, b) => a.ts - b.ts)
-    .map(item => ({...item, ts: floorTime(item.ts, SECOND_MS)}));
-  return [...stored, ...flooredIncoming]
+    .map(item => (item.ts % SECOND_MS === 0 ? item : {...item, ts: floorTime(item.ts, SECOND_MS)}));
+  return stored
+    .concat(flooredIncoming)
     .sort((a, b) => a.ts - b.ts)
     .filter((item, index, items) => items[index + 1]?.ts !== item.ts);
 }

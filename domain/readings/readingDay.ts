@@ -97,10 +97,12 @@ export function unpackMetric(days: readonly ReadingDay[], metric: Metric): Serie
     const bytes = day.series[metric];
     return bytes ? [unpackSeries(bytes, getUtcDayStart(day.id))] : [];
   });
-  return {
-    times: ([] as EpochMs[]).concat(...parts.map(({times}) => times)),
-    values: ([] as number[]).concat(...parts.map(({values}) => values)),
-  };
+  return parts.length === 1
+    ? parts[0]
+    : {
+        times: ([] as EpochMs[]).concat(...parts.map(({times}) => times)),
+        values: ([] as number[]).concat(...parts.map(({values}) => values)),
+      };
 }
 
 /** A metric without samples is absent from the result. */
@@ -113,10 +115,11 @@ export function unpackMetrics(
 }
 
 export function unpackExpectedSamples(days: readonly ReadingDay[]): ExpectedSample[] {
-  return days.flatMap(day => {
+  const parts = days.map(day => {
     assertFormatVersion(day);
     return day.expected ? unpackExpectation(day.expected, getUtcDayStart(day.id)) : [];
   });
+  return ([] as ExpectedSample[]).concat(...parts);
 }
 
 /** Returns `stored` with the new samples and, if they change it, the dirty mark. */

@@ -4,6 +4,7 @@ import {
   calculateExpectedPower,
   calculateReferencePowerKw,
   getModelVersion,
+  toExpectedSample,
 } from 'domain/models/expectedPower';
 import {createPowerModel} from 'domain/models/expectedSeries';
 import {createInputReader} from 'domain/models/inputs';
@@ -82,22 +83,22 @@ export function calculateExpectation(
   const readInputs = createInputReader(asset, site, readings);
   const model = createPowerModel(asset, site, readings.assets);
   const replaceableVersions = [getModelVersion(model), getModelVersion({...model, calibration: null})];
+  const storedSamples = unpackExpectedSamples(daysByAssetId.get(asset.id) ?? []);
   const storedByTime = new Map(
-    unpackExpectedSamples(daysByAssetId.get(asset.id) ?? []).map(sample => [sample.ts, sample]),
+    storedSamples
+      .filter(
+        ({source, modelVersion}) => source !== 'reported' && !replaceableVersions.includes(modelVersion),
+      )
+      .map(sample => [sample.ts, sample]),
   );
 
   for (const ts of times) {
     const {inputs, isCurtailed} = readInputs(ts);
     const current = calculateExpectedPower(model, ts, inputs);
     const stored = storedByTime.get(ts);
-    const isStoredKept =
-      stored !== undefined &&
-      stored.source === current?.source &&
-      stored.source !== 'reported' &&
-      !replaceableVersions.includes(stored.modelVersion);
-    const expected = isStoredKept ? stored : current;
+    const expected = stored !== undefined && stored.source === current?.source ? stored : current;
     if (expected) {
-      result.expected.push({...expected, isCurtailed});
+      result.expected.push(toExpectedSample(expected, isCurtailed));
     }
     const referenceKw = expected && !isCurtailed ? calculateReferencePowerKw(model, expected, inputs) : null;
     result.reference.values.push(referenceKw ?? NaN);

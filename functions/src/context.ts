@@ -3,6 +3,7 @@ import type {Firestore} from 'firebase-admin/firestore';
 
 import type {EpochMs} from 'domain/time';
 
+import type {SiteCache} from './ingest/siteCache';
 import type {Mailer} from './mail/mailer';
 import type {MediaStore} from './media/mediaStore';
 import type {MediaUrlSigner} from './media/urlSigner';
@@ -12,7 +13,7 @@ export interface ServerClock {
   now(): EpochMs;
 }
 
-/** Everything outside the process that server code uses. The entry point hands it in. */
+/** Everything outside the process that server code uses, and its cache. The entry point hands it in. */
 export interface ServerContext {
   auth: Auth;
   clock: ServerClock;
@@ -23,4 +24,5 @@ export interface ServerContext {
   mediaStore: MediaStore;
   mediaUrlSigner: MediaUrlSigner;
   pushService: PushService;
+  siteCache: SiteCache;
 }

@@ -6,6 +6,7 @@ import {defineSecret, defineString} from 'firebase-functions/params';
 
 import type {ServerContext} from './context';
 import {createFunctions} from './createFunctions';
+import {SiteCache} from './ingest/siteCache';
 import {createSmtpMailer} from './mail/mailer';
 import {FirestoreMediaStore} from './media/firestoreMediaStore';
 import {MediaUrlSigner} from './media/urlSigner';
@@ -41,6 +42,7 @@ function createContext(): ServerContext {
     mediaStore: new FirestoreMediaStore(firestore, mediaUrlSigner),
     mediaUrlSigner,
     pushService: new InboxPushService(firestore, clock),
+    siteCache: new SiteCache(),
   };
 }
 

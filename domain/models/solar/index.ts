@@ -74,16 +74,13 @@ export function estimateSolarPower(
     );
   const isSunny =
     poaWM2 > MIN_SUNNY_CLEAR_SKY_RATIO * calculatePoa(orientation, sun, ts, calculateClearSkyGhi(sun));
-  const solarHour = calculateSolarHour(site, ts);
-  return {
-    powerKw: calculatePowerKw(asset, poaWM2, moduleTempC),
-    features: {
-      irradianceWM2: poaWM2,
-      sunElevationDeg: sun.elevationDeg,
-      moduleTempC,
-      ...(isSunny ? {sunnySolarHour: solarHour} : {cloudySolarHour: solarHour}),
-    },
+  const features: NameplateEstimate['features'] = {
+    irradianceWM2: poaWM2,
+    sunElevationDeg: sun.elevationDeg,
+    moduleTempC,
   };
+  features[isSunny ? 'sunnySolarHour' : 'cloudySolarHour'] = calculateSolarHour(site, ts);
+  return {powerKw: calculatePowerKw(asset, poaWM2, moduleTempC), features};
 }
 
 export function calculateClearSkyPowerKw(asset: ModelAsset, site: Coordinates, ts: EpochMs): number {

@@ -34,13 +34,17 @@ export interface ArrayOrientation {
 const sinDeg = (angleDeg: number): number => Math.sin(angleDeg * RADIANS_PER_DEGREE);
 const cosDeg = (angleDeg: number): number => Math.cos(angleDeg * RADIANS_PER_DEGREE);
 
-/** Normal irradiance above the atmosphere in W/m². Spencer (1971). */
-function calculateExtraterrestrialIrradiance(ts: EpochMs): number {
-  const dayIndex = Math.floor((ts - Date.UTC(new Date(ts).getUTCFullYear(), 0, 1)) / DAY_MS);
+/** Normal irradiance above the atmosphere in W/m², by day of the year from 0. Spencer (1971). */
+const EXTRATERRESTRIAL_IRRADIANCES_W_M2 = Array.from({length: 366}, (_, dayIndex) => {
   const angleDeg = (360 * dayIndex) / 365;
   const firstHarmonic = 0.034221 * cosDeg(angleDeg) + 0.00128 * sinDeg(angleDeg);
   const secondHarmonic = 0.000719 * cosDeg(2 * angleDeg) + 0.000077 * sinDeg(2 * angleDeg);
   return SOLAR_CONSTANT_W_M2 * (1.00011 + firstHarmonic + secondHarmonic);
+});
+
+function getExtraterrestrialIrradiance(ts: EpochMs): number {
+  const dayIndex = Math.floor((ts - Date.UTC(new Date(ts).getUTCFullYear(), 0, 1)) / DAY_MS);
+  return EXTRATERRESTRIAL_IRRADIANCES_W_M2[dayIndex];
 }
 
 /** Kasten and Young (1989). */
@@ -70,7 +74,7 @@ export function decomposeGhi(globalHorizontalWM2: number, sun: SunPosition, ts: 
   if (sun.elevationDeg < 3) {
     return {globalHorizontalWM2, directNormalWM2: 0, diffuseHorizontalWM2: globalHorizontalWM2};
   }
-  const maximumWM2 = calculateExtraterrestrialIrradiance(ts) * Math.max(0.065, sinDeg(sun.elevationDeg));
+  const maximumWM2 = getExtraterrestrialIrradiance(ts) * Math.max(0.065, sinDeg(sun.elevationDeg));
   const diffuseHorizontalWM2 =
     globalHorizontalWM2 * calculateDiffuseFraction(globalHorizontalWM2 / maximumWM2);
   const directNormalWM2 = (globalHorizontalWM2 - diffuseHorizontalWM2) / sinDeg(sun.elevationDeg);
@@ -98,7 +102,7 @@ function calculateSkyDiffuse(
   const zenithRad = (90 - sun.elevationDeg) * RADIANS_PER_DEGREE;
   const clearness = 1 + directNormalWM2 / diffuseHorizontalWM2 / (1 + 1.041 * zenithRad ** 3);
   const brightness =
-    (diffuseHorizontalWM2 * calculateRelativeAirmass(sun)) / calculateExtraterrestrialIrradiance(ts);
+    (diffuseHorizontalWM2 * calculateRelativeAirmass(sun)) / getExtraterrestrialIrradiance(ts);
   const [skyClass] = PEREZ_SKY_CLASSES.filter(({minClearness}) => clearness >= minClearness);
   const calculateBrightening = ([constant, perBrightness, perZenith]: number[]): number =>
     constant + perBrightness * brightness + perZenith * zenithRad;

@@ -3,6 +3,8 @@ import type {Firestore} from 'firebase-admin/firestore';
 import type {Alert} from 'domain/alerts/alert';
 import type {Asset} from 'domain/assets/types';
 import {buildCalibrationSamples, type CalibrationSample} from 'domain/models/calibrationSamples';
+import {isCurtailmentInput, listModelSources, type SiteReadings} from 'domain/models/inputs';
+import type {Series, SeriesByMetric} from 'domain/readings/metrics';
 import type {Site} from 'domain/sites/types';
 import {DAY_MS, floorTime, type EpochMs, type TimeRange} from 'domain/time';
 import {getAlertCollection} from 'functions/src/alerts/collections';
@@ -12,27 +14,54 @@ import type {RollupSite} from 'functions/src/rollups/readRollupInput';
 /** Bounds the readings that are in memory at once. */
 const MAX_ASSET_DAY_COUNT = 200;
 
+const EMPTY_SERIES: Series = {times: [], values: []};
+
+/** Returns an empty series for each metric that an asset has reported since `start`. */
+function listReportedSeries({latestSamples}: Asset, start: EpochMs): SeriesByMetric {
+  const reportedSamples = Object.entries(latestSamples).filter(([, {ts}]) => ts >= start);
+  return Object.fromEntries(reportedSamples.map(([metric]) => [metric, EMPTY_SERIES]));
+}
+
+/** Returns `targets` and what their models read, so that a job's reads do not grow with its site. */
+function listNeededAssets(
+  {site, assets}: RollupSite,
+  targets: readonly Asset[],
+  readings: SiteReadings,
+): Asset[] {
+  const ids = new Set(
+    targets.flatMap(asset => [asset, ...listModelSources(asset, readings)]).map(({id}) => id),
+  );
+  const hasGridMeter = assets.some(({meterRole}) => meterRole === 'grid');
+  return assets.filter(asset => ids.has(asset.id) || isCurtailmentInput(site, asset, hasGridMeter));
+}
+
 /** Returns the samples of each of `targets` within `range`, in the order of `targets`. */
 export async function readCalibrationSamples(
   firestore: Firestore,
-  {site, assets}: RollupSite,
+  rollupSite: RollupSite,
   targets: readonly Asset[],
   range: TimeRange,
 ): Promise<CalibrationSample[][]> {
-  const sliceMs = Math.max(1, Math.floor(MAX_ASSET_DAY_COUNT / assets.length)) * DAY_MS;
-  const reportingAssets = assets.filter(({lastSeenAt}) => lastSeenAt !== null && lastSeenAt >= range.start);
+  const {site, assets} = rollupSite;
+  // The assets that are not read stay in the selection of peers, which is then the same as at ingest.
+  const emptySeries = Object.fromEntries(
+    assets.map(asset => [asset.id, listReportedSeries(asset, range.start)]),
+  );
+  const neededAssets = listNeededAssets(rollupSite, targets, {assets, seriesByAssetId: emptySeries});
+  const sliceMs = Math.max(1, Math.floor(MAX_ASSET_DAY_COUNT / neededAssets.length)) * DAY_MS;
   const slicesByTarget = targets.map((): CalibrationSample[][] => []);
   for (let start = floorTime(range.start, DAY_MS); start < range.end; start += sliceMs) {
     const slice = {start: Math.max(start, range.start), end: Math.min(start + sliceMs, range.end)};
-    const seriesByAssetId = Object.fromEntries(
-      await Promise.all(
-        reportingAssets.map(
-          async asset => [asset.id, await readSeries(firestore, getAssetOwner(asset), slice)] as const,
-        ),
-      ),
+    const seriesByAssetId = {...emptySeries};
+    const storedSeries = await Promise.all(
+      neededAssets.map(asset => readSeries(firestore, getAssetOwner(asset), slice)),
+    );
+    neededAssets.forEach(
+      ({id}, index) => (seriesByAssetId[id] = {...emptySeries[id], ...storedSeries[index]}),
     );
     targets.forEach((asset, index) => {
-      const power = seriesByAssetId[asset.id]?.power_kw ?? seriesByAssetId[asset.id]?.consumption_kw;
+      const series = storedSeries[neededAssets.indexOf(asset)];
+      const power = series.power_kw ?? series.consumption_kw;
       const context = {asset, site, readings: {assets, seriesByAssetId}};
       slicesByTarget[index].push(power ? buildCalibrationSamples(context, power) : []);
     });

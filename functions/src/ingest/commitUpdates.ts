@@ -1,4 +1,4 @@
-import type {DocumentData, WriteBatch} from 'firebase-admin/firestore';
+import type {DocumentData, Timestamp, WriteBatch} from 'firebase-admin/firestore';
 
 import type {PackedSamples, ReadingDay} from 'domain/readings/readingDay';
 import {hasChanges, writeAssetUpdate, type AssetUpdate} from 'functions/src/assets/assetUpdate';
@@ -80,18 +80,25 @@ function listAssetWrites(
   return packGroups([...dayWrites, assetWrite]);
 }
 
-/** Commits in as few batches as Firestore allows. It rejects with a write conflict if a document has changed. */
+/**
+ * Commits in as few batches as Firestore allows. It rejects with a write conflict if a document has changed,
+ * and resolves with the commit time if there was exactly one batch.
+ */
 export async function commitUpdates(
   context: ServerContext,
   updates: readonly AssetUpdate[],
   daysByAssetId: ReadonlyMap<string, AssetDays>,
-): Promise<void> {
+): Promise<Timestamp | null> {
   const assetWrites = updates.flatMap(update =>
     listAssetWrites(context, update, daysByAssetId.get(update.asset.id)),
   );
+  const commitTimes: Timestamp[] = [];
   for (const {write} of packGroups(assetWrites)) {
     const batch = context.firestore.batch();
     write(batch);
-    await batch.commit();
+    // A write that changes nothing reports the document's earlier time.
+    const writeTimes = (await batch.commit()).map(({writeTime}) => writeTime);
+    commitTimes.push(writeTimes.reduce((latest, time) => (time > latest ? time : latest)));
   }
+  return commitTimes.length === 1 ? commitTimes[0] : null;
 }

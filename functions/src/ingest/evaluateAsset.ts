@@ -2,6 +2,7 @@ import type {RuleSample} from 'domain/alerts/evaluateRule';
 import {listLossSteps} from 'domain/alerts/lostEnergy';
 import type {Asset} from 'domain/assets/types';
 import {getPowerSample} from 'domain/energy/liveFlows';
+import {toExpectedSample} from 'domain/models/expectedPower';
 import {calculateExpectedSeries} from 'domain/models/expectedSeries';
 import type {SiteReadings} from 'domain/models/inputs';
 import {getGapLimitMs} from 'domain/readings/gapLimit';
@@ -40,7 +41,7 @@ export function evaluateAsset(
     const series = readings.seriesByAssetId[asset.id]?.[metric] ?? EMPTY_SERIES;
     const samples = toSamples(series)
       .filter(({ts}) => ts >= firstTs && isEvaluated(storedAsset, metric, ts, now))
-      .map(sample => ({...sample, expected: null, isCurtailed: false}));
+      .map(({ts, value}) => ({ts, value, expected: null, isCurtailed: false}));
     return {samples, gapLimitMs: getGapLimitMs(series.times)};
   };
 
@@ -51,10 +52,13 @@ export function evaluateAsset(
     {asset, site, calibration: asset.calibration, readings},
     samples.map(({ts}) => ts),
   );
-  const powerSamples: RuleSample[] = samples.map((sample, index) => ({...sample, ...expectations[index]}));
+  const powerSamples: RuleSample[] = samples.map(({ts, value}, index) => {
+    const {expected, isCurtailed} = expectations[index];
+    return {ts, value, expected, isCurtailed};
+  });
   if (expectations.length > 0) {
     const {expected, isCurtailed} = expectations[expectations.length - 1];
-    asset.expected = expected && {...expected, isCurtailed};
+    asset.expected = expected && toExpectedSample(expected, isCurtailed);
   }
 
   if (!isImport) {
@@ -69,5 +73,7 @@ export function evaluateAsset(
       ),
     });
   }
-  return expectations.flatMap(({expected, isCurtailed}) => (expected ? {...expected, isCurtailed} : []));
+  return expectations.flatMap(({expected, isCurtailed}) =>
+    expected ? toExpectedSample(expected, isCurtailed) : [],
+  );
 }

@@ -1,3 +1,5 @@
+import type {Timestamp} from 'firebase-admin/firestore';
+
 import {splitReadings} from 'domain/ingest/splitReadings';
 import type {IngestResult, ParsedReading, RejectedReading} from 'domain/ingest/types';
 import {validateReadings} from 'domain/ingest/validateReadings';
@@ -8,6 +10,7 @@ import {updateSummaryAfterIngest} from 'functions/src/sites/refreshSiteSummary';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 import {readSiteState, type SiteState} from 'functions/src/sites/siteState';
 
+import {cacheSiteState, readCachedSiteState} from './cachedSiteState';
 import {HttpError} from './httpError';
 import {storeSlice} from './storeSlice';
 
@@ -38,26 +41,34 @@ export async function ingestReadings(
   parsedReadings: readonly ParsedReading[],
   {isImport, initialState}: IngestOptions,
 ): Promise<IngestResult> {
-  let state = initialState ?? (await requireSiteState(context, address));
+  const cachedState = initialState ? null : await readCachedSiteState(context, address, parsedReadings);
+  let state = initialState ?? cachedState ?? (await requireSiteState(context, address));
   const assets = state.updates.map(({asset}) => asset);
   const {acceptedReadings, rejectedReadings} = validateReadings(parsedReadings, assets, context.clock.now());
+  if (cachedState !== null && rejectedReadings.length > 0) {
+    // No reading is refused on settings that may be out of date. The entry has left the cache.
+    return ingestReadings(context, address, parsedReadings, {isImport});
+  }
 
   const overflowReadings = new Set<unknown>();
   let isStateUsed = false;
+  let lastCommitTime: Timestamp | null = null;
   for (const slice of splitReadings(acceptedReadings)) {
-    const overflow = await retryOnConflict(async () => {
+    const {overflowSamples, commitTime} = await retryOnConflict(async () => {
       state = isStateUsed ? await requireSiteState(context, address) : state;
       isStateUsed = true;
       return storeSlice(context, state, slice, isImport);
     });
-    overflow.forEach(reading => overflowReadings.add(reading));
+    overflowSamples.forEach(reading => overflowReadings.add(reading));
+    lastCommitTime = commitTime;
   }
-  if (acceptedReadings.length > 0) {
-    await updateSummaryAfterIngest(context, state);
+  const siteUpdateTime = acceptedReadings.length > 0 ? await updateSummaryAfterIngest(context, state) : null;
+  if (lastCommitTime !== null && siteUpdateTime !== null && rejectedReadings.length === 0) {
+    cacheSiteState(context, state, lastCommitTime, siteUpdateTime);
   }
 
-  const overflowRejections: RejectedReading[] = parsedReadings.flatMap((reading, index) =>
-    overflowReadings.has(reading) ? {index, reason: OVERFLOW_REASON} : [],
+  const overflowRejections: RejectedReading[] = (overflowReadings.size > 0 ? parsedReadings : []).flatMap(
+    (reading, index) => (overflowReadings.has(reading) ? {index, reason: OVERFLOW_REASON} : []),
   );
   return {
     acceptedCount: acceptedReadings.length - overflowRejections.length,

@@ -1,6 +1,6 @@
-import {isGeneratorType, type Asset} from 'domain/assets/types';
+import type {Asset} from 'domain/assets/types';
 import {findCountedNodes, type FlowNode} from 'domain/energy/flowTree';
-import {createValueReader} from 'domain/models/inputs';
+import {createValueReader, isCurtailmentInput} from 'domain/models/inputs';
 import {findPeers} from 'domain/models/peers';
 import {MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
 import {WEATHER_METRICS, type Series, type SeriesByMetric} from 'domain/readings/metrics';
@@ -27,13 +27,6 @@ export function listPowerParts({children, flow}: FlowNode): Asset[] {
     node.asset.sourceId !== '' &&
     'power_kw' in node.asset.latestSamples;
   return findCountedNodes(children, isPart).map(({asset}) => asset);
-}
-
-function isCurtailmentInput({isOffGrid, exportLimitKw}: Site, asset: Asset, hasGridMeter: boolean): boolean {
-  if (isOffGrid) {
-    return asset.latestSamples.soc_pct !== undefined;
-  }
-  return exportLimitKw !== null && (hasGridMeter ? asset.meterRole === 'grid' : isGeneratorType(asset.type));
 }
 
 /**

@@ -1,3 +1,5 @@
+import type {Timestamp} from 'firebase-admin/firestore';
+
 import {isSilent} from 'domain/assets/offline';
 import type {Asset} from 'domain/assets/types';
 import {listLiveEnergyDates} from 'domain/energy/energyToday';
@@ -34,6 +36,13 @@ interface Target {
   node: FlowNode;
   readings: Reading[];
   readingsByDate: Map<IsoDate, Reading[]>;
+}
+
+export interface StoredSlice {
+  /** The readings that did not fit their day. */
+  overflowSamples: Sample[];
+  /** Null unless the slice took exactly one commit. */
+  commitTime: Timestamp | null;
 }
 
 /** Children come before their parents. */
@@ -131,14 +140,14 @@ function evaluateTargets(
 
 /**
  * One attempt to store `readings` with all that follows from them. It changes `state.updates` to what it
- * commits, and resolves with the readings that did not fit their day. Repeating it changes nothing twice.
+ * commits. Repeating it changes nothing twice.
  */
 export async function storeSlice(
   context: ServerContext,
   state: SiteState,
   readings: readonly Reading[],
   isImport: boolean,
-): Promise<Sample[]> {
+): Promise<StoredSlice> {
   const {site, updates} = state;
   const now = context.clock.now();
   const targets = listTargets(state, readings);
@@ -184,6 +193,5 @@ export async function storeSlice(
     new Set(targetUpdates.map(({asset}) => asset)),
     now,
   );
-  await commitUpdates(context, targetUpdates, daysByAssetId);
-  return overflowSamples;
+  return {overflowSamples, commitTime: await commitUpdates(context, targetUpdates, daysByAssetId)};
 }

@@ -1,6 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 
-import type {WriteBatch} from 'firebase-admin/firestore';
+import type {Timestamp, WriteBatch} from 'firebase-admin/firestore';
 
 import {buildSiteSummary} from 'domain/sites/summary';
 import type {SiteSummary} from 'domain/sites/types';
@@ -69,9 +69,13 @@ function getHealth({status, worstAsset, offlineAssetCount, openAlertCount}: Site
 
 /**
  * Follows the commit of the updates in `state`, with one write. A change of status or alerts is shown at
- * once. Other values are written at most every 10 s, and left to `processDueTasks` in between.
+ * once. Other values are written at most every 10 s, and left to `processDueTasks` in between. It resolves
+ * with the site's update time, or null when that is unknown.
  */
-export async function updateSummaryAfterIngest(context: ServerContext, state: SiteState): Promise<void> {
+export async function updateSummaryAfterIngest(
+  context: ServerContext,
+  state: SiteState,
+): Promise<Timestamp | null> {
   const {site, updates} = state;
   const address = {orgId: site.orgId, siteId: site.id};
   const now = context.clock.now();
@@ -81,8 +85,8 @@ export async function updateSummaryAfterIngest(context: ServerContext, state: Si
   const hasHealthChanged = !isDeepStrictEqual(getHealth(summary), getHealth(site.summary));
   if (isDue || hasHealthChanged) {
     try {
-      await writeSummary(context.firestore.batch(), state, {...summary, ingestUpdatedAt: now}).commit();
-      return;
+      const batch = writeSummary(context.firestore.batch(), state, {...summary, ingestUpdatedAt: now});
+      return (await batch.commit())[0].writeTime;
     } catch (error) {
       if (!isWriteConflict(error)) {
         throw error;
@@ -91,9 +95,10 @@ export async function updateSummaryAfterIngest(context: ServerContext, state: Si
   }
   if (hasHealthChanged) {
     await refreshSiteSummary(context, address);
-  } else {
-    const batch = context.firestore.batch();
-    markSiteStale(context, batch, address);
-    await batch.commit();
+    return null;
   }
+  const batch = context.firestore.batch();
+  markSiteStale(context, batch, address);
+  await batch.commit();
+  return state.siteSnapshot.updateTime ?? null;
 }
