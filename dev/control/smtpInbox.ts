@@ -16,6 +16,8 @@ export interface SmtpInbox {
   mails: ReceivedMail[];
   /** While true, the server refuses every recipient with a temporary error. */
   isRefusing: boolean;
+  /** How long the server takes to answer for each recipient. */
+  delayMs: number;
   stop(): Promise<void>;
 }
 
@@ -38,9 +40,8 @@ export async function startSmtpInbox(clock: ServerClock, host: string, port: num
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo(_address, _session, callback) {
-      callback(
-        inbox.isRefusing ? Object.assign(new Error('Mailbox unavailable'), {responseCode: 451}) : null,
-      );
+      const refusal = Object.assign(new Error('Mailbox unavailable'), {responseCode: 451});
+      setTimeout(callback, inbox.delayMs, inbox.isRefusing ? refusal : null);
     },
     onData(stream, {envelope}, callback) {
       simpleParser(stream).then(mail => {
@@ -56,6 +57,7 @@ export async function startSmtpInbox(clock: ServerClock, host: string, port: num
     address: `${host}:${(server.server.address() as AddressInfo).port}`,
     mails: [],
     isRefusing: false,
+    delayMs: 0,
     stop: () => new Promise(resolve => server.close(resolve)),
   };
   return inbox;

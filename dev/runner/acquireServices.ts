@@ -19,7 +19,7 @@ import {checkEmulatorPrerequisites} from './prerequisites';
 
 export interface ServiceRequest {
   /** Kept services are reused only under the same name, since tests erase the data that screenshots need. */
-  name: 'test' | 'screenshots' | 'benchmark';
+  name: 'test' | 'screenshots' | 'benchmark' | 'stress';
   hasFunctions: boolean;
   /** Reuses kept services, and keeps them for the next run. */
   shouldKeep: boolean;
