@@ -53,6 +53,14 @@ describe('layouts', () => {
       'totals stamped at the end of the day',
       ['Time,kWh', '2025-03-13 23:59,12.5', '2025-03-14 23:59,8', '2025-03-15 23:59,10.25'],
     ],
+    [
+      'whole watt-hours in quotes',
+      ['Date,Energy (Wh)', '2025-03-13,"12,500"', '2025-03-14,"8,000"', '2025-03-15,"10,250"'],
+    ],
+    [
+      'a line break in a note',
+      ['Date,kWh,Note', '2025-03-13,12.5,"Panels\r\ncleaned"', '2025-03-14,8,', '2025-03-15,10.25,'],
+    ],
     ['a repeated row', ['Date,kWh', '2025-03-13,12.5', '2025-03-14,8', '2025-03-14,8', '2025-03-15,10.25']],
   ])('reads daily rows with %s', (_, lines) => {
     expect(preview(lines)).toEqual({dailyEnergyKwh: TOTALS, rejectedRowCount: 0});

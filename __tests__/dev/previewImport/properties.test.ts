@@ -55,7 +55,7 @@ function findFault(bytes) {
   try {
     file = readImportFile(bytes, DETECTED_SETTINGS, TARGET);
   } catch (error) {
-    return error instanceof FileError && /\bLines? \d|is empty/.test(error.message) ? null : error;
+    return error instanceof FileError && /\bLines? \d|is empty/i.test(error.message) ? null : error;
   }
   if (file.rejections.listedRows.some(({line}) => !(line >= 1 && line <= bytes.length))) {
     return 'a rejection has no valid line';

@@ -1,24 +1,10 @@
 import {CONTEXT_SAMPLE_COUNT} from 'domain/energy/sampleSteps';
 import type {Series} from 'domain/readings/metrics';
+import {countTimesBefore, sliceSeriesByIndex} from 'domain/readings/series';
 import {addDays, DAY_MS, getLocalDate, getLocalDayStart, type TimeRange, type UtcOffsets} from 'domain/time';
 
 /** The energy code takes some hundred bytes a sample, so a large file is computed a window at a time. */
 const WINDOW_DAY_COUNT = 32;
-
-/** Returns the first index below `length` that `isReached`, which holds from there on, or else `length`. */
-export function bisect(length: number, isReached: (index: number) => boolean): number {
-  let [low, high] = [0, length];
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    [low, high] = isReached(middle) ? [low, middle] : [middle + 1, high];
-  }
-  return low;
-}
-
-/** Returns the number of samples before `ts`. */
-export function countBefore({times}: Series, ts: number): number {
-  return bisect(times.length, index => times[index] >= ts);
-}
 
 /** Returns consecutive ranges of whole local days that cover `range`. */
 export function listDayWindows(range: TimeRange, utcOffsets: UtcOffsets): TimeRange[] {
@@ -46,7 +32,7 @@ export function sliceWithContext(series: Series, window: TimeRange, isCounter: b
     }
     return index;
   };
-  const start = skipContext(countBefore(series, window.start - DAY_MS) - 1, -1) + 1;
-  const end = skipContext(countBefore(series, window.end + DAY_MS), 1);
-  return {times: times.slice(start, end), values: values.slice(start, end)};
+  const start = skipContext(countTimesBefore(times, window.start - DAY_MS) - 1, -1) + 1;
+  const end = skipContext(countTimesBefore(times, window.end + DAY_MS), 1);
+  return sliceSeriesByIndex(series, start, end);
 }

@@ -5,13 +5,13 @@ import {buildImportKey} from 'domain/imports/keys';
 import type {FileImport} from 'domain/imports/types';
 import {MAX_READINGS_PER_REQUEST} from 'domain/ingest/types';
 import type {Reading} from 'domain/readings/metrics';
+import {countTimesBefore} from 'domain/readings/series';
 import {DAY_MS, MINUTE_MS, type EpochMs} from 'domain/time';
 import type {ServerContext} from 'functions/src/context';
 import {ingestReadings} from 'functions/src/ingest/ingestReadings';
 import {enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
 
 import {getImportCollection} from './collections';
-import {countBefore} from './dayWindows';
 import {readImportFile, type ImportedColumn} from './readImportFile';
 import {readUpload} from './readUpload';
 import {removeReplacedSamples} from './replacedSamples';
@@ -41,19 +41,21 @@ function selectChunk(
   start: EpochMs,
 ): {readings: Reading[]; end: EpochMs; progress: number} {
   const countAllBefore = (ts: EpochMs): number =>
-    columns.reduce((sum, column) => sum + countBefore(column.series, ts), 0);
+    columns.reduce((sum, column) => sum + countTimesBefore(column.series.times, ts), 0);
   const findTimeAfter = (sampleCount: number): EpochMs =>
     Math.min(
-      ...columns.map(({series}) => series.times[countBefore(series, start) + sampleCount] ?? Infinity),
+      ...columns.map(
+        ({series}) => series.times[countTimesBefore(series.times, start) + sampleCount] ?? Infinity,
+      ),
     );
   const end = Math.min(
     findTimeAfter(0) + MAX_CHUNK_MS,
     findTimeAfter(Math.floor(MAX_READINGS_PER_REQUEST / columns.length)),
   );
   const readings = columns.flatMap(({metric, series}) => {
-    const startIndex = countBefore(series, start);
+    const startIndex = countTimesBefore(series.times, start);
     return series.times
-      .slice(startIndex, countBefore(series, end))
+      .slice(startIndex, countTimesBefore(series.times, end))
       .map((ts, index) => ({sourceId, metric, ts, value: series.values[startIndex + index]}));
   });
   return {readings, end, progress: countAllBefore(end) / countAllBefore(Infinity)};

@@ -150,7 +150,10 @@ export function readImportFile(
     detectDecimalMark(
       columnSettings.map(({name}) => findColumn(table, name).cells),
       table.valueColumns.map(({cells}) => cells),
-      table.delimiter,
+      {
+        delimiter: table.delimiter,
+        isInWatts: columnSettings.every(({unit}) => unit === 'W' || unit === 'Wh'),
+      },
     );
   if (typeof mark === 'object') {
     const message = `${quoteCell(mark.ambiguousCell)} could have decimals or a thousands separator.`;

@@ -4,19 +4,20 @@ import {MAX_ENERGY_INTERVAL_MS, spreadIntervalEnergy} from 'domain/energy/sample
 
 import type {FileImport} from 'domain/imports/types';
 import {isIntervalMetric, type Metric, type Series} from 'domain/readings/metrics';
+import {countTimesBefore} from 'domain/readings/series';
 import type {EpochMs, UtcOffsets} from 'domain/time';
 import type {ServerContext} from 'functions/src/context';
 import {removeSamples} from 'functions/src/readings/removeSamples';
 
 import {getImportCollection} from './collections';
-import {bisect, countBefore, sliceWithContext} from './dayWindows';
+import {sliceWithContext} from './dayWindows';
 import {readImportFile, type ImportedColumn} from './readImportFile';
 import type {Upload} from './readUpload';
 import {getSampleRange} from './summariseImport';
 
 function findValue(columns: readonly ImportedColumn[], metric: Metric, ts: EpochMs): number | undefined {
   const series = columns.find(column => column.metric === metric)?.series ?? {times: [], values: []};
-  const index = countBefore(series, ts);
+  const index = countTimesBefore(series.times, ts);
   return series.times[index] === ts ? series.values[index] : undefined;
 }
 
@@ -24,8 +25,9 @@ function findValue(columns: readonly ImportedColumn[], metric: Metric, ts: Epoch
 function listOverlappedTimes(stored: Series, incoming: Series, utcOffsets: UtcOffsets): EpochMs[] {
   const range = {start: stored.times[0], end: stored.times[stored.times.length - 1] + MAX_ENERGY_INTERVAL_MS};
   const steps = spreadIntervalEnergy(sliceWithContext(incoming, range, false), utcOffsets);
+  const ends = steps.map(({end}) => end);
   return spreadIntervalEnergy(stored, utcOffsets)
-    .filter(({start, end}) => steps[bisect(steps.length, index => steps[index].end > start)]?.start < end)
+    .filter(({start, end}) => steps[countTimesBefore(ends, start + 1)]?.start < end)
     .map(({start}) => start);
 }
 

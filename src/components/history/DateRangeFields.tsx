@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import type {Control, FieldPath} from 'react-hook-form';
 
 import type {IsoDate} from 'domain/time';
-import {DateTimeField, Row} from 'src/components/common';
+import {DateTimeField} from 'src/components/common';
 
 type DateValues = Record<'firstDate' | 'lastDate', IsoDate | null>;
 
@@ -16,11 +16,11 @@ export function DateRangeFields<Values extends DateValues, Output>({
   control,
   today,
 }: DateRangeFieldsProps<Values, Output>): ReactElement {
-  const common = {control, mode: 'date', maximumDate: today, isFlexible: true} as const;
+  const common = {control, mode: 'date', maximumDate: today} as const;
   return (
-    <Row align="flex-start" wraps>
+    <>
       <DateTimeField {...common} name={'firstDate' as FieldPath<Values>} label="First day" />
       <DateTimeField {...common} name={'lastDate' as FieldPath<Values>} label="Last day" />
-    </Row>
+    </>
   );
 }

@@ -23,7 +23,11 @@ export function RejectedRowsCard({
       icon="warning-amber"
       tone="warning"
       title={`${formatCount(rejectedRowCount, 'row')} ${isFinal ? 'rejected' : 'will be rejected'}`}
-      summary={`Line ${rejectedRows[0].line}: ${rejectedRows[0].reason}`}
+      summary={
+        isFinal
+          ? 'Correct them and import the file again'
+          : `Line ${rejectedRows[0].line}: ${rejectedRows[0].reason}`
+      }
       hasError={isFinal}>
       {rejectedRows.map(({line, reason}) => (
         <Stack key={line} gap="none" accessible>

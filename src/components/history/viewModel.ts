@@ -16,13 +16,18 @@ const DIRECTION_LABELS: Record<FlowKind, [forward: string, reverse: string]> = {
   storage: ['Discharged', 'Charged'],
 };
 
-export function toAssetOption({id, name, type, capacityKw}: Asset): Option<string> {
-  return {
-    value: id,
-    label: name,
-    description: `${ASSET_TYPE_LABELS[type]} · ${formatSetting(capacityKw)} kW`,
-    ...ASSET_APPEARANCE[type],
-  };
+/** A part is named with its parent, since every turbine has a "Gearbox". */
+export function listAssetOptions(assets: readonly Asset[], siteAssets: readonly Asset[]): Option<string>[] {
+  return assets.map(({id, parentId, name, type, capacityKw}) => {
+    const parent = siteAssets.find(asset => asset.id === parentId);
+    const kind = parent ? `Part of ${parent.name}` : ASSET_TYPE_LABELS[type];
+    return {
+      value: id,
+      label: name,
+      description: `${kind} · ${formatSetting(capacityKw)} kW`,
+      ...ASSET_APPEARANCE[type],
+    };
+  });
 }
 
 /** Leaves out the parents that add up their components. */

@@ -14,6 +14,8 @@ export interface Layout {
   delimiter: string;
   /** The rows above the data, from the top. */
   headerRows: string[][];
+  /** The line after the last of `headerRows`. */
+  dataLine: number;
   /** The first rows of the data. */
   sampleRows: CsvRecord[];
   /** The columns that hold a date or time, from the left. */
@@ -88,6 +90,7 @@ function findLayout(delimiter: string, records: readonly CsvRecord[]): (Layout &
   return {
     delimiter,
     headerRows: records.slice(0, start).map(({cells}) => cells),
+    dataLine: (records[start - 1]?.line ?? 0) + 1,
     sampleRows: records.slice(start),
     timeIndexes: [...timeCounts.keys()].filter(
       index => index === timeIndex || timeMarks[index].slice(start).filter(Boolean).length > timeCount / 2,
@@ -109,7 +112,7 @@ export function detectLayout(bytes: Buffer): Layout {
       new FileError(
         records.length === 0
           ? 'The file is empty.'
-          : `Lines 1 to ${records[records.length - 1].line} have no row with a date and a value. ` +
+          : 'From line 1 on, no row has both a date and a value. ' +
               'Save the file as CSV, with dates such as 2025-03-30 14:00.',
       )
     );

@@ -116,11 +116,14 @@ function collectMarkEvidence(columns: readonly Cells[]): MarkEvidence {
   };
 }
 
-/** Returns the decimal mark of `columns`, or else a cell that reads differently with each mark. */
+/**
+ * Returns the decimal mark of `columns`, or else a cell that reads differently with each mark.
+ * `isInWatts` is for W and Wh, which no meter gives to three decimals.
+ */
 export function detectDecimalMark(
   columns: readonly Cells[],
   otherColumns: readonly Cells[],
-  delimiter: string,
+  {delimiter, isInWatts}: {delimiter: string; isInWatts: boolean},
 ): DecimalMark | {ambiguousCell: string} {
   const {mark, ambiguousCell, suggestsGrouping} = collectMarkEvidence(columns);
   if (mark !== null || ambiguousCell === null) {
@@ -131,6 +134,7 @@ export function detectDecimalMark(
   if (hasPoint && delimiter === ',') {
     return '.';
   }
+  const isGrouped = suggestsGrouping || (isInWatts && delimiter === ',');
   const groupedMark = hasPoint ? ',' : '.';
-  return collectMarkEvidence(otherColumns).mark ?? (suggestsGrouping ? groupedMark : {ambiguousCell});
+  return collectMarkEvidence(otherColumns).mark ?? (isGrouped ? groupedMark : {ambiguousCell});
 }

@@ -126,11 +126,12 @@ export function readRowTimes(
   const midnightsByOrder = {dmy: listMidnights('dmy'), mdy: listMidnights('mdy'), ymd: listMidnights('ymd')};
   const order = chooseDateOrder(table, dates, midnightsByOrder, chosen.dateOrder);
   const hasWallClock = forms.includes(TIME_FORMS.wallClock);
+  const hasOnlyDates = forms.every((form, index) => form === TIME_FORMS.date || Number.isNaN(times[index]));
   const isEndNamed = INTERVAL_END_PATTERN.test(normaliseName(table.timeHeader.name));
   const settings: TimeSettings = {
     dateOrder: typeof order === 'string' ? order : null,
     timeBasis: hasWallClock ? (chosen.timeBasis ?? detectTimeBasis(table.timeHeader.text, utcOffsets)) : null,
-    timeMark: chosen.timeMark ?? (isEndNamed ? 'end' : 'start'),
+    timeMark: hasOnlyDates ? null : (chosen.timeMark ?? (isEndNamed ? 'end' : 'start')),
   };
   const questions = order !== null && typeof order === 'object' ? [order] : [];
   if (hasWallClock && settings.timeBasis === null) {

@@ -16,7 +16,7 @@ const GROUP_NAME_PATTERN = /^(entity|statistic|source|asset|device|sensor|channe
 const INDEX_NAME_PATTERN = /^(|no|nr|id|index|row|serial( n\w+)?)$/;
 const SUMMARY_PATTERN = /^(grand )?(total|totaal|sum|gesamt|average|mean|max|min)/i;
 const COMMENT_PATTERN = /^(#|```)/;
-export const INTERVAL_END_PATTERN = /\b(end|ending|ende|to|until)\b/;
+export const INTERVAL_END_PATTERN = /\b(end|ending|ende|until)\b|^((date|time|valid) )?to$/;
 const MAX_GROUP_COUNT = 300;
 const MAX_EXAMPLE_LENGTH = 40;
 
@@ -73,7 +73,7 @@ function readRows(
     cellsByColumn: new Map(indexes.map(index => [index, new PackedCells()])),
   };
   const wideLines: number[] = [];
-  visitRecords(bytes, layout.delimiter, {fromLine: layout.sampleRows[0].line}, ({line, cells}) => {
+  visitRecords(bytes, layout.delimiter, {fromLine: layout.dataLine}, ({line, cells}) => {
     const timeCell = cells[timeIndex] ?? '';
     if (!/^\d/.test(timeCell) && isAnnotation(cells, timeCell, layout) && !isTime(timeCell)) {
       return;

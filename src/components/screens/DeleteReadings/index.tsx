@@ -16,7 +16,11 @@ import {
 } from 'src/components/common';
 import {DateRangeFields} from 'src/components/history/DateRangeFields';
 import {SiteAssetsLoader, type SiteAssets} from 'src/components/history/SiteAssetsLoader';
-import {getInitialAssetId, listAssetsWithOwnReadings, toAssetOption} from 'src/components/history/viewModel';
+import {
+  getInitialAssetId,
+  listAssetsWithOwnReadings,
+  listAssetOptions,
+} from 'src/components/history/viewModel';
 import {useDevice} from 'src/device';
 import {useCommand} from 'src/hooks/useCommand';
 import {useOfflineReason} from 'src/hooks/useOfflineReason';
@@ -91,7 +95,7 @@ function DeletionForm({
         name="assetId"
         label="Asset"
         placeholder="Choose an asset"
-        options={targets.map(toAssetOption)}
+        options={listAssetOptions(targets, assets)}
       />
       <DateRangeFields control={form.control} today={getLocalDate(site.utcOffsets, clock.now())} />
       <Notice

@@ -4,7 +4,7 @@ import type {ExportContent} from 'domain/imports/types';
 import {getPresetDates} from 'domain/reports/periods';
 import {getLocalDate, type EpochMs, type UtcOffsets} from 'domain/time';
 import type {Option} from 'src/components/common';
-import {toAssetOption} from 'src/components/history/viewModel';
+import {listAssetOptions} from 'src/components/history/viewModel';
 
 export type ExportPeriod = 'last_30_days' | 'last_month' | 'last_year' | 'all' | 'custom';
 
@@ -12,7 +12,7 @@ export const PERIOD_OPTIONS: Option<ExportPeriod>[] = [
   {value: 'last_30_days', label: '30 days'},
   {value: 'last_month', label: 'Last month'},
   {value: 'last_year', label: 'Last year'},
-  {value: 'all', label: 'Everything'},
+  {value: 'all', label: 'All'},
 ];
 
 export const CONTENT_OPTIONS: Option<ExportContent>[] = [
@@ -28,7 +28,7 @@ export const CONTENT_HINTS: Record<ExportContent, string> = {
 export function listScopeOptions(assets: readonly Asset[]): Option<string | null>[] {
   return [
     {value: null, label: 'Whole site', description: 'Every asset', icon: 'place', tone: 'accent'},
-    ...assets.map(toAssetOption),
+    ...listAssetOptions(assets, assets),
   ];
 }
 

@@ -28,6 +28,7 @@ function ImportSteps({site, assets, initialAssetId}: SiteAssets & {initialAssetI
   ) : (
     <ChooseStep
       site={site}
+      assets={assets}
       targets={targets}
       assetId={assetId}
       onSelectAsset={setChosenAssetId}

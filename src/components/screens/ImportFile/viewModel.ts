@@ -152,11 +152,11 @@ export function buildSettingGroups(
 ): {title: string; rows: SettingRow[]}[] {
   const columns = listColumnChoices(description, choices);
   return [
+    {title: 'Dates and numbers', rows: buildFileRows(description, choices)},
     ...columns.map((_, index) => ({
       title: columns.length === 1 ? 'Values' : `Values ${index + 1} of ${columns.length}`,
       rows: buildColumnRows(description, choices, index),
     })),
-    {title: 'Dates and numbers', rows: buildFileRows(description, choices)},
   ];
 }
 

@@ -15,7 +15,7 @@ import {
   Screen,
   Text,
 } from 'src/components/common';
-import {toAssetOption} from 'src/components/history/viewModel';
+import {listAssetOptions} from 'src/components/history/viewModel';
 import {useFileUpload, type UploadedFile} from 'src/hooks/useImports';
 import {useOfflineReason} from 'src/hooks/useOfflineReason';
 import {toAppError} from 'src/networking/errors';
@@ -26,13 +26,22 @@ const ASSET_LABEL = 'Import into';
 
 interface ChooseStepProps {
   site: Site;
+  assets: Asset[];
+  /** The assets that can take a file. */
   targets: Asset[];
   assetId: string | null;
   onSelectAsset: (assetId: string) => void;
   onUpload: (file: UploadedFile) => void;
 }
 
-export function ChooseStep({site, targets, assetId, onSelectAsset, onUpload}: ChooseStepProps): ReactElement {
+export function ChooseStep({
+  site,
+  assets,
+  targets,
+  assetId,
+  onSelectAsset,
+  onUpload,
+}: ChooseStepProps): ReactElement {
   const navigation = useNavigation();
   const offlineReason = useOfflineReason();
   const {upload, sentRatio} = useFileUpload();
@@ -106,7 +115,7 @@ export function ChooseStep({site, targets, assetId, onSelectAsset, onUpload}: Ch
       <OptionSheet
         isVisible={isSheetVisible}
         title={ASSET_LABEL}
-        options={targets.map(toAssetOption)}
+        options={listAssetOptions(targets, assets)}
         value={assetId ?? ''}
         onSelect={onSelectAsset}
         onClose={() => setIsSheetVisible(false)}
