@@ -90,6 +90,17 @@ it('lets a viewer download and share a report, and open it again offline, with n
   expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen();
 });
 
+it('refuses a custom period that ends before it begins, under its field', async () => {
+  const {server, manager} = await createSite();
+  await renderApp(server, {user: manager});
+  await openReportsTab();
+  await pressButton('New report');
+  await pressButton(/^Last day/);
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', '2026-04-20');
+  await pressButton('Generate report');
+  expect(await screen.findByText('The last day can’t be before the first.')).toBeOnTheScreen();
+});
+
 it('lets a manager try a failed report again', async () => {
   const site = await createSite();
   await createReadyReport(site, {state: 'failed', fileKey: null});

@@ -17,7 +17,7 @@ import {calculateMedianTimes} from './responseTimes';
 import {calculateEnergyChange, type SummaryFigures} from './siteFigures';
 
 /** A loss below this share of the energy is within the error of the models. */
-const MIN_NOTABLE_LOSS_RATIO = 0.01;
+const MIN_NOTABLE_LOSS_RATIO = 0.02;
 const MIN_NOTABLE_CHANGE_RATIO = 0.005;
 
 const CAUSE_PHRASES: Record<LossCause, string> = {

@@ -65,6 +65,15 @@ export const scenarios: Scenario[] = [
       await capture('report--out-of-date');
       await pressButton(page, 'Back');
 
+      await pressButton(page, 'New report');
+      await waitUntilLoaded(page, 'Last month');
+      await capture('report-create--default');
+      await setOnline(false);
+      await waitUntilLoaded(page, 'Needs a connection');
+      await capture('report-create--offline');
+      await setOnline(true);
+      await pressButton(page, 'Back');
+
       await pressButton(page, 'Monthly reports');
       await pressButton(page, 'Ashcombe');
       await waitUntilLoaded(page, 'bursar@');
@@ -73,18 +82,6 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Save recipients');
       await waitUntilLoaded(page, 'need a correction');
       await capture('monthly-report--invalid');
-      await page.getByLabel('E-mail address').fill('');
-      await pressButton(page, 'Save recipients');
-      await waitUntilLoaded(page, 'Recipients saved');
-
-      await pressButton(page, 'New report');
-      await waitUntilLoaded(page, 'Last month');
-      await capture('report-create--default');
-      await page.getByRole('radio', {name: 'Custom'}).click();
-      await capture('report-create--custom');
-      await setOnline(false);
-      await waitUntilLoaded(page, 'Needs a connection');
-      await capture('report-create--offline');
     },
   },
   {
@@ -126,8 +123,12 @@ export const scenarios: Scenario[] = [
     login: DEMO_MANAGER,
     async run({page, capture}) {
       await openSite(page, 'Ashcombe');
-      await openAsset(page, 'Sports hall roof');
-      await page.getByRole('tab', {name: /History/}).click();
+      await openAsset(page, 'Main hall roof');
+      await openAsset(page, 'Inverter B');
+      await page
+        .getByRole('tab', {name: /History/})
+        .last()
+        .click();
       await waitUntilLoaded(page, 'Service record');
       await capture('service-record--entry');
       await pressButton(page, 'Service record');

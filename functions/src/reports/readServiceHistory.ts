@@ -10,13 +10,14 @@ import type {SiteAddress} from 'functions/src/sites/siteAddress';
 import {getVisitCollection} from 'functions/src/visits/collections';
 
 import {mapInBatches} from './mapInBatches';
+import {isEmbeddableImage} from './pdf/images';
 import type {ServiceVisit, VisitPhoto} from './pdf/sections/serviceVisits';
 import type {IdentityChange, ServiceHistory} from './pdf/serviceRecord';
 
 /** Keeps a record small enough to e-mail to a manufacturer. */
 const MAX_PHOTO_BYTES = 18_000_000;
 
-interface PhotoFile extends Omit<VisitPhoto, 'jpegBytes'> {
+interface PhotoFile extends Omit<VisitPhoto, 'imageBytes'> {
   storageKey: string;
   sizeBytes: number;
   isPhoto: boolean;
@@ -83,9 +84,13 @@ async function readServiceVisits(
     return {visit, files, fileCount: fileLists[index].length};
   });
   const readPhoto = async ({storageKey, loggedAt, caption}: PhotoFile): Promise<VisitPhoto[]> => {
-    const isJpeg = (await context.mediaStore.getInfo(storageKey))?.contentType === 'image/jpeg';
-    const jpegBytes = isJpeg ? await context.mediaStore.read(storageKey) : null;
-    return jpegBytes === null ? [] : [{jpegBytes, loggedAt, caption}];
+    const [info, imageBytes] = await Promise.all([
+      context.mediaStore.getInfo(storageKey),
+      context.mediaStore.read(storageKey),
+    ]);
+    return imageBytes && isEmbeddableImage(info?.contentType, imageBytes)
+      ? [{imageBytes, loggedAt, caption}]
+      : [];
   };
   return mapInBatches(
     selections,

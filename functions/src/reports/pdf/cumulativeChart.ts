@@ -1,4 +1,9 @@
-import {getEnergyKwh, getExpectedKwh, type PeriodFigures} from 'domain/reports/periodFigures';
+import {
+  getEnergyKwh,
+  getExpectedKwh,
+  MIN_COMPARABLE_COVERAGE_RATIO,
+  type PeriodFigures,
+} from 'domain/reports/periodFigures';
 import type {SummaryFigures} from 'domain/reports/siteFigures';
 import type {Totals} from 'domain/rollups/totals';
 
@@ -35,7 +40,7 @@ export function addCumulativeChart(
     const values = accumulateDays(period, totals => getExpectedKwh(totals) ?? getActualKwh(totals));
     lines.push({label: 'Expected', color: COLORS.primary, shape: 'dashed', values});
   }
-  if (getActualKwh(previous.totals) !== null) {
+  if (previous.coverageRatio >= MIN_COMPARABLE_COVERAGE_RATIO) {
     lines.push({
       label: 'Previous period',
       color: COLORS.neutral,

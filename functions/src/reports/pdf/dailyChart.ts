@@ -11,7 +11,7 @@ import type {PageFlow} from './pageFlow';
 import {COLORS} from './style';
 import type {Pdf} from './text';
 
-export const DAILY_CHART_HEIGHT = 165;
+export const DAILY_CHART_HEIGHT = 145;
 const BAR_WIDTH_RATIO = 0.68;
 const MAX_BAR_WIDTH = 28;
 

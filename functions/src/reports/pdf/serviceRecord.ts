@@ -48,7 +48,7 @@ function addIdentity(flow: PageFlow, {site, asset, parentName}: ServiceHistory):
     Type: ASSET_TYPE_LABELS[asset.type],
     Capacity: `${formatSetting(asset.capacityKw)} kW`,
     'Current firmware': asset.firmware,
-    Location: parentName === null ? site.name : `${parentName}, ${site.name}`,
+    'Part of': parentName ?? site.name,
     'In Fieldwatt since': formatDate(site.utcOffsets, asset.createdAt),
     'Last reading': asset.lastSeenAt === null ? '' : formatDateTime(site.utcOffsets, asset.lastSeenAt),
   }).map(([label, value]) => ({label, value: value || MISSING_VALUE}));

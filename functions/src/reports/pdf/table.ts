@@ -5,7 +5,7 @@ import {COLORS, CONTENT_WIDTH, PAGE, TEXT, type TextStyle} from './style';
 import {drawText, measureHeight, type Alignment, type TextBox} from './text';
 
 const CELL_GAP = 6;
-const ROW_PADDING = 4.5;
+const ROW_PADDING = 3.8;
 const INDENT_WIDTH = 8;
 const MAX_INDENT_LEVEL = 4;
 const BAR_HEIGHT = 6;

@@ -1,19 +1,24 @@
 import {useState, type ReactElement} from 'react';
 
 import type {CommandInput} from 'domain/commands';
+import {REPORT_KIND_LABELS} from 'domain/reports/labels';
+import {PERIOD_PRESETS, type PeriodPreset} from 'domain/reports/periods';
 import {EARLIEST_REPORT_DATE, reportRequestSchema} from 'domain/reports/schemas';
 import type {Site} from 'domain/sites/types';
 import {getLocalDate, type IsoDate} from 'domain/time';
 import {
   Card,
+  Chip,
   DateTimeField,
   FormFooter,
   FormLoader,
-  OptionRow,
+  ListRow,
+  Row,
   Screen,
   SectionLabel,
   SelectField,
 } from 'src/components/common';
+import {REPORT_APPEARANCE} from 'src/components/reports/reportLabels';
 import {useDevice} from 'src/device';
 import {useCommand} from 'src/hooks/useCommand';
 import {usePhoneUtcOffsets} from 'src/hooks/usePhoneUtcOffsets';
@@ -21,7 +26,7 @@ import {useSettingsForm} from 'src/hooks/useSettingsForm';
 import {useSites} from 'src/hooks/useSites';
 import type {RootScreenProps} from 'src/routes/types';
 
-import {getPresetPeriod, listPeriodOptions, listSubjectOptions, type PeriodChoice} from './viewModel';
+import {getPresetPeriod, listSubjectOptions, PRESET_LABELS, REPORT_CONTENTS} from './viewModel';
 
 const TITLE = 'New report';
 
@@ -35,7 +40,6 @@ function ReportForm({
   const {mutateAsync} = useCommand('createReport');
   const getToday = (siteId: string | null): IsoDate =>
     getLocalDate(sites.find(({id}) => id === siteId)?.utcOffsets ?? phoneUtcOffsets, clock.now());
-  const [choice, setChoice] = useState<PeriodChoice>('last_month');
   const [initialValues] = useState((): CommandInput<'createReport'> => {
     const siteId = route.params.siteId ?? (sites.length === 1 ? sites[0].id : null);
     return {siteId, ...getPresetPeriod('last_month', getToday(siteId))};
@@ -43,9 +47,11 @@ function ReportForm({
   const {form, submitForm} = useSettingsForm({
     schema: reportRequestSchema,
     values: initialValues,
-    onSave: async request => navigation.replace('Report', await mutateAsync(request)),
+    onSave: async input => navigation.replace('Report', await mutateAsync(input)),
   });
-  const today = getToday(form.watch('siteId'));
+  const request = form.watch();
+  const today = getToday(request.siteId);
+  const kind = request.siteId === null ? 'portfolio' : 'site';
   const dateProps = {
     control: form.control,
     mode: 'date',
@@ -53,40 +59,39 @@ function ReportForm({
     maximumDate: today,
   } as const;
 
-  const submitChoice = (): Promise<void> => {
-    // A preset's dates follow the site's calendar, so they are settled only once the site is.
-    if (choice !== 'custom') {
-      const {periodStart, periodEnd} = getPresetPeriod(choice, today);
-      form.setValue('periodStart', periodStart);
-      form.setValue('periodEnd', periodEnd);
-    }
-    return submitForm();
+  const renderPreset = (preset: PeriodPreset): ReactElement => {
+    const {periodStart, periodEnd} = getPresetPeriod(preset, today);
+    return (
+      <Chip
+        key={preset}
+        label={PRESET_LABELS[preset]}
+        isSelected={periodStart === request.periodStart && periodEnd === request.periodEnd}
+        onPress={() => {
+          form.setValue('periodStart', periodStart);
+          form.setValue('periodEnd', periodEnd);
+          form.clearErrors();
+        }}
+      />
+    );
   };
 
   return (
     <Screen
       title={TITLE}
-      footer={<FormFooter control={form.control} label="Generate report" onSubmit={submitChoice} />}>
+      footer={<FormFooter control={form.control} label="Generate report" onSubmit={submitForm} />}>
       <SelectField control={form.control} name="siteId" label="Site" options={listSubjectOptions(sites)} />
       <SectionLabel>Period</SectionLabel>
-      {choice === 'custom' && (
-        <>
-          <DateTimeField {...dateProps} name="periodStart" label="First day" />
-          <DateTimeField {...dateProps} name="periodEnd" label="Last day" />
-        </>
-      )}
+      <Row gap="sm" wraps>
+        {PERIOD_PRESETS.map(renderPreset)}
+      </Row>
+      <DateTimeField {...dateProps} name="periodStart" label="First day" />
+      <DateTimeField {...dateProps} name="periodEnd" label="Last day" hint="Any days, up to a year." />
       <Card padding="rows">
-        {listPeriodOptions(today).map(option => (
-          <OptionRow
-            key={option.value}
-            option={option}
-            isSelected={option.value === choice}
-            onPress={() => {
-              setChoice(option.value);
-              form.clearErrors();
-            }}
-          />
-        ))}
+        <ListRow
+          {...REPORT_APPEARANCE[kind]}
+          title={REPORT_KIND_LABELS[kind]}
+          subtitle={REPORT_CONTENTS[kind]}
+        />
       </Card>
     </Screen>
   );

@@ -1,13 +1,11 @@
 import type {CommandInput} from 'domain/commands';
-import {formatDateRange, getPresetDates, PERIOD_PRESETS, type PeriodPreset} from 'domain/reports/periods';
+import {getPresetDates, type PeriodPreset} from 'domain/reports/periods';
 import type {Site} from 'domain/sites/types';
 import type {IsoDate} from 'domain/time';
 import type {Option} from 'src/components/common';
-import {listSiteOptions} from 'src/components/reports/siteOptions';
+import {listSiteOptions} from 'src/components/monitoring/siteOptions';
 
-export type PeriodChoice = PeriodPreset | 'custom';
-
-const PRESET_LABELS: Record<PeriodPreset, string> = {
+export const PRESET_LABELS: Record<PeriodPreset, string> = {
   last_month: 'Last month',
   last_30_days: 'Last 30 days',
   last_quarter: 'Last quarter',
@@ -15,16 +13,11 @@ const PRESET_LABELS: Record<PeriodPreset, string> = {
   last_year: 'Last year',
 };
 
-export function listPeriodOptions(today: IsoDate): Option<PeriodChoice>[] {
-  return [
-    ...PERIOD_PRESETS.map(preset => ({
-      value: preset,
-      label: PRESET_LABELS[preset],
-      description: formatDateRange(getPresetDates(preset, today)),
-    })),
-    {value: 'custom', label: 'Custom', description: 'Any days, up to a year'},
-  ];
-}
+export const REPORT_CONTENTS = {
+  site: 'Energy against expected, revenue, CO₂ and availability on page one. Then each day and asset, losses, alerts and visits.',
+  portfolio:
+    'All sites together on page one. Then each site, revenue by currency, losses, alerts and visits.',
+};
 
 export function listSubjectOptions(sites: readonly Site[]): Option<string | null>[] {
   return [

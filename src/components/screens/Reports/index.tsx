@@ -13,7 +13,7 @@ import {
   ScreenList,
 } from 'src/components/common';
 import {ReportRow} from 'src/components/reports/ReportRow';
-import {listSiteOptions} from 'src/components/reports/siteOptions';
+import {listSiteOptions} from 'src/components/monitoring/siteOptions';
 import {useIsManager} from 'src/hooks/useIsManager';
 import {useOrganisation} from 'src/hooks/useOrganisation';
 import {usePagedReports} from 'src/hooks/useReports';
@@ -42,7 +42,7 @@ export function ReportsScreen(): ReactElement {
         icon="event-repeat"
         tone="accent"
         title="Monthly reports"
-        subtitle="Made automatically. Choose who gets them."
+        subtitle="Choose who receives them"
         onPress={() => (onlySiteId ? openMonthlyReport(onlySiteId) : setOpenSheet('monthly'))}
       />
     </Card>

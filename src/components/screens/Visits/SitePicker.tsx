@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
 import {BottomSheet, DataBoundary, EmptyState, OptionSheet} from 'src/components/common';
+import {listSiteOptions} from 'src/components/monitoring/siteOptions';
 import {useSites} from 'src/hooks/useSites';
 
 const TITLE = 'Which site are you visiting?';
@@ -25,14 +26,11 @@ export function SitePicker({onClose}: {onClose(): void}): ReactElement {
       </BottomSheet>
     );
   }
-  const options = source.data
-    .map(({id, name}) => ({value: id, label: name, icon: 'place' as const}))
-    .sort((first, second) => first.label.localeCompare(second.label));
   return (
     <OptionSheet
       isVisible
       title={TITLE}
-      options={options}
+      options={listSiteOptions(source.data)}
       onSelect={siteId => navigation.navigate('VisitStart', {siteId})}
       onClose={onClose}
     />

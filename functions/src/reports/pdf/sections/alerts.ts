@@ -95,7 +95,7 @@ export function addAlerts(
   options: AlertListOptions,
 ): void {
   if (responses.length === 0) {
-    flow.addSection('Alerts', 'No alert was open in this period.', 0);
+    flow.addSection('Alerts', 'There were no alerts.', 0);
     return;
   }
   flow.addSection('Alerts', 'Response times count from the moment an alert opened, around the clock.', 150);

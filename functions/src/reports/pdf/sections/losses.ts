@@ -44,8 +44,8 @@ function listColumns(title: string, lostKwh: number, potentialKwh: number): Colu
     },
     createEnergyColumn('Lost', ({energyKwh}) => energyKwh),
     {
-      title: 'Of possible\noutput',
-      width: 50,
+      title: 'Of all possible\noutput',
+      width: 54,
       getCell: ({energyKwh}) => formatRatio(energyKwh && energyKwh / potentialKwh),
     },
   ];

@@ -1,5 +1,6 @@
 import {formatDateTime} from 'domain/format/dates';
 import {formatCount} from 'domain/format/numbers';
+import {groupBy} from 'domain/groupBy';
 import type {EpochMs} from 'domain/time';
 import type {Visit} from 'domain/visits/types';
 import {getVisitUtcOffsets} from 'domain/visits/visit';
@@ -14,10 +15,11 @@ const PHOTO_GAP = 8;
 const PHOTO_WIDTH = (CONTENT_WIDTH + PHOTO_GAP) / PHOTO_COLUMN_COUNT - PHOTO_GAP;
 const PHOTO_HEIGHT = (PHOTO_WIDTH * 3) / 4;
 const CAPTION_HEIGHT = 40;
+const MAX_CAPTION_LINE_COUNT = 6;
 const MAX_WORK_LINE_COUNT = 50;
 
 export interface VisitPhoto {
-  jpegBytes: Buffer;
+  imageBytes: Buffer;
   /** The time and text of its logbook entry. */
   loggedAt: EpochMs;
   caption: string;
@@ -31,10 +33,10 @@ export interface ServiceVisit {
 }
 
 /** A damaged upload must not keep the whole record from being made. */
-function drawPhoto(pdf: Pdf, jpegBytes: Buffer, x: number, y: number): void {
+function drawPhoto(pdf: Pdf, imageBytes: Buffer, x: number, y: number): void {
   pdf.rect(x, y, PHOTO_WIDTH, PHOTO_HEIGHT).fill(COLORS.panel);
   try {
-    pdf.image(jpegBytes, x, y, {fit: [PHOTO_WIDTH, PHOTO_HEIGHT], align: 'center', valign: 'center'});
+    pdf.image(imageBytes, x, y, {fit: [PHOTO_WIDTH, PHOTO_HEIGHT], align: 'center', valign: 'center'});
   } catch {
     drawText(pdf, 'This photo can’t be shown.', TEXT.caption, {
       x,
@@ -42,6 +44,17 @@ function drawPhoto(pdf: Pdf, jpegBytes: Buffer, x: number, y: number): void {
       width: PHOTO_WIDTH,
       align: 'center',
     });
+  }
+}
+
+function addPhotos(flow: PageFlow, photos: readonly VisitPhoto[]): void {
+  for (let start = 0; start < photos.length; start += PHOTO_COLUMN_COUNT) {
+    const y = flow.reserveBlock(PHOTO_HEIGHT + PHOTO_GAP);
+    photos
+      .slice(start, start + PHOTO_COLUMN_COUNT)
+      .forEach(({imageBytes}, index) =>
+        drawPhoto(flow.pdf, imageBytes, PAGE.margin + index * (PHOTO_WIDTH + PHOTO_GAP), y),
+      );
   }
 }
 
@@ -62,19 +75,16 @@ function addVisit(flow: PageFlow, {visit, photos, omittedFileCount}: ServiceVisi
     8,
     MAX_WORK_LINE_COUNT,
   );
-  for (let start = 0; start < photos.length; start += PHOTO_COLUMN_COUNT) {
-    const y = flow.reserveBlock(PHOTO_HEIGHT + CAPTION_HEIGHT);
-    photos.slice(start, start + PHOTO_COLUMN_COUNT).forEach(({jpegBytes, loggedAt, caption}, index) => {
-      const x = PAGE.margin + index * (PHOTO_WIDTH + PHOTO_GAP);
-      const text = [formatDateTime(utcOffsets, loggedAt), caption].filter(Boolean).join('\n');
-      drawPhoto(flow.pdf, jpegBytes, x, y);
-      drawText(flow.pdf, text, TEXT.caption, {
-        x,
-        y: y + PHOTO_HEIGHT + 3,
-        width: PHOTO_WIDTH,
-        maxLineCount: 3,
-      });
-    });
+  for (const entryPhotos of groupBy(photos, ({loggedAt, caption}) => `${loggedAt} ${caption}`).values()) {
+    const [{loggedAt, caption}] = entryPhotos;
+    flow.ensureSpace(CAPTION_HEIGHT + PHOTO_HEIGHT);
+    flow.addParagraph(
+      [formatDateTime(utcOffsets, loggedAt), caption].filter(Boolean).join(' · '),
+      TEXT.body,
+      4,
+      MAX_CAPTION_LINE_COUNT,
+    );
+    addPhotos(flow, entryPhotos);
   }
   if (omittedFileCount > 0) {
     flow.addParagraph(

@@ -4,7 +4,7 @@ import {formatAmounts, sumByCurrency, type CurrencyAmounts} from 'domain/reports
 import {formatRatio} from 'domain/reports/labels';
 import {getAvailabilityRatio, MIN_COMPARABLE_COVERAGE_RATIO} from 'domain/reports/periodFigures';
 import type {SummaryFigures} from 'domain/reports/siteFigures';
-import {calculateRatio} from 'domain/rollups/totals';
+import {calculateRatio, type Totals} from 'domain/rollups/totals';
 
 import {getRatioColor, LOW_AVAILABILITY_RATIO} from '../cells';
 import type {Tile} from '../tiles';
@@ -66,6 +66,15 @@ function buildCoverageTile({period: {coverageRatio, days}}: SummaryFigures): Til
   };
 }
 
+function describeDowntime({unavailableHours}: Totals): string {
+  if (unavailableHours === undefined) {
+    return 'needs readings';
+  }
+  return unavailableHours === 0
+    ? 'no downtime'
+    : `${formatNumber(unavailableHours, 1)} generator-hours of downtime`;
+}
+
 function listGenerationTiles({co2AvoidedKg, period: {totals}}: SummaryFigures): Tile[] {
   const availability = getAvailabilityRatio(totals);
   return [
@@ -78,10 +87,7 @@ function listGenerationTiles({co2AvoidedKg, period: {totals}}: SummaryFigures): 
       label: 'Availability',
       value: formatRatio(availability),
       color: getRatioColor(availability, LOW_AVAILABILITY_RATIO),
-      note:
-        availability === null
-          ? 'needs readings'
-          : `${formatNumber(totals.unavailableHours ?? 0, 1)} generator-hours of downtime`,
+      note: describeDowntime(totals),
     },
   ];
 }
