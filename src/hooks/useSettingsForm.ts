@@ -38,7 +38,8 @@ export function useSettingsForm<Values extends FieldValues, Settings extends Fie
     values,
     resetOptions: {keepDirtyValues: true, keepDirty: true, keepErrors: true, keepIsSubmitted: true},
   });
-  const submitForm = form.handleSubmit(async settings => {
+
+  async function saveSettings(settings: Settings): Promise<void> {
     try {
       await onSave(settings);
     } catch (error) {
@@ -50,6 +51,20 @@ export function useSettingsForm<Values extends FieldValues, Settings extends Fie
         {shouldFocus: isFormField},
       );
     }
-  });
-  return {form, submitForm: () => submitForm()};
+  }
+
+  // react-hook-form drops a submission, and calls neither handler, if new `values` arrive during its validation.
+  async function submitForm(): Promise<void> {
+    let isHandled = false;
+    const markHandled = (): void => {
+      isHandled = true;
+    };
+    await form.handleSubmit(settings => {
+      markHandled();
+      return saveSettings(settings);
+    }, markHandled)();
+    return isHandled ? undefined : submitForm();
+  }
+
+  return {form, submitForm};
 }

@@ -102,3 +102,18 @@ it('keeps a notebook edit that arrives while Asset Edit is open', async () => {
   const stored = await getAssetCollection(server.context.firestore, asset.orgId).doc(asset.id).get();
   expect(stored.get('firmware')).toBe('1.3');
 });
+
+it('shows a firmware change from Asset Edit in History', async () => {
+  const {openApp} = await setUpNotebookSite();
+  await openApp('manager');
+  await openNotebook();
+
+  await pressButton('Edit asset');
+  await pressButton(/^Make and model/);
+  await fillField('Firmware', '2.0');
+  await pressButton('Save asset');
+  await openTab('History');
+
+  await screen.findByText('Firmware changed');
+  expect(screen.getAllByText(/^\d\.\d$/).map(({props}) => props.children)).toEqual(['1.2', '2.0']);
+});

@@ -63,6 +63,7 @@ export function Button({
           styles.button,
           styles[variant],
           isCompact && styles.compact,
+          isFlexible && styles.narrowPadding,
           isUnavailable && hasFill && styles.unavailable,
         ]}>
         {isBusy ? (
@@ -101,6 +102,8 @@ const useStyles = createThemedStyles(({colors, tones}) => ({
     borderRadius: RADII.full,
   },
   compact: {minHeight: SIZES.touchTarget},
+  // Two buttons with icons fit side by side at 320 points.
+  narrowPadding: {paddingHorizontal: SPACING.sm},
   label: {flexShrink: 1},
   primary: {backgroundColor: tones.accent.fill},
   secondary: {backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border},

@@ -69,10 +69,12 @@ export function AssetForm({siteId, siteAssets, asset, values}: AssetFormProps): 
 
   async function saveAsset({serial, firmware, ...settings}: AssetSettings): Promise<void> {
     // An unedited value may be older than a notebook edit that this phone has not heard of yet.
+    const shouldSend = (name: 'serial' | 'firmware'): boolean =>
+      asset === null || form.getFieldState(name).isDirty;
     await saveCommand.mutateAsync({
       ...settings,
-      ...(serial !== asset?.serial && {serial}),
-      ...(firmware !== asset?.firmware && {firmware}),
+      ...(shouldSend('serial') && {serial}),
+      ...(shouldSend('firmware') && {firmware}),
       assetId,
       siteId,
     });

@@ -13,7 +13,7 @@ import {createThemedStyles, RADII, SPACING} from 'src/theme';
 import {describeAuthorship, describeChanges} from '../viewModel';
 
 interface ValueBoxProps {
-  label: string;
+  label?: string;
   section: NoteSection;
   value: string;
   isNew?: boolean;
@@ -24,9 +24,11 @@ function ValueBox({label, section, value, isNew = false, isFlexible}: ValueBoxPr
   const styles = useStyles();
   return (
     <Stack gap="none" isFlexible={isFlexible} style={[styles.box, isNew && styles.newBox]}>
-      <Text variant="caption" color={isNew ? 'accent' : 'secondary'}>
-        {label}
-      </Text>
+      {label !== undefined && (
+        <Text variant="caption" color={isNew ? 'accent' : 'secondary'}>
+          {label}
+        </Text>
+      )}
       {value === '' ? (
         <Text color="secondary">Not recorded</Text>
       ) : isAssetField(section) ? (
@@ -53,7 +55,7 @@ function ChangeView({section, before, after}: NotebookChange): ReactElement {
     <Stack gap="sm">
       {before !== '' && <ValueBox label="Before" section={section} value={before} />}
       {after !== '' && (
-        <ValueBox label={before === '' ? 'Added' : 'After'} section={section} value={after} isNew />
+        <ValueBox label={before === '' ? undefined : 'After'} section={section} value={after} isNew />
       )}
     </Stack>
   );
@@ -91,7 +93,14 @@ export function SnapshotCard({
         </View>
       </Row>
       {changes.map(change => (
-        <ChangeView key={change.section} {...change} />
+        <Stack key={change.section} gap="xs">
+          {changes.length > 1 && (
+            <Text variant="caption" weight="medium">
+              {SECTION_LABELS[change.section]}
+            </Text>
+          )}
+          <ChangeView {...change} />
+        </Stack>
       ))}
       {isConcurrent && (
         <Notice
