@@ -45,11 +45,14 @@ import type {RootStackParamList} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26 a swipe anywhere goes back by default, which conflicts with dragging on a chart or a photo. */
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 /** The screens of the open organisation. Each draws its own header. */
 export function RootStack(): ReactElement {
   useFieldDataPrefetch();
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Main" component={MainTabs} />
       <Stack.Screen name="Site" component={SiteScreen} />
       <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />

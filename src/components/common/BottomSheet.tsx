@@ -1,11 +1,13 @@
 import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View} from 'react-native';
 import Animated, {Easing, useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useIsScreenFocused} from 'src/hooks/useIsScreenFocused';
 import {createThemedStyles, MOTION, RADII, SPACING} from 'src/theme';
 
 import {IconButton} from './IconButton';
+import {FocusedInputContext, InputScrollView} from './InputScrollView';
 import {Row} from './Stack';
 import {Text} from './Text';
 
@@ -23,17 +25,33 @@ export interface BottomSheetProps {
   footer?: ReactNode;
 }
 
-/** The content is mounted only while the sheet is visible, so its state starts afresh each time. */
+/**
+ * The content is mounted only while the sheet is visible, so its state starts afresh each time. iOS can drop a
+ * modal that is presented while another is dismissed, so a second step changes the props of the same sheet.
+ */
 export function BottomSheet({isVisible, ...props}: BottomSheetProps): ReactElement | null {
-  // iOS drops a modal that is presented while another animates out, so the sheet animates by itself.
-  return isVisible ? (
+  return isVisible ? <SheetModal {...props} /> : null;
+}
+
+function SheetModal(props: Omit<BottomSheetProps, 'isVisible'>): ReactElement | null {
+  useEffect(() => {
+    // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+  }, []);
+
+  // A modal would cover the screen that a pressed notification opens.
+  return useIsScreenFocused() ? (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="none"
       onRequestClose={props.onClose}>
-      <SheetContent {...props} />
+      <FocusedInputContext value={null}>
+        <SheetContent {...props} />
+      </FocusedInputContext>
     </Modal>
   ) : null;
 }
@@ -76,12 +94,9 @@ function SheetContent({
           <IconButton icon="close" label="Close" color="secondary" isPlain onPress={onClose} />
         </Row>
         {header ? <View style={styles.section}>{header}</View> : null}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-          contentContainerStyle={styles.content}>
+        <InputScrollView style={styles.scroll} contentContainerStyle={styles.content}>
           {children}
-        </ScrollView>
+        </InputScrollView>
         {footer ? <View style={styles.section}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>

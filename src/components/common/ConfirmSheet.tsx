@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import type {IconName, TextColor} from 'src/theme';
 
-import {BottomSheet} from './BottomSheet';
+import {BottomSheet, type BottomSheetProps} from './BottomSheet';
 import {Button} from './Button';
 import {Icon} from './Icon';
 import {Notice} from './Notice';
@@ -26,7 +26,12 @@ interface ConfirmSheetProps {
   onClose: () => void;
 }
 
-export function ConfirmSheet({
+export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
+  return <BottomSheet {...buildConfirmSheetProps(props)} />;
+}
+
+/** For a BottomSheet whose second step is a confirmation. */
+export function buildConfirmSheetProps({
   isVisible,
   title,
   message,
@@ -40,30 +45,32 @@ export function ConfirmSheet({
   errorMessage,
   onConfirm,
   onClose,
-}: ConfirmSheetProps): ReactElement {
-  return (
-    <BottomSheet
-      isVisible={isVisible}
-      title={title}
-      onClose={onClose}
-      footer={
-        <>
-          {errorMessage ? <Notice tone="fault" message={errorMessage} /> : null}
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isBusy={isBusy}
-            disabledReason={disabledReason}
-            onPress={onConfirm}
-          />
-          <Button label={cancelLabel} variant="secondary" onPress={onClose} />
-        </>
-      }>
-      {message ? <Text color="secondary">{message}</Text> : null}
-      <ConsequenceList label="What goes" items={removedItems} icon="remove-circle-outline" color="fault" />
-      <ConsequenceList label="What stays" items={keptItems} icon="check-circle-outline" color="ok" />
-    </BottomSheet>
-  );
+}: ConfirmSheetProps): BottomSheetProps {
+  return {
+    isVisible,
+    title,
+    onClose,
+    footer: (
+      <>
+        {errorMessage ? <Notice tone="fault" message={errorMessage} /> : null}
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isBusy={isBusy}
+          disabledReason={disabledReason}
+          onPress={onConfirm}
+        />
+        <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+      </>
+    ),
+    children: (
+      <>
+        {message ? <Text color="secondary">{message}</Text> : null}
+        <ConsequenceList label="What goes" items={removedItems} icon="remove-circle-outline" color="fault" />
+        <ConsequenceList label="What stays" items={keptItems} icon="check-circle-outline" color="ok" />
+      </>
+    ),
+  };
 }
 
 interface ConsequenceListProps {

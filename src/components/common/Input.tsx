@@ -1,4 +1,4 @@
-import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {useContext, useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 
 import {
@@ -14,6 +14,7 @@ import {
 
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
+import {FocusedInputContext} from './InputScrollView';
 import {PressableScale} from './PressableScale';
 import {Text} from './Text';
 
@@ -42,8 +43,24 @@ export function Input({
   const theme = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useRef<View>(null);
+  const focusedInputRef = useContext(FocusedInputContext);
+  useEffect(() => {
+    if (!isFocused || focusedInputRef === null) {
+      return undefined;
+    }
+    const frame = frameRef.current;
+    focusedInputRef.current = frame;
+    return () => {
+      if (focusedInputRef.current === frame) {
+        focusedInputRef.current = null;
+      }
+    };
+  }, [isFocused, focusedInputRef]);
+
   return (
     <View
+      ref={frameRef}
       style={[
         styles.frame,
         props.multiline && styles.multilineFrame,

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {useAnnouncement} from 'src/hooks/useAnnouncement';
 import {RADII, SPACING, useTheme, type IconName} from 'src/theme';
 
 import {Icon} from './Icon';
@@ -31,6 +32,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const {tones, colors} = useTheme();
+  useAnnouncement(tone === 'fault' ? message : undefined);
   return (
     <View style={[styles.backdrop, {backgroundColor: colors.card}]}>
       <View style={[styles.notice, {backgroundColor: tones[tone].tint}]}>

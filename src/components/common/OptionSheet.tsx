@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {BottomSheet} from './BottomSheet';
@@ -19,6 +19,8 @@ interface OptionSheetProps<Value> {
   options: readonly Option<Value>[];
   /** The current choice. Without one, the sheet is a menu of actions. */
   value?: Value;
+  /** Shown while there are no options, as when they are loading. */
+  placeholder?: ReactNode;
   onSelect: (value: Value) => void;
   onClose: () => void;
 }
@@ -28,6 +30,7 @@ export function OptionSheet<Value>({
   title,
   options,
   value,
+  placeholder,
   onSelect,
   onClose,
 }: OptionSheetProps<Value>): ReactElement {
@@ -40,6 +43,14 @@ export function OptionSheet<Value>({
     setSearchText('');
     onClose();
   };
+
+  if (options.length === 0 && placeholder) {
+    return (
+      <BottomSheet isVisible={isVisible} title={title} onClose={closeSheet}>
+        {placeholder}
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet
       isVisible={isVisible}

@@ -1,10 +1,11 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, type ReactElement, type ReactNode} from 'react';
-import {KeyboardAvoidingView, RefreshControl, ScrollView, View} from 'react-native';
+import {useContext, useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {KeyboardAvoidingView, RefreshControl, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createThemedStyles, SPACING, useTheme} from 'src/theme';
 
+import {InputScrollView} from './InputScrollView';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
@@ -34,6 +35,14 @@ export function Screen({
   // A tab bar already covers the bottom inset.
   const bottomInset = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   const contentInset = footer ? 0 : bottomInset;
+  // On iOS the spinner pushes the content down, so a refresh that the user did not request shows none.
+  const [wasPulled, setWasPulled] = useState(false);
+  useEffect(() => {
+    if (!isRefreshing) {
+      setWasPulled(false);
+    }
+  }, [isRefreshing]);
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -42,20 +51,22 @@ export function Screen({
       style={[styles.screen, {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right}]}>
       {title !== undefined && <ScreenHeader title={title} {...header} />}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <InputScrollView
           contentContainerStyle={[styles.content, {paddingBottom: contentInset + SPACING.xxl}]}
           refreshControl={
             onRefresh && (
               <RefreshControl
-                refreshing={isRefreshing}
-                onRefresh={onRefresh}
+                refreshing={wasPulled && isRefreshing}
+                onRefresh={() => {
+                  setWasPulled(true);
+                  onRefresh();
+                }}
                 tintColor={theme.text.secondary}
               />
             )
           }>
           {children}
-        </ScrollView>
+        </InputScrollView>
       ) : (
         <View style={[styles.content, styles.fixedContent, {paddingBottom: contentInset}]}>{children}</View>
       )}

@@ -1,6 +1,5 @@
 import {useState, type ReactElement} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
-import {Keyboard} from 'react-native';
 
 import {PickerInput} from '../Input';
 import type {Option} from '../option';
@@ -29,10 +28,7 @@ export function SelectField<Values extends FieldValues, Output>({
         text={options.find(option => option.value === field.value)?.label ?? null}
         placeholder={placeholder}
         hasError={fieldState.invalid}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
       />
       <OptionSheet<unknown>
         isVisible={isOpen}

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 
 import {formatIsoDate, formatTime} from 'domain/format/dates';
 import {getLocalDate} from 'domain/time';
@@ -35,7 +36,10 @@ export function DateTimeField<Values extends FieldValues, Output>({
         text={value !== null && isDate ? formatIsoDate(value) : value}
         icon={isDate ? 'event' : 'schedule'}
         hasError={fieldState.invalid}
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
       />
       {isOpen && (
         <views.DateTimePicker

@@ -1,6 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
 
+import {useAnnouncement} from 'src/hooks/useAnnouncement';
+
 import {Stack} from '../Stack';
 import {Text} from '../Text';
 
@@ -25,6 +27,7 @@ interface FieldFrameProps {
 /** A label above a control, and its error or hint below. */
 export function FieldFrame({label, hint, errorMessage, isFlexible, children}: FieldFrameProps): ReactElement {
   const note = errorMessage ?? hint;
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
   return (
     <Stack gap="xs" isFlexible={isFlexible}>
       <Text variant="bodySmall" weight="medium" color="secondary">
@@ -34,7 +37,6 @@ export function FieldFrame({label, hint, errorMessage, isFlexible, children}: Fi
       {note ? (
         <Text
           role={errorMessage ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           color={errorMessage ? 'fault' : 'tertiary'}>
           {note}

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 
 import type {Member} from 'domain/members/types';
 import {RolePicker} from 'src/components/account/RolePicker';
-import {BottomSheet, Button, ConfirmSheet, Notice, showToast, Text} from 'src/components/common';
+import {BottomSheet, buildConfirmSheetProps, Button, Notice, showToast, Text} from 'src/components/common';
 import {useCommand} from 'src/hooks/useCommand';
 import {useOfflineReason} from 'src/hooks/useOfflineReason';
 import {useOrganisation} from 'src/hooks/useOrganisation';
@@ -36,20 +36,19 @@ export function MemberSheet({member, isOnlyManager, onClose}: Props): ReactEleme
   }
 
   if (isConfirmingRemoval) {
-    return (
-      <ConfirmSheet
-        isVisible
-        title={isSelf ? `Leave ${organisationName}?` : `Remove ${displayName}?`}
-        removedItems={[`Access to ${organisationName} and its alerts, straight away`]}
-        keptItems={['Past visits, logbook entries and notes', 'The account, and its other organisations']}
-        confirmLabel={isSelf ? 'Leave' : 'Remove'}
-        isBusy={removal.isPending}
-        disabledReason={offlineReason}
-        errorMessage={removal.error?.message}
-        onConfirm={() => removal.mutate({userId}, {onSuccess: onClose})}
-        onClose={() => setIsConfirmingRemoval(false)}
-      />
-    );
+    const confirmation = buildConfirmSheetProps({
+      isVisible: true,
+      title: isSelf ? `Leave ${organisationName}?` : `Remove ${displayName}?`,
+      removedItems: [`Access to ${organisationName} and its alerts, straight away`],
+      keptItems: ['Past visits, logbook entries and notes', 'The account, and its other organisations'],
+      confirmLabel: isSelf ? 'Leave' : 'Remove',
+      isBusy: removal.isPending,
+      disabledReason: offlineReason,
+      errorMessage: removal.error?.message,
+      onConfirm: () => removal.mutate({userId}, {onSuccess: onClose}),
+      onClose: () => setIsConfirmingRemoval(false),
+    });
+    return <BottomSheet {...confirmation} />;
   }
   return (
     <BottomSheet

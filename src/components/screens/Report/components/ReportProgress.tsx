@@ -13,8 +13,8 @@ export function ReportProgress({report: {kind, stage, progressRatio}}: {report: 
       title="Making your report"
       message="You can leave this screen. It will be under Reports when it’s ready.">
       <Card style={styles.card}>
-        <Row justify="space-between">
-          <Text variant="bodySmall" weight="medium" aria-live="polite">
+        <Row justify="space-between" aria-live="polite">
+          <Text variant="bodySmall" weight="medium">
             {STAGE_LABELS[stage]}
           </Text>
           <Text variant="bodySmall" weight="semibold" color="accent">

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {siteSettingsSchema} from 'domain/sites/schemas';
 import {DEFAULT_GEOFENCE_RADIUS_M, type Coordinates} from 'domain/sites/types';
@@ -35,7 +35,6 @@ export function PositionFields({form}: {form: SiteFormHandle}): ReactElement {
   }
 
   function openMap(): void {
-    Keyboard.dismiss();
     setIsMapVisible(true);
   }
 

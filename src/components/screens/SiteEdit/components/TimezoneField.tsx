@@ -1,8 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useController} from 'react-hook-form';
-import {Keyboard} from 'react-native';
 
-import {BottomSheet, DataBoundary, FieldFrame, Notice, OptionSheet, PickerInput} from 'src/components/common';
+import {DataBoundary, FieldFrame, Notice, OptionSheet, PickerInput} from 'src/components/common';
 import {useTimezones} from 'src/hooks/useTimezones';
 
 import type {TimezoneSuggestion} from '../useTimezoneSuggestion';
@@ -20,7 +19,6 @@ export function TimezoneField({form, suggestion}: TimezoneFieldProps): ReactElem
   const {field, fieldState} = useController({control: form.control, name: 'timezone'});
   const [isOpen, setIsOpen] = useState(false);
   const timezones = useTimezones(isOpen);
-  const sheetProps = {isVisible: isOpen, title: LABEL, onClose: () => setIsOpen(false)};
   return (
     <>
       <FieldFrame label={LABEL} errorMessage={fieldState.error?.message}>
@@ -29,10 +27,7 @@ export function TimezoneField({form, suggestion}: TimezoneFieldProps): ReactElem
           text={field.value === '' ? null : formatTimezone(field.value)}
           placeholder="Set from the position"
           hasError={fieldState.invalid}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsOpen(true);
-          }}
+          onPress={() => setIsOpen(true)}
         />
       </FieldFrame>
       {alternativeTimezone !== null && (
@@ -42,18 +37,15 @@ export function TimezoneField({form, suggestion}: TimezoneFieldProps): ReactElem
           action={{label: 'Use it', onPress: () => selectTimezone(alternativeTimezone)}}
         />
       )}
-      {timezones.data ? (
-        <OptionSheet
-          {...sheetProps}
-          options={toTimezoneOptions(timezones.data)}
-          value={field.value}
-          onSelect={selectTimezone}
-        />
-      ) : (
-        <BottomSheet {...sheetProps}>
-          <DataBoundary source={timezones}>{() => null}</DataBoundary>
-        </BottomSheet>
-      )}
+      <OptionSheet
+        isVisible={isOpen}
+        title={LABEL}
+        options={toTimezoneOptions(timezones.data ?? [])}
+        value={field.value}
+        placeholder={<DataBoundary source={timezones}>{() => null}</DataBoundary>}
+        onSelect={selectTimezone}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }
