@@ -62,9 +62,14 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return getUtcDate(getUtcDayStart(date) + dayCount * DAY_MS);
 }
 
+/** Returns 0 for equal dates, and a negative number when `lastDate` is the earlier one. */
+export function countDaysBetween(firstDate: IsoDate, lastDate: IsoDate): number {
+  return (getUtcDayStart(lastDate) - getUtcDayStart(firstDate)) / DAY_MS;
+}
+
 /** Returns every date from `firstDate` to `lastDate`, both included. */
 export function listDates(firstDate: IsoDate, lastDate: IsoDate): IsoDate[] {
-  const dayCount = (getUtcDayStart(lastDate) - getUtcDayStart(firstDate)) / DAY_MS + 1;
+  const dayCount = countDaysBetween(firstDate, lastDate) + 1;
   return Array.from({length: Math.max(0, dayCount)}, (_, index) => addDays(firstDate, index));
 }
 

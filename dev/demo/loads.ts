@@ -1,16 +1,16 @@
+import {calculateSolarHour} from 'domain/models/solar/sunPosition';
 import {clamp} from 'domain/statistics';
 import {HOUR_MS, MINUTE_MS} from 'domain/time';
 
 import type {Scene} from './generators';
 import {getNoise} from './noise';
 import type {DemoAsset, MetricValues} from './types';
-import {getSolarHour} from './weather';
 
 const HEATING_LIMIT_C = 19;
 const NIGHT_LOAD_RATIO = 0.35;
 
 export function simulateBaseLoadKw({site, time}: Scene): number {
-  const activity = Math.max(0, Math.sin(((getSolarHour(site, time) - 6) / 16) * Math.PI));
+  const activity = Math.max(0, Math.sin(((calculateSolarHour(site, time) - 6) / 16) * Math.PI));
   const scatter = 0.85 + 0.3 * getNoise(`${site.id}/load`, time, 40 * MINUTE_MS);
   return site.baseLoadKw * (NIGHT_LOAD_RATIO + (1 - NIGHT_LOAD_RATIO) * activity) * scatter;
 }

@@ -2,13 +2,12 @@ import {randomUUID} from 'node:crypto';
 
 import type {CollectionReference} from 'firebase-admin/firestore';
 
+import {MAX_READINGS_PER_REQUEST} from 'domain/ingest/types';
 import type {Reading} from 'domain/readings/metrics';
 
 import {runManagerCommand} from './runCommand';
 import type {DemoServices} from './services';
 import type {MetricValues} from './types';
-
-const MAX_READINGS_PER_REQUEST = 50_000;
 
 export interface IngestReply {
   acceptedCount: number;

@@ -1,5 +1,5 @@
 import {calculateClearSkyGhi} from 'domain/models/solar/irradiance';
-import {calculateSunPosition} from 'domain/models/solar/sunPosition';
+import {calculateSolarHour, calculateSunPosition} from 'domain/models/solar/sunPosition';
 import {DAY_MS, HOUR_MS, MINUTE_MS, type EpochMs} from 'domain/time';
 
 import {getNoise} from './noise';
@@ -12,17 +12,12 @@ export interface Weather {
   flow_m3_s: number;
 }
 
-/** The mean solar time at the site, from 0 to 24. */
-export function getSolarHour({lng}: DemoSite, time: EpochMs): number {
-  return (time / HOUR_MS + lng / 15) % 24;
-}
-
 export function simulateWeather(site: DemoSite, time: EpochMs): Weather {
   const sampleNoise = (name: string, periodMs: number): number =>
     getNoise(`${site.id}/${name}`, time, periodMs);
   const cloudCover =
     site.cloudiness * sampleNoise('front', DAY_MS) * (0.8 + 1.2 * sampleNoise('cloud', 35 * MINUTE_MS));
-  const dailyTempSwingC = 5 * Math.cos(((getSolarHour(site, time) - 15) / 24) * 2 * Math.PI);
+  const dailyTempSwingC = 5 * Math.cos(((calculateSolarHour(site, time) - 15) / 24) * 2 * Math.PI);
   return {
     ghi_w_m2: calculateClearSkyGhi(calculateSunPosition(site, time)) * Math.max(0.1, 1 - cloudCover),
     ambient_temp_c: site.meanTempC + dailyTempSwingC + 6 * (sampleNoise('air', 2 * DAY_MS) - 0.5),

@@ -22,7 +22,7 @@ import {combineSteps, mapSteps, overlaySteps, type StepFunction} from './steps';
 export const FLOW_METRICS: readonly Metric[] = ['power_kw', 'consumption_kw', ...ENERGY_METRICS];
 
 /** The counters of each direction, best first. Import and export are seen from the asset. */
-const COUNTER_METRICS: Record<FlowKind, {forward: CounterMetric[]; reverse: CounterMetric[]}> = {
+const COUNTERS_BY_FLOW: Record<FlowKind, {forward: CounterMetric[]; reverse: CounterMetric[]}> = {
   generation: {forward: ['energy_kwh', 'export_energy_kwh'], reverse: []},
   load: {forward: ['energy_kwh', 'import_energy_kwh'], reverse: []},
   consumption: {forward: ['energy_kwh', 'import_energy_kwh'], reverse: []},
@@ -59,7 +59,7 @@ export function listCounterMetrics(
   {asset, flow}: FlowSource,
   direction: 'forward' | 'reverse',
 ): CounterMetric[] {
-  const metrics = COUNTER_METRICS[flow ?? 'load'][direction];
+  const metrics = COUNTERS_BY_FLOW[flow ?? 'load'][direction];
   // The import and export counters of an inverter are the grid's, not its own output.
   return flow === 'generation' && asset.type !== 'meter' ? metrics.slice(0, 1) : metrics;
 }

@@ -4,6 +4,9 @@ import type {ExpectedSample} from 'domain/readings/packing';
 import {holdSamples} from './sampleSteps';
 import {combineSteps, type StepFunction} from './steps';
 
+/** A loss below this share of the generated energy is within the error of the models. */
+export const MIN_NOTABLE_LOSS_RATIO = 0.02;
+
 /** Returns the expected power over time, known only during the samples that `isIncluded` accepts. */
 export function holdExpectedSamples(
   samples: readonly ExpectedSample[],

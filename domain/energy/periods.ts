@@ -10,6 +10,9 @@ import {
   type UtcOffsets,
 } from 'domain/time';
 
+/** From this coverage on, a period counts as complete and its gaps are not mentioned. */
+export const FULL_COVERAGE_RATIO = 0.98;
+
 /** A site's local dates; both are included. */
 export interface DateRange {
   firstDate: IsoDate;

@@ -1,3 +1,4 @@
+import {listAncestors} from 'domain/assets/tree';
 import {isGeneratorType, type Asset} from 'domain/assets/types';
 import {getGapLimitMs} from 'domain/readings/gapLimit';
 import type {Metric, Series, SeriesByMetric} from 'domain/readings/metrics';
@@ -5,7 +6,7 @@ import {countTimesBefore} from 'domain/readings/series';
 import type {EpochMs} from 'domain/time';
 
 import {isCurtailed, type CurtailmentSettings} from './curtailment';
-import {calculatePeerCapacityFactor, findPeers, listAncestors, type PeerPower} from './peers';
+import {calculatePeerCapacityFactor, findPeers, type PeerPower} from './peers';
 import {INPUT_METRICS, type InputMetric, type ModelAsset, type ModelInputs} from './types';
 
 export type InputAsset = ModelAsset &

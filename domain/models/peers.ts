@@ -1,3 +1,4 @@
+import {listAncestors} from 'domain/assets/tree';
 import {isGeneratorType, type Asset} from 'domain/assets/types';
 import {calculateMedian} from 'domain/statistics';
 
@@ -15,14 +16,6 @@ export interface PeerPower {
 
 export function hasOutput({powerKw, capacityKw}: PeerPower): boolean {
   return powerKw > capacityKw * NO_OUTPUT_CAPACITY_FACTOR;
-}
-
-export function listAncestors<SiteAsset extends TreeAsset>(
-  asset: TreeAsset,
-  siteAssets: readonly SiteAsset[],
-): SiteAsset[] {
-  const parent = asset.parentId === null ? undefined : siteAssets.find(({id}) => id === asset.parentId);
-  return parent ? [parent, ...listAncestors(parent, siteAssets)] : [];
 }
 
 /**

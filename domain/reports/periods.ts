@@ -2,10 +2,9 @@ import type {DateRange} from 'domain/energy/periods';
 import {formatIsoDate} from 'domain/format/dates';
 import {
   addDays,
-  DAY_MS,
+  countDaysBetween,
   getLocalDayStart,
   getUtcDate,
-  getUtcDayStart,
   type EpochMs,
   type IsoDate,
   type TimeRange,
@@ -42,7 +41,7 @@ export function getMonthsFrom(firstDate: IsoDate, monthCount: number): DateRange
 }
 
 export function countDays({firstDate, lastDate}: DateRange): number {
-  return (getUtcDayStart(lastDate) - getUtcDayStart(firstDate)) / DAY_MS + 1;
+  return countDaysBetween(firstDate, lastDate) + 1;
 }
 
 /** Returns null unless `dates` are whole calendar months. */

@@ -1,3 +1,4 @@
+import {MIN_NOTABLE_LOSS_RATIO} from 'domain/energy/losses';
 import {formatDuration} from 'domain/format/dates';
 import {formatCount} from 'domain/format/numbers';
 import {formatEnergy} from 'domain/format/units';
@@ -16,8 +17,6 @@ import {formatPeriod} from './periods';
 import {calculateMedianTimes} from './responseTimes';
 import {calculateEnergyChange, type SummaryFigures} from './siteFigures';
 
-/** A loss below this share of the energy is within the error of the models. */
-const MIN_NOTABLE_LOSS_RATIO = 0.02;
 const MIN_NOTABLE_CHANGE_RATIO = 0.005;
 
 const CAUSE_PHRASES: Record<LossCause, string> = {

@@ -1,5 +1,6 @@
 import {getOfflineAlertTime, getOfflineTime} from 'domain/assets/offline';
 import {findWorst, getGroupStatus, isMonitored} from 'domain/assets/status';
+import {isDerivedParent} from 'domain/assets/tree';
 import type {Asset, AssetType} from 'domain/assets/types';
 import {calculateSiteEnergyToday, calculateSitePower, getPowerSample} from 'domain/energy/liveFlows';
 import {MINUTE_MS, type EpochMs} from 'domain/time';
@@ -60,9 +61,8 @@ export function buildSiteSummary(
   now: EpochMs,
 ): SiteSummary {
   const monitoredAssets = assets.filter(isMonitored);
-  const parentIds = new Set(monitoredAssets.map(({parentId}) => parentId));
   // A parent without a data source repeats its children's status, so the child is the one to name and count.
-  const primaryAssets = monitoredAssets.filter(({id, sourceId}) => sourceId !== '' || !parentIds.has(id));
+  const primaryAssets = monitoredAssets.filter(asset => !isDerivedParent(asset, monitoredAssets));
   const worstAsset = findWorst([...primaryAssets, ...monitoredAssets]);
   const seenTimes = assets.flatMap(({lastSeenAt}) => lastSeenAt ?? []);
   const changeTimes = assets.flatMap(asset => listChangeTimes(asset, site, now));

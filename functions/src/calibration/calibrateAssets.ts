@@ -1,8 +1,8 @@
 import type {Alert} from 'domain/alerts/alert';
+import {listAncestors} from 'domain/assets/tree';
 import type {Asset} from 'domain/assets/types';
 import {CALIBRATION_WINDOW_MS, fitCalibration} from 'domain/models/calibration';
 import {createPowerModel} from 'domain/models/expectedSeries';
-import {listAncestors} from 'domain/models/peers';
 import {hasModelChanged} from 'domain/models/settings';
 import type {Calibration} from 'domain/models/types';
 import type {TimeRange} from 'domain/time';

@@ -1,4 +1,5 @@
 import type {DateRange} from 'domain/energy/periods';
+import {COUNTER_METRICS} from 'domain/readings/metrics';
 import type {Site} from 'domain/sites/types';
 import type {ServerContext} from 'functions/src/context';
 import {getAssetOwner} from 'functions/src/readings/readDays';
@@ -6,7 +7,7 @@ import {readDayTotals} from 'functions/src/readings/readTotals';
 import {refreshSiteRollups} from 'functions/src/rollups/runRollups';
 
 import {CsvWriter} from './csvWriter';
-import {COUNTER_METRICS, findDirection, type ExportSource} from './exportSources';
+import {findDirection, type ExportSource} from './exportSources';
 
 /** Writes a row for each asset and day, after those of the site itself if `includesSite`. */
 export async function writeDailyTotals(

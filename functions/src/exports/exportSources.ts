@@ -1,14 +1,12 @@
 import type {Asset} from 'domain/assets/types';
 import {listCounterMetrics, type FlowSource} from 'domain/energy/assetFlows';
-import {INTERVAL_METRIC_BY_COUNTER, type CounterMetric} from 'domain/readings/metrics';
+import type {CounterMetric} from 'domain/readings/metrics';
 
 export interface ExportSource extends FlowSource {
   asset: Asset;
   /** The asset's name, and its data source ID where two assets share a name. */
   label: string;
 }
-
-export const COUNTER_METRICS = Object.keys(INTERVAL_METRIC_BY_COUNTER) as CounterMetric[];
 
 /** Returns which direction of the asset's energy goes into the column of `metric`, if one does. */
 export function findDirection(source: FlowSource, metric: CounterMetric): 'forward' | 'reverse' | undefined {

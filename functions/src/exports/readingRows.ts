@@ -5,7 +5,7 @@ import {unpackAssetFlows} from 'domain/energy/assetFlows';
 import {listContextDates} from 'domain/energy/energyToday';
 import {toIntervalSeries} from 'domain/energy/intervalSamples';
 import {restrictSteps} from 'domain/energy/steps';
-import {isCounterMetric, METRICS, type Metric, type Series} from 'domain/readings/metrics';
+import {COUNTER_METRICS, isCounterMetric, METRICS, type Metric, type Series} from 'domain/readings/metrics';
 import {unpackMetric} from 'domain/readings/readingDay';
 import {sliceSeries} from 'domain/readings/series';
 import {
@@ -30,7 +30,7 @@ import {
 } from 'functions/src/readings/readDays';
 
 import {CsvWriter, type CsvCell} from './csvWriter';
-import {COUNTER_METRICS, findDirection, type ExportSource} from './exportSources';
+import {findDirection, type ExportSource} from './exportSources';
 
 const DAYS_PER_CHUNK = 62;
 

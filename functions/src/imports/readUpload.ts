@@ -1,3 +1,4 @@
+import {isDerivedParent} from 'domain/assets/tree';
 import type {Asset} from 'domain/assets/types';
 import {CommandError} from 'domain/commands/commandError';
 import {getFlowKind, indexAssets} from 'domain/energy/flowTree';
@@ -29,7 +30,7 @@ export async function readUpload(
     throw new CommandError('not-found', 'This asset has been deleted.');
   }
   const {site, assets} = stored;
-  if (asset.sourceId === '' && assets.some(({parentId}) => parentId === asset.id)) {
+  if (isDerivedParent(asset, assets)) {
     throw new CommandError(
       'failed-precondition',
       `${asset.name} adds up its components. Import the file into one of them, or give it a data source ID.`,

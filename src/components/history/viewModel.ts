@@ -1,3 +1,4 @@
+import {isDerivedParent} from 'domain/assets/tree';
 import type {Asset} from 'domain/assets/types';
 import type {FlowKind} from 'domain/energy/flowTree';
 import {ASSET_TYPE_LABELS} from 'domain/format/labels';
@@ -32,7 +33,7 @@ export function listAssetOptions(assets: readonly Asset[], siteAssets: readonly 
 
 /** Leaves out the parents that add up their components. */
 export function listAssetsWithOwnReadings(assets: readonly Asset[]): Asset[] {
-  return assets.filter(({id, sourceId}) => sourceId !== '' || !assets.some(({parentId}) => parentId === id));
+  return assets.filter(asset => !isDerivedParent(asset, assets));
 }
 
 /** Returns `assetId` if it is one of `assets`, else the only one of them, else null. */

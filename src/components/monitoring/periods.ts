@@ -1,4 +1,5 @@
 import type {ChartPeriod} from 'domain/charts/powerChart';
+import {FULL_COVERAGE_RATIO} from 'domain/energy/periods';
 import {formatPercent} from 'domain/format/numbers';
 import {formatEnergy} from 'domain/format/units';
 
@@ -15,8 +16,6 @@ export const PERIOD_KEYS = Object.keys(PERIODS) as ChartPeriod[];
 export function describeDailyRate(energyKwh: number | null, dayCount: number): string | null {
   return energyKwh === null || dayCount < 2 ? null : `${formatEnergy(energyKwh / dayCount)} a day`;
 }
-
-const FULL_COVERAGE_RATIO = 0.98;
 
 /** Returns null when the totals rest on readings for the whole period, or on none. */
 export function describeCoverage(coverageRatio: number | null): string | null {

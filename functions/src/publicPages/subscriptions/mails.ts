@@ -1,3 +1,4 @@
+import {FULL_COVERAGE_RATIO} from 'domain/energy/periods';
 import {formatIsoDate} from 'domain/format/dates';
 import {formatPercent} from 'domain/format/numbers';
 import {getPagesUrl} from 'domain/publicPages/links';
@@ -6,11 +7,7 @@ import {renderMail, type MailContent} from 'functions/src/mail/layout';
 import type {MailMessage} from 'functions/src/mail/mailer';
 import type {Subscriber} from 'functions/src/publicPages/collections';
 import {listPeriodFigures, summariseDates} from 'functions/src/publicPages/view/figures';
-import {
-  describeCoverage,
-  formatFigure,
-  FULL_COVERAGE_RATIO,
-} from 'functions/src/publicPages/view/formatFigure';
+import {describeCoverage, formatFigure} from 'functions/src/publicPages/view/formatFigure';
 import type {Figure, ViewInput} from 'functions/src/publicPages/view/types';
 
 import {getPastWeek} from './updateSchedule';

@@ -1,10 +1,8 @@
+import {FULL_COVERAGE_RATIO} from 'domain/energy/periods';
 import {formatNumber, formatPercent, formatQuantity, type Quantity} from 'domain/format/numbers';
 import {toEnergyQuantity, toMassQuantity, toPowerQuantity} from 'domain/format/units';
 
 import type {Figure, Unit} from './types';
-
-/** From this share of a period, missing readings are not worth a remark. */
-export const FULL_COVERAGE_RATIO = 0.98;
 
 const QUANTITY_CONVERTERS: Record<Unit, (value: number | null) => Quantity> = {
   kW: toPowerQuantity,

@@ -1,9 +1,10 @@
 import type {Alert} from 'domain/alerts/alert';
 import {calculateDeviationPct} from 'domain/alerts/evaluateRule';
+import {listAncestors} from 'domain/assets/tree';
 import type {Asset, AssetType} from 'domain/assets/types';
 import {indexAssets} from 'domain/energy/flowTree';
 import {formatCount} from 'domain/format/numbers';
-import {findPeers, listAncestors} from 'domain/models/peers';
+import {findPeers} from 'domain/models/peers';
 import type {Site} from 'domain/sites/types';
 import {getLocalDate, type EpochMs} from 'domain/time';
 import {getAssetState} from 'src/components/monitoring/assetState';

@@ -4,9 +4,8 @@ import {groupBy} from 'domain/groupBy';
 import {calculateMedian} from 'domain/statistics';
 import {
   addDays,
-  DAY_MS,
+  countDaysBetween,
   getLocalDayStart,
-  getUtcDayStart,
   type IsoDate,
   type TimeRange,
   type UtcOffsets,
@@ -29,10 +28,6 @@ export interface Trend {
   change: number | null;
 }
 
-function countDays(firstDate: IsoDate, lastDate: IsoDate): number {
-  return (getUtcDayStart(lastDate) - getUtcDayStart(firstDate)) / DAY_MS;
-}
-
 function calculateChange(points: readonly ChartPoint[]): number | null {
   const values = points.flatMap(({actual}) => actual ?? []);
   const thirdCount = Math.floor(values.length / 3);
@@ -48,9 +43,9 @@ export function buildTrend<Day extends {date: IsoDate}>(
   utcOffsets: UtcOffsets,
   summariseBucket: (days: Day[]) => number | null,
 ): Trend {
-  const spanDayCount = Math.max(1, countDays(firstDate, lastDate));
+  const spanDayCount = Math.max(1, countDaysBetween(firstDate, lastDate));
   const [{dayCount, label}] = BUCKET_SIZES.filter(({maxDayCount}) => spanDayCount <= maxDayCount);
-  const daysByBucketAge = groupBy(days, ({date}) => Math.floor(countDays(date, lastDate) / dayCount));
+  const daysByBucketAge = groupBy(days, ({date}) => Math.floor(countDaysBetween(date, lastDate) / dayCount));
   const oldestAge = Math.floor(spanDayCount / dayCount);
   const points = Array.from({length: oldestAge + 1}, (_, index): ChartPoint => {
     const age = oldestAge - index;

@@ -1,6 +1,7 @@
 import {calculateCycleCount, calculateSpecificYield} from 'domain/energy/assetRatios';
 import {sumKnown} from 'domain/energy/flowTree';
 import {calculateGenerationValue} from 'domain/energy/generationValue';
+import {MIN_NOTABLE_LOSS_RATIO} from 'domain/energy/losses';
 import {calculateEnergyValue, type EnergyValue, type SiteDayEnergy} from 'domain/energy/money';
 import {formatMeasurement, formatNumber} from 'domain/format/numbers';
 import {formatMoney, toEnergyQuantity, toMassQuantity} from 'domain/format/units';
@@ -9,9 +10,6 @@ import type {Site} from 'domain/sites/types';
 import type {Stat} from 'src/components/common';
 import type {AssetState} from 'src/components/monitoring/assetState';
 import {describeDailyRate} from 'src/components/monitoring/periods';
-
-/** A loss below this share of the generated energy is within the error of the models, and is not amber. */
-const MIN_NOTABLE_LOSS_RATIO = 0.02;
 
 export interface StatsInput {
   state: AssetState;

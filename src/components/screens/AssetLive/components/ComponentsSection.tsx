@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
+import {listAncestors} from 'domain/assets/tree';
 import {MAX_COMPONENT_DEPTH} from 'domain/assets/types';
-import {listAncestors} from 'domain/models/peers';
 import {Card, ListRow, SectionLabel} from 'src/components/common';
 import {AssetList} from 'src/components/monitoring/AssetList';
 import {buildAssetRows} from 'src/components/monitoring/assetRowViewModel';
