@@ -124,6 +124,18 @@ describe('a meter replacement', () => {
     expect(await site.getTotal()).toBeCloseTo(30);
   });
 
+  it('corrects today’s live energy of a logger that goes on sending', async () => {
+    const site = await createMeterSite({});
+    await site.sendFor(30, {meter: {energy_kwh: 100}});
+    site.advanceMin(60);
+    await site.sendFor(30, {meter: {energy_kwh: 110}});
+    await site.replaceMeter(-1 / 24, null, 110);
+    site.advanceMin(5);
+    await site.send({meter: {energy_kwh: 110.5}});
+
+    expect((await site.getAsset('meter')).energyToday.forwardKwh).toBeCloseTo(0.5);
+  });
+
   it('removes the jump that a logger has already sent', async () => {
     const site = await createMeterSite({});
     const toReading = ([ageDays, value]) => ({

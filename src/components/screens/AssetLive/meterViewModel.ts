@@ -58,7 +58,12 @@ export function buildMeterRows(
       isNewMeter,
       registers,
       lines: registers.map(({label, quantity, rise}) =>
-        [`${label} ${quantity.value}`, rise].filter(Boolean).join(' · '),
+        [
+          'energy_kwh' in valuesKwh && registers.length === 1 ? quantity.value : `${label} ${quantity.value}`,
+          rise,
+        ]
+          .filter(Boolean)
+          .join(' · '),
       ),
     };
   });

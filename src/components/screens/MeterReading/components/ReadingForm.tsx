@@ -10,7 +10,6 @@ import {
   FormFooter,
   Notice,
   NumberField,
-  Row,
   Screen,
   SectionLabel,
   showToast,
@@ -113,17 +112,14 @@ export function ReadingForm({site, siteAssets, asset, title, isReplacement}: Rea
         renderRegisters('values', '', true)
       )}
       <SectionLabel>{isReplacement ? 'When it was replaced' : 'When it was read'}</SectionLabel>
-      <Row align="flex-start">
-        <DateTimeField
-          control={control}
-          name="date"
-          label="Date"
-          mode="date"
-          maximumDate={initialValues.date}
-          isFlexible
-        />
-        <DateTimeField control={control} name="time" label="Time" mode="time" isFlexible />
-      </Row>
+      <DateTimeField
+        control={control}
+        name="date"
+        label="Date"
+        mode="date"
+        maximumDate={initialValues.date}
+      />
+      <DateTimeField control={control} name="time" label="Time" mode="time" />
       {siteTimeNote !== null && (
         <Text variant="caption" color="tertiary">
           {siteTimeNote}
