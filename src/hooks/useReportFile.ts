@@ -21,12 +21,12 @@ export function useReportFile(
   const isOnline = useIsOnline();
   const name = getReportFileName(report);
   const uri = files.getUri('cache', `reports/${report.id}/${report.readyAt}/${name}`);
-  const query = useQuery({
+  const query = useQuery<ReportFile>({
     queryKey: ['reportFile', uri, isOnline],
     networkMode: 'always',
     // The system may empty the cache directory, so the file is looked for at every opening.
     gcTime: 0,
-    placeholderData: (previous?: ReportFile) => (previous?.uri === uri ? previous : undefined),
+    placeholderData: previous => (previous?.uri === uri ? previous : undefined),
     async queryFn(): Promise<ReportFile> {
       if (!(await files.exists(uri))) {
         if (!isOnline) {
