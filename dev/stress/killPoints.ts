@@ -10,7 +10,7 @@ export interface KillScenario {
   /** What a client and the triggers do. After a kill, it runs again on another instance. */
   runWork(instance: FunctionInstance): Promise<void>;
   /** Compares the outcome with the tally, after the recovery. */
-  verifyOutcome(): Promise<void>;
+  verifyOutcome(instance: FunctionInstance): Promise<void>;
 }
 
 /**
@@ -41,7 +41,7 @@ export async function runKillPoints(
       await runWork(instance);
     }
     await runRecovery(harness, instance);
-    await verifyOutcome();
+    await verifyOutcome(instance);
     return effectCount;
   }
 

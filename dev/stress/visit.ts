@@ -48,16 +48,12 @@ export async function createVisit(
   return visit;
 }
 
-/** Stores the record of a photo in a new visit, and returns the content that is still to be uploaded. */
-export async function createPhoto(
-  harness: StressHarness,
-  site: StressSite,
-  sizeBytes: number,
-): Promise<Photo> {
-  const {id: visitId, checkInAt} = await createVisit(harness, site);
+/** Stores the record of a photo, and returns the content that is still to be uploaded. */
+export async function createPhoto(harness: StressHarness, visit: Visit, sizeBytes: number): Promise<Photo> {
+  const {id: visitId, orgId, checkInAt} = visit;
   const entry = {id: randomUUID(), visitId, assetId: null, assetName: null, text: '', createdAt: checkInAt};
-  const media = buildMedia(site.orgId, entry, 0, {kind: 'photo', sizeBytes, durationSec: null});
-  const ref = getMediaCollection(harness.context.firestore, site.orgId, visitId).doc(media.id);
+  const media = buildMedia(orgId, entry, 0, {kind: 'photo', sizeBytes, durationSec: null});
+  const ref = getMediaCollection(harness.context.firestore, orgId, visitId).doc(media.id);
   await ref.set(media);
   const bytes = Buffer.concat([JPEG_SIGNATURE, harness.random.getBytes(sizeBytes)], sizeBytes);
   return {ref, key: media.storageKey, bytes};

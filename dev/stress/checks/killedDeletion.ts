@@ -56,7 +56,10 @@ export function runCheck(harness: StressHarness): Promise<string> {
         await sendAcceptedRequest(instance, request);
         await deliverJobEvents(harness, instance);
       },
-      async verifyOutcome() {
+      async verifyOutcome(instance) {
+        // The schedule of the nightly calibration removes itself when it is next due.
+        harness.clock.advance(DAY_MS);
+        await instance.runDueTasks();
         const orphans = (await readAllDocuments(context.firestore)).filter(snapshot => {
           const content = snapshot.ref.path + JSON.stringify(snapshot.data());
           return !isKept(snapshot) && [site.siteId, ...site.assetIds].some(id => content.includes(id));

@@ -5,15 +5,16 @@ import {runKillPoints} from '../killPoints';
 import {buildUploadRequest, sendAcceptedRequest} from '../requests';
 import {createSite} from '../site';
 import {expectFiles} from '../storedData';
-import {createPhoto} from '../visit';
+import {createPhoto, createVisit} from '../visit';
 
 /** One photo is uploaded and removed, and another is uploaded and stays. */
 export function runCheck(harness: StressHarness): Promise<string> {
   const {context, random, comparisons} = harness;
   return runKillPoints(harness, async firstInstance => {
     const site = await createSite(harness, 0);
-    const photo = await createPhoto(harness, site, CHUNK_BYTES + random.getInteger(1, CHUNK_BYTES));
-    const removedPhoto = await createPhoto(harness, site, CHUNK_BYTES + 1);
+    const visit = await createVisit(harness, site);
+    const photo = await createPhoto(harness, visit, CHUNK_BYTES + random.getInteger(1, CHUNK_BYTES));
+    const removedPhoto = await createPhoto(harness, visit, CHUNK_BYTES + 1);
     const firstUpload = buildUploadRequest(site, removedPhoto.key, removedPhoto.bytes);
     await sendAcceptedRequest(firstInstance, firstUpload);
     return {

@@ -1,11 +1,11 @@
-import type {JobDefinition} from 'functions/src/jobs/job';
+import {DURABLE_ATTEMPT_COUNT, type JobDefinition} from 'functions/src/jobs/job';
 
 import {ignoreMissingUser} from './users';
 
 /** Deletes the account and what is personal to it. Visits and their logbooks are the organisation's, and stay. */
 export const deleteUserDataJob: JobDefinition<{userId: string}> = {
   type: 'deleteUserData',
-  maxAttemptCount: 20,
+  maxAttemptCount: DURABLE_ATTEMPT_COUNT,
   async run({auth, firestore}, {userId}) {
     await auth.deleteUser(userId).catch(ignoreMissingUser);
     await firestore.recursiveDelete(firestore.collection('users').doc(userId));

@@ -1,8 +1,5 @@
 import type {Query} from 'firebase-admin/firestore';
 
-/** With the jobs' backoff, this outlasts an outage of two days. */
-export const MAX_PURGE_ATTEMPT_COUNT = 50;
-
 const DELETE_PAGE_SIZE = 400;
 
 /** Deletes every document that `query` matches, a page at a time. Subcollections are not deleted. */

@@ -5,10 +5,8 @@ import {unmapAssetChannels} from 'functions/src/channels/commands';
 import {getAssetCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import {purgeAssetImports} from 'functions/src/imports/collections';
-import {enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
+import {DURABLE_ATTEMPT_COUNT, enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
 import {purgeNotebook} from 'functions/src/notebooks/purgeNotebook';
-
-import {MAX_PURGE_ATTEMPT_COUNT} from './deleteMatches';
 
 const ASSETS_PER_JOB = 20;
 
@@ -34,7 +32,7 @@ const PURGE_STEPS: ((context: ServerContext, asset: DeletedAsset) => Promise<unk
 
 export const purgeAssetsJob: JobDefinition<DeletedAssets> = {
   type: 'purgeAssets',
-  maxAttemptCount: MAX_PURGE_ATTEMPT_COUNT,
+  maxAttemptCount: DURABLE_ATTEMPT_COUNT,
   async run(context, {orgId, siteId, assetIds}) {
     for (const assetId of assetIds) {
       for (const runStep of PURGE_STEPS) {

@@ -34,6 +34,9 @@ interface JobWriter {
 /** Longer than the timeout of the functions that run jobs, so that two attempts never overlap. */
 export const JOB_LEASE_MS = 10 * MINUTE_MS;
 
+/** For work that must be done although nobody waits for it. With the backoff, it outlasts an outage of two days. */
+export const DURABLE_ATTEMPT_COUNT = 55;
+
 export function getJobCollection(firestore: Firestore): CollectionReference<Job> {
   return firestore.collection('jobs') as CollectionReference<Job>;
 }

@@ -1,4 +1,4 @@
-import type {DocumentReference} from 'firebase-admin/firestore';
+import {GrpcStatus, type DocumentReference} from 'firebase-admin/firestore';
 
 import type {Media} from 'domain/logbook/types';
 import {FIELD_ROLES, ROLES} from 'domain/members/types';
@@ -24,11 +24,17 @@ async function getOwnMediaRef({
   return getMediaCollection(context.firestore, orgId, visitId).doc(mediaId);
 }
 
+/** An upload that overlapped the removal may have stored the file after it. */
+async function refuseRemovedMedia({context, key}: MediaRequest): Promise<never> {
+  await context.mediaStore.remove(key);
+  throw new HttpError(404, 'This file is no longer part of a logbook entry.');
+}
+
 async function putMedia(request: MediaRequest, bytes: Buffer): Promise<void> {
   const mediaRef = await getOwnMediaRef(request);
   const media = (await mediaRef.get()).data();
   if (media === undefined) {
-    throw new HttpError(404, 'This file is no longer part of a logbook entry.');
+    return refuseRemovedMedia(request);
   }
   // A repeat changes nothing, so that a stored photo cannot be swapped for another.
   if (media.uploaded) {
@@ -42,7 +48,11 @@ async function putMedia(request: MediaRequest, bytes: Buffer): Promise<void> {
     throw new HttpError(400, 'The file didn’t arrive whole. Try again.');
   }
   await request.context.mediaStore.put(request.key, {contentType, bytes});
-  await mediaRef.update({uploaded: true});
+  await mediaRef
+    .update({uploaded: true})
+    .catch(error =>
+      error.code === GrpcStatus.NOT_FOUND ? refuseRemovedMedia(request) : Promise.reject(error),
+    );
 }
 
 /** The record goes last, so that an interrupted removal leaves no file that nothing refers to. */

@@ -1,6 +1,6 @@
 import {createHash} from 'node:crypto';
 
-import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
+import type {CollectionReference, DocumentReference, Firestore} from 'firebase-admin/firestore';
 
 import {hashText} from 'functions/src/hashText';
 
@@ -18,7 +18,7 @@ interface Manifest extends MediaInfo {
 
 /**
  * Writes the manifest last, so that a file exists only when it is whole. Chunks are named by the hash of
- * the content, so that the retry of an interrupted upload overwrites what the first attempt left.
+ * the content, and the manifest's commit deletes all others: those of a replaced file or an interrupted `put`.
  */
 export class FirestoreMediaStore implements MediaStore {
   constructor(
@@ -29,18 +29,20 @@ export class FirestoreMediaStore implements MediaStore {
   async put(key: string, {contentType, bytes}: MediaFile): Promise<void> {
     const contentHash = createHash('sha256').update(bytes).digest('hex');
     const manifest: Manifest = {key, contentType, sizeBytes: bytes.length, contentHash};
+    const chunkRefs = this.listChunkRefs(manifest);
     await Promise.all(
-      this.listChunkRefs(manifest).map((ref, index) =>
+      chunkRefs.map((ref, index) =>
         ref.set({bytes: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES)}),
       ),
     );
-    const manifestRef = this.getManifestRef(key);
     await this.firestore.runTransaction(async transaction => {
-      const previousManifest = (await transaction.get(manifestRef)).data();
-      if (previousManifest && previousManifest.contentHash !== contentHash) {
-        this.listChunkRefs(previousManifest).forEach(ref => transaction.delete(ref));
+      const storedChunks = await transaction.get(this.getChunkCollection(key).select());
+      const otherChunks = storedChunks.docs.filter(({id}) => !id.startsWith(contentHash));
+      if (storedChunks.size - otherChunks.length < chunkRefs.length) {
+        throw new Error(`File ${key} was replaced or removed during the write`);
       }
-      transaction.set(manifestRef, manifest);
+      otherChunks.forEach(({ref}) => transaction.delete(ref));
+      transaction.set(this.getManifestRef(key), manifest);
     });
   }
 
@@ -79,8 +81,12 @@ export class FirestoreMediaStore implements MediaStore {
     return this.firestore.collection('mediaFiles').doc(hashText(key)) as DocumentReference<Manifest>;
   }
 
+  private getChunkCollection(key: string): CollectionReference {
+    return this.getManifestRef(key).collection('mediaChunks');
+  }
+
   private listChunkRefs({key, contentHash, sizeBytes}: Manifest): DocumentReference[] {
-    const chunks = this.getManifestRef(key).collection('mediaChunks');
+    const chunks = this.getChunkCollection(key);
     return Array.from({length: Math.ceil(sizeBytes / CHUNK_BYTES)}, (_, index) =>
       chunks.doc(`${contentHash}-${index}`),
     );

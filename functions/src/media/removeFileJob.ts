@@ -1,13 +1,12 @@
 import type {EpochMs} from 'domain/time';
 import type {ServerContext} from 'functions/src/context';
-import {MAX_PURGE_ATTEMPT_COUNT} from 'functions/src/deletion/deleteMatches';
-import {enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
+import {DURABLE_ATTEMPT_COUNT, enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
 
 import type {MediaFile} from './mediaStore';
 
 export const removeFileJob: JobDefinition<{key: string}> = {
   type: 'removeFile',
-  maxAttemptCount: MAX_PURGE_ATTEMPT_COUNT,
+  maxAttemptCount: DURABLE_ATTEMPT_COUNT,
   run: ({mediaStore}, {key}) => mediaStore.remove(key),
 };
 

@@ -19,7 +19,7 @@ import {MINUTE_MS, type EpochMs} from 'domain/time';
 import {getAlertCollection} from 'functions/src/alerts/collections';
 import {getMemberCollection, getSiteCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
-import type {JobDefinition} from 'functions/src/jobs/job';
+import {DURABLE_ATTEMPT_COUNT, type JobDefinition} from 'functions/src/jobs/job';
 
 import {buildAlertMail} from './alertMail';
 import {readPreferences} from './collections';
@@ -84,7 +84,7 @@ async function sendMessage(
 /** Tells one member of one alert on one channel. It reads everything afresh, since it may run hours later. */
 export const deliverAlertJob: JobDefinition<DeliveryPayload> = {
   type: 'deliverAlert',
-  maxAttemptCount: 12,
+  maxAttemptCount: DURABLE_ATTEMPT_COUNT,
   async run(context, {orgId, alertId, enqueuedAt, ...delivery}) {
     const {firestore, clock} = context;
     const {userId, channel} = delivery;

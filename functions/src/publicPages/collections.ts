@@ -16,6 +16,8 @@ export interface Subscriber extends SiteAddress {
   createdAt: EpochMs;
   /** The due time of the latest e-mail that was sent. */
   lastMailDueAt: EpochMs | null;
+  /** While a job is sending an e-mail, the time until which no other may. */
+  mailLeaseEnd: EpochMs | null;
   /** A TTL policy deletes an unconfirmed subscriber after this time; null once confirmed. */
   expiresAt: Timestamp | null;
 }

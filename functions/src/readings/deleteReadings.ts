@@ -5,8 +5,7 @@ import type {TimeRange} from 'domain/time';
 import {scheduleCalibration} from 'functions/src/calibration/schedule';
 import {getAssetCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
-import {MAX_PURGE_ATTEMPT_COUNT} from 'functions/src/deletion/deleteMatches';
-import type {JobDefinition} from 'functions/src/jobs/job';
+import {DURABLE_ATTEMPT_COUNT, type JobDefinition} from 'functions/src/jobs/job';
 import {requestSiteRollup} from 'functions/src/rollups/rollupState';
 import {refreshSiteSummary} from 'functions/src/sites/refreshSiteSummary';
 
@@ -47,6 +46,6 @@ export interface ReadingDeletion {
 
 export const deleteReadingsJob: JobDefinition<ReadingDeletion> = {
   type: 'deleteReadings',
-  maxAttemptCount: MAX_PURGE_ATTEMPT_COUNT,
+  maxAttemptCount: DURABLE_ATTEMPT_COUNT,
   run: (context, {asset, range}) => deleteReadingRange(context, asset, range),
 };

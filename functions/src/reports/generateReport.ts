@@ -1,6 +1,6 @@
 import type {Report, ReportStage} from 'domain/reports/types';
 import type {ServerContext} from 'functions/src/context';
-import {enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
+import {DURABLE_ATTEMPT_COUNT, enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
 
 import {getReportFileKey, getReportRef, getReportScheduleCollection, type ReportAddress} from './collections';
 import {composeReport, type ReportContent} from './composeReport';
@@ -107,9 +107,8 @@ export const generateReportJob: JobDefinition<ReportAddress> = {
   handleFailure: failReport,
 };
 
-/** Nobody is waiting, so the attempts outlast an outage of several hours. */
 export const generateMonthlyReportJob: JobDefinition<ReportAddress> = {
   ...generateReportJob,
   type: 'generateMonthlyReport',
-  maxAttemptCount: 15,
+  maxAttemptCount: DURABLE_ATTEMPT_COUNT,
 };

@@ -4,13 +4,10 @@ import type {Report, ReportRecipients} from 'domain/reports/types';
 import {getMemberCollection, getOrganisationRef} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import {hashText} from 'functions/src/hashText';
-import type {JobDefinition} from 'functions/src/jobs/job';
+import {DURABLE_ATTEMPT_COUNT, type JobDefinition} from 'functions/src/jobs/job';
 import {renderMail, type MailContent} from 'functions/src/mail/layout';
 
 import {getReportRef, type ReportAddress} from './collections';
-
-/** With the jobs' backoff, this outlasts an SMTP outage of a day. */
-const MAX_ATTEMPT_COUNT = 30;
 
 function buildContent(report: Report, organisationName: string): MailContent {
   const {subjectName, headline} = report;
@@ -45,7 +42,7 @@ async function listAddresses(
  */
 export const mailReportJob: JobDefinition<ReportAddress & ReportRecipients> = {
   type: 'mailReport',
-  maxAttemptCount: MAX_ATTEMPT_COUNT,
+  maxAttemptCount: DURABLE_ATTEMPT_COUNT,
   async run(context, payload) {
     const {firestore, clock, mailer, mediaStore} = context;
     const reportRef = getReportRef(firestore, payload);

@@ -1,6 +1,5 @@
 import type {ServerContext} from 'functions/src/context';
-import {MAX_PURGE_ATTEMPT_COUNT} from 'functions/src/deletion/deleteMatches';
-import type {JobDefinition} from 'functions/src/jobs/job';
+import {DURABLE_ATTEMPT_COUNT, type JobDefinition} from 'functions/src/jobs/job';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 
 import {
@@ -20,7 +19,7 @@ async function purgeReport({firestore, mediaStore}: ServerContext, address: Repo
 
 export const purgeReportJob: JobDefinition<ReportAddress> = {
   type: 'purgeReport',
-  maxAttemptCount: MAX_PURGE_ATTEMPT_COUNT,
+  maxAttemptCount: DURABLE_ATTEMPT_COUNT,
   run: purgeReport,
 };
 

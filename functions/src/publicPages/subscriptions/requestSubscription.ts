@@ -7,13 +7,13 @@ import {DAY_MS, HOUR_MS} from 'domain/time';
 import {getSiteCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import {hashText} from 'functions/src/hashText';
-import {enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
+import {DURABLE_ATTEMPT_COUNT, enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
 import {getPageRef, getSubscriberCollection} from 'functions/src/publicPages/collections';
 import {consumeRateLimit, getCallerKey, type RateLimit} from 'functions/src/rateLimit';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 
 import {buildConfirmationMail, CONFIRMATION_LIFETIME_HOURS} from './mails';
-import {MAX_MAIL_ATTEMPT_COUNT, sendOnce} from './sendOnce';
+import {sendOnce} from './sendOnce';
 import {isActive} from './subscribers';
 
 const TOKEN_BYTE_COUNT = 24;
@@ -75,6 +75,7 @@ async function createSubscriber(
         token: randomBytes(TOKEN_BYTE_COUNT).toString('hex'),
         createdAt: now,
         lastMailDueAt: null,
+        mailLeaseEnd: null,
         expiresAt: Timestamp.fromMillis(now + CONFIRMATION_LIFETIME_HOURS * HOUR_MS),
       });
     }
@@ -84,7 +85,7 @@ async function createSubscriber(
 /** An address gets one confirmation e-mail for as long as its request is pending, and none once it is confirmed. */
 export const sendConfirmationJob: JobDefinition<SubscriptionRequest> = {
   type: 'sendSubscriptionConfirmation',
-  maxAttemptCount: MAX_MAIL_ATTEMPT_COUNT,
+  maxAttemptCount: DURABLE_ATTEMPT_COUNT,
   async run(context, request) {
     const {firestore, clock, functionsUrl} = context;
     const ref = getSubscriberCollection(firestore, request).doc(hashText(request.email));

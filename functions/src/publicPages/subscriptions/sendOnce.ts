@@ -1,20 +1,20 @@
 import type {DocumentSnapshot} from 'firebase-admin/firestore';
 
-import type {EpochMs} from 'domain/time';
+import {MINUTE_MS, type EpochMs} from 'domain/time';
 import type {ServerContext} from 'functions/src/context';
 import type {MailMessage} from 'functions/src/mail/mailer';
 import type {Subscriber} from 'functions/src/publicPages/collections';
 
-/** With the jobs' backoff, this outlasts an SMTP outage of 19 hours. */
-export const MAX_MAIL_ATTEMPT_COUNT = 25;
+/** Longer than a sending takes, and shorter than a job's lease, so that the retry after a crash finds it expired. */
+const MAIL_LEASE_MS = 5 * MINUTE_MS;
 
 /**
- * Sends the e-mail that is due at `dueAt`, unless the subscriber already got it or a later one. The mark
- * precedes the sending and is taken back if SMTP refuses: a crash in between loses an e-mail, never repeats one.
- * Rejects when the subscriber changed after `snapshot`, so that the job reads it again.
+ * Sends the e-mail that is due at `dueAt`, unless the subscriber already got it or a later one. A lease keeps
+ * two jobs from sending it together; only a crash between SMTP's acceptance and its record repeats it.
+ * Rejects when the lease is held or the subscriber changed after `snapshot`, so that the job tries again.
  */
 export async function sendOnce(
-  {mailer}: ServerContext,
+  {clock, mailer}: ServerContext,
   snapshot: DocumentSnapshot<Subscriber>,
   dueAt: EpochMs,
   buildMessage: (subscriber: Subscriber) => MailMessage,
@@ -23,11 +23,18 @@ export async function sendOnce(
   if (subscriber === undefined || (subscriber.lastMailDueAt ?? -Infinity) >= dueAt) {
     return;
   }
-  await snapshot.ref.update({lastMailDueAt: dueAt}, {lastUpdateTime: snapshot.updateTime});
+  if ((subscriber.mailLeaseEnd ?? -Infinity) > clock.now()) {
+    throw new Error(`Subscriber ${subscriber.id} is leased until mailLeaseEnd ${subscriber.mailLeaseEnd}`);
+  }
+  await snapshot.ref.update(
+    {mailLeaseEnd: clock.now() + MAIL_LEASE_MS},
+    {lastUpdateTime: snapshot.updateTime},
+  );
   try {
     await mailer.send(buildMessage(subscriber));
   } catch (error) {
-    await snapshot.ref.update({lastMailDueAt: subscriber.lastMailDueAt});
+    await snapshot.ref.update({mailLeaseEnd: null});
     throw error;
   }
+  await snapshot.ref.update({lastMailDueAt: dueAt, mailLeaseEnd: null});
 }

@@ -3,7 +3,7 @@ import type {PublicPage} from 'domain/publicPages/types';
 import type {EpochMs} from 'domain/time';
 import {getSiteCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
-import {enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
+import {DURABLE_ATTEMPT_COUNT, enqueueJob, type JobDefinition} from 'functions/src/jobs/job';
 import {PAGE_SIZE, processMatches} from 'functions/src/processMatches';
 import {getPageRef, getSubscriberCollection} from 'functions/src/publicPages/collections';
 import {readSiteData} from 'functions/src/publicPages/readSiteData';
@@ -11,7 +11,7 @@ import {listShownMetrics} from 'functions/src/publicPages/view/figures';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 
 import {buildUpdateContent, buildUpdateMail} from './mails';
-import {MAX_MAIL_ATTEMPT_COUNT, sendOnce} from './sendOnce';
+import {sendOnce} from './sendOnce';
 import {getNextUpdateTime} from './updateSchedule';
 
 /** So many e-mails fit a job's time limit even when each runs into the SMTP timeout. */
@@ -24,7 +24,7 @@ interface WeeklyUpdate extends SiteAddress {
 /** Reads the settings anew, so that a retry sends nothing that has been hidden since. */
 export const sendUpdateJob: JobDefinition<WeeklyUpdate & {subscriberIds: string[]}> = {
   type: 'sendWeeklyUpdate',
-  maxAttemptCount: MAX_MAIL_ATTEMPT_COUNT,
+  maxAttemptCount: DURABLE_ATTEMPT_COUNT,
   async run(context, {dueAt, subscriberIds, ...site}) {
     const {firestore, clock, functionsUrl} = context;
     const page = (await getPageRef(firestore, site).get()).data();
@@ -54,7 +54,7 @@ export const sendUpdateJob: JobDefinition<WeeklyUpdate & {subscriberIds: string[
 
 export const fanOutUpdateJob: JobDefinition<WeeklyUpdate> = {
   type: 'fanOutWeeklyUpdate',
-  maxAttemptCount: MAX_MAIL_ATTEMPT_COUNT,
+  maxAttemptCount: DURABLE_ATTEMPT_COUNT,
   async run(context, update) {
     const {firestore} = context;
     const {docs} = await getSubscriberCollection(firestore, update)
