@@ -1,5 +1,3 @@
-import {setTimeout as sleep} from 'node:timers/promises';
-
 const POLL_INTERVAL_MS = 100;
 
 /**
@@ -21,7 +19,7 @@ export async function waitUntil<Value>(
     } catch (error) {
       lastError = error;
     }
-    await sleep(POLL_INTERVAL_MS);
+    await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
   }
   throw new Error(`Timeout after ${timeoutMs} ms waiting for ${description}`, {cause: lastError});
 }

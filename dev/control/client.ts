@@ -1,9 +1,11 @@
+import type {CheckNumber, StartingState} from 'dev/acceptance/types';
 import type {ClockState} from 'dev/clockState';
 import type {IngestReply} from 'dev/demo/sendReadings';
 import type {MetricValues} from 'dev/demo/types';
 import {getOrigin, type Endpoints} from 'dev/endpoints';
 import type {Metric} from 'domain/readings/metrics';
 
+import type {PushState} from './pushState';
 import type {DataSource, ReceivedMail, SiteLocation} from './types';
 
 /** Calls the control server. It runs in Node, in the browser and on a phone. */
@@ -30,6 +32,14 @@ export class ControlClient {
 
   async clearMails(): Promise<void> {
     await this.sendRequest('DELETE', 'mails');
+  }
+
+  getPushState(): Promise<PushState> {
+    return this.sendRequest('GET', 'push');
+  }
+
+  createStartingState(checkNumber: CheckNumber, phoneTimezone: string): Promise<StartingState> {
+    return this.sendRequest('POST', 'acceptance-checks', {checkNumber, phoneTimezone});
   }
 
   /** Resolves when the intervening readings are stored and the due tasks have run. */

@@ -2,6 +2,8 @@ import {Router} from 'express';
 import type {Firestore} from 'firebase-admin/firestore';
 import {number} from 'yup';
 
+import {createStartingState} from 'dev/acceptance/startingStates';
+import {CHECK_NUMBERS, type CheckNumber} from 'dev/acceptance/types';
 import {sendReadings, setAssetOverride} from 'dev/demo/sendReadings';
 import type {DevServices} from 'dev/functions/devServices';
 import {getDiskMediaStore} from 'dev/functions/diskMediaStore';
@@ -17,6 +19,8 @@ const durationSchema = number()
   .integer()
   .positive()
   .max(31 * DAY_MS);
+
+const checkNumberSchema = number<CheckNumber>().label('checkNumber').required().oneOf(CHECK_NUMBERS);
 
 async function listDataSources(firestore: Firestore, orgId: string): Promise<DataSource[]> {
   const sites = await getSiteCollection(firestore, orgId).select('name').get();
@@ -51,13 +55,19 @@ async function listForUser<Item>(
   ).flat();
 }
 
-/** The control routes behind the panel's clock, readings, sites and media storage. */
+/** The control routes behind the panel's clock, readings, sites, media storage and acceptance checks. */
 export function createSimulationRoutes(services: DevServices, simulation: Simulation): Router {
   const {firestore, clock} = services.context;
   return Router()
     .post('/control/clock/advance', async (request, response) => {
       await simulation.advanceClock(durationSchema.validateSync(request.body.durationMs));
       response.json(null);
+    })
+    .post('/control/acceptance-checks', async (request, response) => {
+      const checkNumber = checkNumberSchema.validateSync(request.body.checkNumber);
+      const state = await createStartingState(services, checkNumber, request.body.phoneTimezone);
+      await simulation.catchUp();
+      response.json(state);
     })
     .get('/control/data-sources/:userId', async (request, response) => {
       response.json(await listForUser(firestore, request.params.userId, listDataSources));

@@ -20,12 +20,14 @@ import type {DemoAsset, DemoSite} from './types';
 
 const HISTORY_MS = 31 * DAY_MS;
 
-async function seedOrganisation(
+/** Makes members of those `logins` that belong to the organisation. */
+export async function seedOrganisation(
   {context}: DemoServices,
   identity: {id: string; name: string},
+  logins = TEST_LOGINS,
 ): Promise<void> {
   const organisation = await createOrganisation(context, identity);
-  for (const login of TEST_LOGINS.filter(({orgId}) => orgId === organisation.id)) {
+  for (const login of logins.filter(({orgId}) => orgId === organisation.id)) {
     const {userId, email, password, displayName} = login;
     await context.auth.createUser({uid: userId, email, password, displayName, emailVerified: true});
     await getMemberCollection(context.firestore, organisation.id)
@@ -36,6 +38,7 @@ async function seedOrganisation(
 
 async function seedAssets(
   services: DemoServices,
+  orgId: string,
   siteId: string,
   parentId: string | null,
   assets: DemoAsset[],
@@ -49,18 +52,18 @@ async function seedAssets(
       siteId,
       parentId,
     };
-    await runManagerCommand(services, DEMO_ORGANISATION.id, 'createAsset', input);
-    await seedAssets(services, siteId, asset.id, asset.components ?? []);
+    await runManagerCommand(services, orgId, 'createAsset', input);
+    await seedAssets(services, orgId, siteId, asset.id, asset.components ?? []);
   }
 }
 
-async function seedSite(services: DemoServices, site: DemoSite): Promise<void> {
-  await runManagerCommand(services, DEMO_ORGANISATION.id, 'createSite', {
+export async function seedSite(services: DemoServices, orgId: string, site: DemoSite): Promise<void> {
+  await runManagerCommand(services, orgId, 'createSite', {
     ...DEFAULT_SITE_SETTINGS,
     ...site,
     siteId: site.id,
   });
-  await seedAssets(services, site.id, null, site.assets);
+  await seedAssets(services, orgId, site.id, null, site.assets);
 }
 
 /** Fills empty emulators with the demo organisation, a month of its readings, and an empty organisation. */
@@ -69,7 +72,7 @@ export async function seedDemo(services: DemoServices): Promise<void> {
   await seedOrganisation(services, EMPTY_ORGANISATION);
   // One at a time: the emulator locks a whole collection for a transaction's query.
   for (const site of DEMO_SITES) {
-    await seedSite(services, site);
+    await seedSite(services, DEMO_ORGANISATION.id, site);
   }
   await seedVisits(services);
   await seedLogbooks(services);

@@ -12,7 +12,7 @@ export interface TestLogin {
   role: Role;
 }
 
-function createLogin(name: string, displayName: string, orgId: string, role: Role): TestLogin {
+export function createLogin(name: string, displayName: string, orgId: string, role: Role): TestLogin {
   return {
     userId: name,
     displayName,

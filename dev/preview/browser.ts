@@ -1,4 +1,4 @@
-import {chromium, type Browser, type JSHandle, type Page} from 'playwright-core';
+import {chromium, type Browser, type JSHandle, type Page, type ViewportSize} from 'playwright-core';
 
 import type {Endpoints} from 'dev/endpoints';
 import {findChromium} from 'dev/runner/prerequisites';
@@ -34,13 +34,12 @@ export function launchBrowser(): Promise<Browser> {
   return chromium.launch({executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic']});
 }
 
-export async function openPhonePage(
+export async function createPage(
   browser: Browser,
-  endpoints: Endpoints,
-  {login, width = 390}: PhonePageOptions = {},
-): Promise<PhonePage> {
+  viewport: ViewportSize,
+): Promise<Pick<PhonePage, 'page' | 'consoleProblems'>> {
   const page = await browser.newPage({
-    viewport: {width, height: 844},
+    viewport,
     colorScheme: 'dark',
     reducedMotion: 'reduce',
     locale: 'en-GB',
@@ -54,7 +53,15 @@ export async function openPhonePage(
       consoleProblems.push(message.text());
     }
   });
+  return {page, consoleProblems};
+}
 
+export async function openPhonePage(
+  browser: Browser,
+  endpoints: Endpoints,
+  {login, width = 390}: PhonePageOptions = {},
+): Promise<PhonePage> {
+  const {page, consoleProblems} = await createPage(browser, {width, height: 844});
   const runOnPhone: PhonePage['runOnPhone'] = async (callback, argument) => {
     const phone = (await page.waitForFunction(() => window.previewPhone)) as JSHandle<PreviewPhone>;
     // Playwright's types unwrap handles in the argument, which they cannot do for a type parameter.

@@ -8,7 +8,7 @@ import {Router} from 'express';
 
 import {FIXED_START_TIME} from 'dev/clockState';
 import {startControlServer} from 'dev/control/server';
-import {readDevEnvironment} from 'dev/environment';
+import {readDevEnvironment, type DevEnvironment} from 'dev/environment';
 import {SharedClock} from 'dev/functions/sharedClock';
 
 import {startEmulators} from './emulators';
@@ -19,13 +19,23 @@ import {waitForSignal} from './waitForSignal';
 
 const FIRST_LEASE_TIMEOUT_MS = 60_000;
 
+/** Imported on demand, because these modules load the whole server. */
+async function createPanelRoutes(environment: DevEnvironment): Promise<Router> {
+  const {connectDevServices} = await import('dev/functions/devServices');
+  const {Simulation} = await import('dev/control/simulation');
+  const {createSimulationRoutes} = await import('dev/control/simulationRoutes');
+  const services = connectDevServices(environment);
+  return createSimulationRoutes(services, new Simulation(services));
+}
+
 runScript(async () => {
   const environment = readDevEnvironment();
   const runtimeDirectory = getRuntimeDirectory(environment.portOffset);
+  const hasFunctions = process.argv.includes('--functions');
   const signalled = waitForSignal();
   new SharedClock(environment.dataDirectory).setState({fixedTime: FIXED_START_TIME});
   const emulators = await startEmulators(environment, {
-    functions: process.argv.includes('--functions') ? DEV_FUNCTIONS : null,
+    functions: hasFunctions ? DEV_FUNCTIONS : null,
     // The optimising compiler costs a short-lived JVM more time than it saves.
     javaOptions: '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
   });
@@ -56,6 +66,9 @@ runScript(async () => {
   });
 
   try {
+    if (hasFunctions) {
+      router.use(await createPanelRoutes(environment));
+    }
     await startControlServer(environment, router);
     await Promise.race([becameIdle, signalled, emulators.exited]);
   } finally {

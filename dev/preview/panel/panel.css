@@ -71,13 +71,19 @@ h1 {
   font: 24px Poppins-SemiBold;
 }
 h2 {
+  margin: 10px 0;
+  color: var(--muted);
+  font: 13px Poppins-Medium;
+}
+h3,
+h4 {
   display: flex;
   align-items: center;
   gap: 10px;
   margin: 0;
   font: 15px Poppins-SemiBold;
 }
-h2 .icon {
+h3 .icon {
   padding: 7px;
   border-radius: 10px;
   background: #34d39922;
@@ -116,6 +122,26 @@ section {
   background: var(--card);
   break-inside: avoid;
 }
+section.wide {
+  column-span: all;
+}
+article {
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
+  padding-top: 14px;
+  border-top: 1px solid #ffffff10;
+}
+article ol {
+  margin: 0;
+  padding-left: 20px;
+}
+article li {
+  padding: 4px 0;
+}
+p.expected {
+  color: var(--accent);
+}
 .row {
   display: flex;
   flex-wrap: wrap;
@@ -144,6 +170,21 @@ button:hover {
 button:disabled {
   opacity: 0.5;
   cursor: progress;
+}
+[role='tablist'] {
+  margin-bottom: 14px;
+  border-bottom: 1px solid var(--border);
+}
+button[role='tab'] {
+  border-width: 0 0 2px;
+  border-color: transparent;
+  border-radius: 0;
+  background: none;
+  color: var(--muted);
+}
+button[aria-selected='true'] {
+  border-color: var(--accent);
+  color: var(--text);
 }
 button[aria-pressed='true'] {
   border-color: var(--accent);

@@ -10,12 +10,12 @@ export interface SectionProps {
   restartApp(): void;
 }
 
-/** Each file in sections/ exports one as `section`, and the panel finds it there. */
+/** Each file in sections/ exports one as `section`, and groups.ts lists it. */
 export interface PanelSection {
   title: string;
   /** The name of a Material icon, such as `wifi_off`. */
   icon: string;
-  /** Sections appear in ascending order. */
-  order: number;
+  /** Spans both columns. */
+  isWide?: boolean;
   Content: ComponentType<SectionProps>;
 }

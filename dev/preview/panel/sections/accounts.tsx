@@ -45,4 +45,8 @@ function AccountControls({phone, control}: SectionProps): ReactElement {
   );
 }
 
-export const section: PanelSection = {title: 'Accounts', icon: 'key', order: 85, Content: AccountControls};
+export const section: PanelSection = {
+  title: 'E-mail and single sign-on',
+  icon: 'key',
+  Content: AccountControls,
+};

@@ -34,4 +34,4 @@ function ClockControls({phone, control}: SectionProps): ReactElement {
   );
 }
 
-export const section: PanelSection = {title: 'Clock', icon: 'schedule', order: 20, Content: ClockControls};
+export const section: PanelSection = {title: 'Clock', icon: 'schedule', Content: ClockControls};

@@ -17,6 +17,5 @@ function FileControls({phone}: SectionProps): ReactElement {
 export const section: PanelSection = {
   title: 'Files to import',
   icon: 'upload_file',
-  order: 85,
   Content: FileControls,
 };

@@ -26,4 +26,4 @@ function LoginControls({phone}: SectionProps): ReactElement {
   );
 }
 
-export const section: PanelSection = {title: 'Login', icon: 'person', order: 10, Content: LoginControls};
+export const section: PanelSection = {title: 'Login', icon: 'person', Content: LoginControls};

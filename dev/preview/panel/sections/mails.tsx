@@ -25,4 +25,4 @@ function MailList({control}: SectionProps): ReactElement {
   );
 }
 
-export const section: PanelSection = {title: 'E-mails', icon: 'mail', order: 90, Content: MailList};
+export const section: PanelSection = {title: 'E-mails', icon: 'mail', Content: MailList};

@@ -24,4 +24,4 @@ function NetworkControls({phone, restartApp}: SectionProps): ReactElement {
   );
 }
 
-export const section: PanelSection = {title: 'Network', icon: 'wifi', order: 30, Content: NetworkControls};
+export const section: PanelSection = {title: 'Network', icon: 'wifi', Content: NetworkControls};

@@ -1,14 +1,11 @@
-import {useCallback, useState, type ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 
-import type {PushBehaviour, PushState} from 'dev/control/pushState';
-
-import {ActionRow, Toggle} from '../controls';
+import {ActionRow} from '../controls';
 import type {PanelSection, SectionProps} from '../section';
 import {usePolledValue} from '../usePolledValue';
 
 const MAX_LISTED_PUSH_COUNT = 30;
-const SLOW_DELAY_MS = 10_000;
 
 function NotificationTray({phone}: SectionProps): ReactElement {
   const {notifications} = phone.device;
@@ -24,44 +21,20 @@ function NotificationTray({phone}: SectionProps): ReactElement {
   );
 }
 
-function PushServiceControls({control}: SectionProps): ReactElement | null {
-  const getPushState = useCallback(() => control.sendRequest<PushState>('GET', 'push'), [control]);
-  const state = usePolledValue<PushState | null>(getPushState, null);
-  const [changes, setChanges] = useState<Partial<PushBehaviour>>({});
-  if (state === null) {
-    return null;
-  }
-  const {delayMs, isRefusing} = {...state.behaviour, ...changes};
-  const changeBehaviour = async (change: Partial<PushBehaviour>): Promise<void> => {
-    await control.sendRequest('PATCH', 'push', change);
-    setChanges(earlierChanges => ({...earlierChanges, ...change}));
-  };
+function PushList({control}: SectionProps): ReactElement {
+  const listPushes = useCallback(async () => (await control.getPushState()).pushes, [control]);
+  const pushes = usePolledValue(listPushes, []).slice(-MAX_LISTED_PUSH_COUNT).reverse();
   return (
-    <>
-      <Toggle
-        label="Push service is slow (10 s)"
-        isOn={delayMs > 0}
-        onChange={isOn => changeBehaviour({delayMs: isOn ? SLOW_DELAY_MS : 0})}
-      />
-      <Toggle
-        label="Push service refuses"
-        isOn={isRefusing}
-        onChange={isOn => changeBehaviour({isRefusing: isOn})}
-      />
-      <div className="list">
-        {state.pushes
-          .slice(-MAX_LISTED_PUSH_COUNT)
-          .reverse()
-          .map(({id, title, body, userId, sentAt}) => (
-            <div key={id}>
-              {title}
-              <small>
-                {new Date(sentAt).toLocaleTimeString('en-GB', {timeStyle: 'short'})} · {userId} · {body}
-              </small>
-            </div>
-          ))}
-      </div>
-    </>
+    <div className="list">
+      {pushes.map(({id, title, body, userId, sentAt}) => (
+        <div key={id}>
+          {title}
+          <small>
+            {new Date(sentAt).toLocaleTimeString('en-GB', {timeStyle: 'short'})} · {userId} · {body}
+          </small>
+        </div>
+      ))}
+    </div>
   );
 }
 
@@ -69,7 +42,7 @@ function NotificationControls(props: SectionProps): ReactElement {
   return (
     <>
       <NotificationTray {...props} />
-      <PushServiceControls {...props} />
+      <PushList {...props} />
     </>
   );
 }
@@ -77,6 +50,5 @@ function NotificationControls(props: SectionProps): ReactElement {
 export const section: PanelSection = {
   title: 'Notifications',
   icon: 'notifications',
-  order: 85,
   Content: NotificationControls,
 };

@@ -47,6 +47,5 @@ function PermissionControls({phone}: SectionProps): ReactElement {
 export const section: PanelSection = {
   title: 'Permissions',
   icon: 'lock',
-  order: 55,
   Content: PermissionControls,
 };

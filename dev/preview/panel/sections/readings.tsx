@@ -77,4 +77,4 @@ function ReadingControls({phone, control}: SectionProps): ReactElement {
   );
 }
 
-export const section: PanelSection = {title: 'Readings', icon: 'bolt', order: 40, Content: ReadingControls};
+export const section: PanelSection = {title: 'Readings', icon: 'bolt', Content: ReadingControls};

@@ -59,6 +59,5 @@ function UploadControls({phone, control}: SectionProps): ReactElement {
 export const section: PanelSection = {
   title: 'Uploads',
   icon: 'cloud_upload',
-  order: 57,
   Content: UploadControls,
 };

@@ -81,6 +81,5 @@ function VisitControls({phone, control}: SectionProps): ReactElement {
 export const section: PanelSection = {
   title: 'Position and QR code',
   icon: 'place',
-  order: 50,
   Content: VisitControls,
 };
