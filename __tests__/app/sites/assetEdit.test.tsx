@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {chooseOption, fillField, pressButton} from '__tests__/support/interactions';
 
-import {openTestSite} from './support';
+import {dropNextReply, openTestSite} from './support';
 
 const ROOF = {id: 'roof', name: 'Main roof', sourceId: 'solar-1'};
 
@@ -32,6 +32,17 @@ it('suggests a data source ID that the site does not use', async () => {
   const {saveAsset} = await openNewAsset([ROOF]);
 
   expect(await saveAsset()).toMatchObject({type: 'solar', capacityKw: 10, sourceId: 'solar-2'});
+});
+
+it('saves an edit that follows a lost reply', async () => {
+  const {saveAsset} = await openNewAsset();
+  dropNextReply('createAsset');
+  await pressButton('Save asset');
+  await screen.findByText(/can’t be reached/);
+
+  await fillField('Capacity', '12');
+
+  expect(await saveAsset()).toMatchObject({capacityKw: 12});
 });
 
 it('saves only the fields of the chosen type', async () => {

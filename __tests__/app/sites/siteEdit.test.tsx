@@ -6,7 +6,7 @@ import {createTestOrganisation} from '__tests__/support/organisations';
 import {renderApp} from '__tests__/support/renderApp';
 import {getMemberCollection, getSiteCollection} from 'functions/src/collections';
 
-import {openTestSite} from './support';
+import {dropNextReply, openTestSite} from './support';
 
 const HELSINKI = {lat: 60.17, lng: 24.94};
 
@@ -40,6 +40,19 @@ describe('a new site', () => {
     await fillField('Longitude', '151.21');
 
     expect(await saveSite()).toMatchObject({lat: -33.87, lng: 151.21, timezone: 'Australia/Sydney'});
+  });
+
+  it('saves an edit that follows a lost reply', async () => {
+    const {saveSite} = await openNewSite({position: HELSINKI});
+    await pressButton(/use my location/);
+    await screen.findByText('Europe/Helsinki');
+    dropNextReply('createSite');
+    await pressButton('Save site');
+    await screen.findByText(/can’t be reached/);
+
+    await fillField('Name', 'North Harbour');
+
+    expect(await saveSite()).toMatchObject({name: 'North Harbour'});
   });
 
   it('takes the current location after the permission prompt', async () => {

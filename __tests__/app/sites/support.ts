@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {resetAppServer} from '__tests__/support/appServer';
+import {registerCleanup} from '__tests__/support/cleanup';
 import {runCommand} from '__tests__/support/commands';
 import {pressButton} from '__tests__/support/interactions';
 import {createTestOrganisation} from '__tests__/support/organisations';
@@ -28,4 +29,21 @@ export async function openTestSite({assets = [], device = {}} = {}) {
     listAssets: async () =>
       (await getAssetCollection(context.firestore, orgId).get()).docs.map(asset => asset.data()),
   };
+}
+
+/** Lets the next call of the command `name` reach the server, and fails it before the app reads the reply. */
+export function dropNextReply(name: string) {
+  const originalFetch = globalThis.fetch;
+  let hasDroppedReply = false;
+  globalThis.fetch = async (url, init) => {
+    const response = await originalFetch(url, init);
+    if (!hasDroppedReply && String(init?.body).includes(`"name":"${name}"`)) {
+      hasDroppedReply = true;
+      throw new TypeError('Network request failed');
+    }
+    return response;
+  };
+  registerCleanup(() => {
+    globalThis.fetch = originalFetch;
+  });
 }

@@ -26,7 +26,7 @@ export const assetCommandHandlers: CommandHandlers<typeof assetCommands> = {
       const asset = buildAsset({id: assetId, orgId, siteId, createdAt: clock.now()}, settings);
       await readSite(context, transaction, siteId);
       if ((await transaction.get(assets.doc(assetId))).exists) {
-        throw new CommandError('already-exists', 'This asset is already saved. Open it to change it.');
+        throw new CommandError('already-exists', 'This asset is already saved.', 'assetId');
       }
       await assertValidParent({assets, transaction}, asset, 1);
       await assertUnusedSourceId({assets, transaction}, asset);

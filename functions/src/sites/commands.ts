@@ -38,7 +38,7 @@ export const siteCommandHandlers: CommandHandlers<typeof siteCommands> = {
     return runOnce(async transaction => {
       const siteRef = getSiteCollection(firestore, orgId).doc(siteId);
       if ((await transaction.get(siteRef)).exists) {
-        throw new CommandError('already-exists', 'This site is already saved. Open it to change it.');
+        throw new CommandError('already-exists', 'This site is already saved.', 'siteId');
       }
       transaction.create(siteRef, site);
       scheduleMonthlyReports(context, transaction, site);

@@ -18,6 +18,7 @@ import {
   useDiscardPrompt,
 } from 'src/components/common';
 import {useCommand} from 'src/hooks/useCommand';
+import {useSaveCommand} from 'src/hooks/useSaveCommand';
 import {useSettingsForm} from 'src/hooks/useSettingsForm';
 import {useSite} from 'src/hooks/useSites';
 import type {RootScreenProps} from 'src/routes/types';
@@ -47,7 +48,12 @@ export function AssetForm({siteId, siteAssets, asset, values}: AssetFormProps): 
   const navigation = useNavigation<RootScreenProps<'AssetEdit'>['navigation']>();
   const site = useSite(siteId).data;
   const [assetId] = useState(() => asset?.id ?? createId());
-  const saveCommand = useCommand(asset ? 'updateAsset' : 'createAsset');
+  const runSaveCommand = useSaveCommand({
+    createName: 'createAsset',
+    updateName: 'updateAsset',
+    idField: 'assetId',
+    isStored: asset !== null,
+  });
   const deleteCommand = useCommand('deleteAsset');
   const {form, submitForm} = useSettingsForm({schema: assetSettingsSchema, values, onSave: saveAsset});
   const {control} = form;
@@ -71,7 +77,7 @@ export function AssetForm({siteId, siteAssets, asset, values}: AssetFormProps): 
     // An unedited value may be older than a notebook edit that this phone has not heard of yet.
     const shouldSend = (name: 'serial' | 'firmware'): boolean =>
       asset === null || form.getFieldState(name).isDirty;
-    await saveCommand.mutateAsync({
+    await runSaveCommand({
       ...settings,
       ...(shouldSend('serial') && {serial}),
       ...(shouldSend('firmware') && {firmware}),

@@ -14,6 +14,7 @@ import {
   useDiscardPrompt,
 } from 'src/components/common';
 import {useCommand} from 'src/hooks/useCommand';
+import {useSaveCommand} from 'src/hooks/useSaveCommand';
 import {useSettingsForm} from 'src/hooks/useSettingsForm';
 import type {RootScreenProps} from 'src/routes/types';
 import {createId} from 'src/utils/ids';
@@ -35,14 +36,19 @@ export function SiteForm({site, values}: SiteFormProps): ReactElement {
   const navigation = useNavigation<RootScreenProps<'SiteEdit'>['navigation']>();
   const [siteId] = useState(() => site?.id ?? createId());
   const [isPreparing, setIsPreparing] = useState(false);
-  const saveCommand = useCommand(site ? 'updateSite' : 'createSite');
+  const runSaveCommand = useSaveCommand({
+    createName: 'createSite',
+    updateName: 'updateSite',
+    idField: 'siteId',
+    isStored: site !== null,
+  });
   const deleteCommand = useCommand('deleteSite');
   const {form, submitForm} = useSettingsForm({schema: siteSettingsSchema, values, onSave: saveSite});
   const {discardPrompt, allowLeaving} = useDiscardPrompt(form.formState.isDirty);
   const suggestion = useTimezoneSuggestion(form, site === null);
 
   async function saveSite(settings: SiteSettings): Promise<void> {
-    await saveCommand.mutateAsync({...settings, siteId});
+    await runSaveCommand({...settings, siteId});
     allowLeaving();
     showToast(site ? 'Site saved' : 'Site added');
     if (site) {
