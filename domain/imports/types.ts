@@ -117,7 +117,8 @@ export interface FileImport {
   storedUntil: EpochMs | null;
   /** From 0 to 1. */
   progress: number;
-  summary: ImportSummary;
+  /** Null until the job has read the file. */
+  summary: ImportSummary | null;
   /** In the user's words. */
   failureReason: string | null;
 }

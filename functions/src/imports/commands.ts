@@ -66,7 +66,7 @@ export const importCommandHandlers: CommandHandlers<typeof importCommands> = {
     return {...description, preview: file.questions.length > 0 ? null : summariseImport(file, target)};
   },
 
-  async startImport(context, {importId, assetId, fileName, settings: chosenSettings}) {
+  async startImport(context, {importId, assetId, fileName, settings}) {
     const {firestore, orgId, member} = context;
     const importRef = getImportCollection(firestore, orgId).doc(importId);
     // A repeat after a lost reply may come when the file has been removed.
@@ -74,12 +74,7 @@ export const importCommandHandlers: CommandHandlers<typeof importCommands> = {
       return null;
     }
     const {bytes, target} = await readOwnUpload(context, importId, assetId);
-    const file = readImportFile(bytes, chosenSettings, target);
-    if (file.questions.length > 0) {
-      throw new CommandError('invalid-argument', file.questions[0].message);
-    }
-    const {summary} = summariseImport(file, target);
-    const {settings} = file;
+
     const fileHash = createHash('sha256').update(bytes).digest('hex');
     return context.runOnce(async transaction => {
       const {siteId, sourceId} = await readAsset(context, transaction, assetId);
@@ -101,7 +96,7 @@ export const importCommandHandlers: CommandHandlers<typeof importCommands> = {
         createdAt: target.now,
         storedUntil: null,
         progress: 0,
-        summary,
+        summary: null,
         failureReason: null,
       });
       enqueueJob(context, transaction, importFileJob, {orgId, importId});

@@ -15,6 +15,7 @@ import {getImportCollection} from './collections';
 import {readImportFile, type ImportedColumn} from './readImportFile';
 import {readUpload} from './readUpload';
 import {removeReplacedSamples} from './replacedSamples';
+import {summariseImport} from './summariseImport';
 
 /** Bounds the day documents of a chunk, so that a sparse file reports progress too. */
 const MAX_CHUNK_MS = 192 * DAY_MS;
@@ -69,12 +70,14 @@ async function storeFile(
 ): Promise<boolean> {
   const deadline = performance.now() + TIME_LIMIT_MS;
   const upload = await readUpload(context, fileImport, fileImport.createdAt);
-  const {columns, questions} = readImportFile(upload.bytes, fileImport.settings, upload.target);
+  const file = readImportFile(upload.bytes, fileImport.settings, upload.target);
+  const {columns, questions, settings} = file;
   if (questions.length > 0) {
     throw new CommandError('failed-precondition', questions[0].message);
   }
   if (fileImport.storedUntil === null) {
-    await removeReplacedSamples(context, fileImport, upload, columns);
+    await importRef.update({settings, summary: summariseImport(file, upload.target).summary});
+    await removeReplacedSamples(context, {...fileImport, settings}, upload, columns);
   }
   const {orgId, siteId, sourceId} = upload.target.asset;
   let start = fileImport.storedUntil ?? 0;

@@ -60,7 +60,11 @@ async function listCorrectedImports(
     .where('assetId', '==', fileImport.assetId)
     .where('fileHash', '==', fileImport.fileHash)
     .get();
-  const imports = [fileImport, ...docs.map(snapshot => snapshot.data())];
+  // An import without a summary could not read the file, and stored nothing.
+  const imports = [
+    fileImport,
+    ...docs.map(snapshot => snapshot.data()).filter(({summary}) => summary !== null),
+  ];
   return imports.filter(
     ({settings}, index) =>
       index > 0 && imports.findIndex(other => isDeepStrictEqual(other.settings, settings)) === index,

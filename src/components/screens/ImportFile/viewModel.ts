@@ -95,7 +95,7 @@ function buildColumnRows(description: FileDescription, choices: ImportSettings, 
     .filter(({name}) => name === chosen.name || !columns.some(column => column.name === name))
     .map(toColumnOption);
   const units = metric === null ? [] : listInputUnits(metric);
-  const kindRow = buildRow('kind', 'Each value is', COUNTER_KIND_OPTIONS, chosen);
+  const kindRow = buildRow('kind', 'Kind', COUNTER_KIND_OPTIONS, chosen);
   // Another column or metric has another unit and kind, so those choices are not kept.
   const unsetColumn = createColumnChoice(chosen.name);
   const unitRow = buildRow(

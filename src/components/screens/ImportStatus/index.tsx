@@ -59,8 +59,11 @@ export function ImportStatusScreen({navigation, route}: RootScreenProps<'ImportS
         missing={{message: 'The asset of this import has been deleted.'}}>
         {fileImport => {
           const {summary, assetId, createdAt} = fileImport;
-          const {firstDate, lastDate} = summary;
           const asset = assets.find(({id}) => id === assetId);
+          if (summary === null) {
+            return <StateCard fileImport={fileImport} asset={asset} />;
+          }
+          const {firstDate, lastDate} = summary;
           const totals = asset ? listEnergyTotals(summary, getFlowKind(asset, indexAssets(assets))) : [];
           return (
             <>

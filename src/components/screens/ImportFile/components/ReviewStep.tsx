@@ -116,7 +116,7 @@ export function ReviewStep({
             {preview && asset.lastSeenAt !== null && (
               <Notice
                 tone="neutral"
-                message={`Where ${asset.name} already has the same readings, the file’s take their place.`}
+                message={`For the times that it covers, the file takes priority over what ${asset.name} already has.`}
               />
             )}
           </>
