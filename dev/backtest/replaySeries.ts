@@ -35,7 +35,7 @@ export function replaySeries(
   }));
   let nextFitAt = -Infinity;
 
-  const refit = (now: EpochMs): void => {
+  const refitCalibration = (now: EpochMs): void => {
     const windowStart = now - CALIBRATION_WINDOW_MS;
     model.calibration = fitCalibration(model, {
       samples: calibrationSamples.filter(({ts}) => ts >= windowStart && ts < now),
@@ -47,7 +47,7 @@ export function replaySeries(
   return times.map(ts => {
     if (ts >= nextFitAt) {
       const today = getLocalDayRange(site.utcOffsets, getLocalDate(site.utcOffsets, ts));
-      refit(today.start);
+      refitCalibration(today.start);
       nextFitAt = today.end;
     }
     const {inputs, isCurtailed} = readInputs(ts);

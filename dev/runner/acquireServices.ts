@@ -42,11 +42,11 @@ function getKeptPath(name: ServiceRequest['name']): string {
 }
 
 async function findKeptServices(name: ServiceRequest['name']): Promise<KeptServices | null> {
-  const kept = readJsonFile<KeptServices>(getKeptPath(name));
-  return kept &&
-    existsSync(kept.environment.dataDirectory) &&
-    (await isControlServerRunning(kept.environment))
-    ? kept
+  const keptServices = readJsonFile<KeptServices>(getKeptPath(name));
+  return keptServices &&
+    existsSync(keptServices.environment.dataDirectory) &&
+    (await isControlServerRunning(keptServices.environment))
+    ? keptServices
     : null;
 }
 
@@ -95,9 +95,9 @@ async function openLease(environment: DevEnvironment, idleTimeoutMs: number): Pr
 }
 
 export async function stopKeptServices(name: ServiceRequest['name']): Promise<void> {
-  const kept = await findKeptServices(name);
-  if (kept) {
-    await (await openLease(kept.environment, 0)).release();
+  const keptServices = await findKeptServices(name);
+  if (keptServices) {
+    await (await openLease(keptServices.environment, 0)).release();
   }
   rmSync(getKeptPath(name), {force: true});
 }
@@ -111,16 +111,16 @@ export async function acquireServices({
   if (!shouldKeep) {
     return openLease(await startHost(hasFunctions), 0);
   }
-  let kept = await findKeptServices(name);
-  if (kept === null || (hasFunctions && !kept.hasFunctions)) {
+  let keptServices = await findKeptServices(name);
+  if (keptServices === null || (hasFunctions && !keptServices.hasFunctions)) {
     await stopKeptServices(name);
-    kept = {environment: await startHost(hasFunctions), hasFunctions};
-    writeJsonFile(getKeptPath(name), kept);
+    keptServices = {environment: await startHost(hasFunctions), hasFunctions};
+    writeJsonFile(getKeptPath(name), keptServices);
   }
-  const lease = await openLease(kept.environment, KEPT_IDLE_TIMEOUT_MS);
+  const lease = await openLease(keptServices.environment, KEPT_IDLE_TIMEOUT_MS);
   if (hasFunctions) {
-    await buildDevFunctions(kept.environment);
-    await waitForFunctions(kept.environment);
+    await buildDevFunctions(keptServices.environment);
+    await waitForFunctions(keptServices.environment);
   }
   return lease;
 }

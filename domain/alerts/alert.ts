@@ -5,16 +5,15 @@ import type {EpochMs} from 'domain/time';
 import type {AlertRuleSettings, Severity} from './types';
 
 /** `degradation` is a lasting fall against the fixed reference; it has no rule and is judged nightly. */
-export const ASSET_ALERT_KINDS = [
-  'threshold',
-  'deviation',
-  'outage',
-  'fault',
-  'offline',
-  'degradation',
-] as const;
 export const VISIT_ALERT_KINDS = ['overdue', 'tracking_lost'] as const;
-export type AlertKind = (typeof ASSET_ALERT_KINDS)[number] | (typeof VISIT_ALERT_KINDS)[number];
+export type AlertKind =
+  | 'threshold'
+  | 'deviation'
+  | 'outage'
+  | 'fault'
+  | 'offline'
+  | 'degradation'
+  | (typeof VISIT_ALERT_KINDS)[number];
 
 export type AlertState = 'open' | 'acknowledged' | 'resolved';
 

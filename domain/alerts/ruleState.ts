@@ -1,7 +1,7 @@
 import {MINUTE_MS, type EpochMs} from 'domain/time';
 
 /** An alert resolves once its condition has stayed clear for this long. */
-export const CLEAR_DURATION_MIN = 15;
+const CLEAR_DURATION_MIN = 15;
 
 export interface RuleState {
   /** Whether the rule has an unresolved alert. */

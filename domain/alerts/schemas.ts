@@ -5,7 +5,7 @@ import {METRICS} from 'domain/readings/metrics';
 
 import {RULE_OPERATORS, SEVERITIES, type AlertRuleSettings} from './types';
 
-export const MAX_RULE_DURATION_MIN = 24 * 60;
+const MAX_RULE_DURATION_MIN = 24 * 60;
 
 const THRESHOLD_MESSAGE = 'Enter a number.';
 const DURATION_MESSAGE = `Enter whole minutes from 0 to ${MAX_RULE_DURATION_MIN}.`;

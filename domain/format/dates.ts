@@ -13,6 +13,8 @@ import {
   type UtcOffsets,
 } from 'domain/time';
 
+import type {Quantity} from './numbers';
+
 dayjs.extend(utc);
 
 /** Writes `time` on the wall clock of `utcOffsets`, with a dayjs `pattern`. */
@@ -71,4 +73,15 @@ export function formatUtcOffset(offsetMin: number): string {
   const hours = Math.floor(Math.abs(offsetMin) / 60);
   const minutes = Math.abs(offsetMin) % 60;
   return `UTC${offsetMin > 0 ? '+' : '−'}${hours}${minutes === 0 ? '' : `:${minutes}`}`;
+}
+
+/** "48 min", "2:15 h" or "3.5 d". A negative duration is "0 min". */
+export function toDurationQuantity(durationMs: number): Quantity {
+  const minuteCount = Math.max(0, Math.floor(durationMs / MINUTE_MS));
+  if (durationMs < HOUR_MS) {
+    return {value: String(minuteCount), unit: 'min'};
+  }
+  return durationMs < 2 * DAY_MS
+    ? {value: `${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')}`, unit: 'h'}
+    : {value: (durationMs / DAY_MS).toFixed(1), unit: 'd'};
 }

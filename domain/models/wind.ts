@@ -12,7 +12,7 @@ const DEFAULT_SPECIFIC_POWER_KW_M2 = 0.35;
 const KNEE_SHARPNESS = 4;
 
 /** The speed that carries the same power at standard air density. IEC 61400-12-1, at constant pressure. */
-function normalizeWindSpeed(windSpeedMS: number, ambientTempC: number): number {
+function normaliseWindSpeed(windSpeedMS: number, ambientTempC: number): number {
   return windSpeedMS * Math.cbrt((STANDARD_TEMP_C + ZERO_CELSIUS_K) / (ambientTempC + ZERO_CELSIUS_K));
 }
 
@@ -38,7 +38,7 @@ export function estimateWindPower(asset: ModelAsset, inputs: ModelInputs): Namep
     return null;
   }
   const directionDeg = inputs.wind_direction_deg;
-  const speedMS = normalizeWindSpeed(inputs.wind_speed_m_s, inputs.ambient_temp_c ?? STANDARD_TEMP_C);
+  const speedMS = normaliseWindSpeed(inputs.wind_speed_m_s, inputs.ambient_temp_c ?? STANDARD_TEMP_C);
   return {
     powerKw: inputs.wind_speed_m_s > CUT_OUT_SPEED_M_S ? 0 : calculateCurvePowerKw(asset, speedMS),
     features: {

@@ -14,7 +14,7 @@ const ENERGY_BY_CAUSE = {
 };
 
 export type LossCause = keyof typeof ENERGY_BY_CAUSE;
-export const LOSS_CAUSES = Object.keys(ENERGY_BY_CAUSE) as LossCause[];
+const LOSS_CAUSES = Object.keys(ENERGY_BY_CAUSE) as LossCause[];
 /** Curtailment is reported beside these, and is not a loss. */
 export const FAULT_CAUSES = LOSS_CAUSES.filter(cause => cause !== 'curtailment');
 

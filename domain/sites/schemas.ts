@@ -4,8 +4,8 @@ import {createRangeSchema, isoDateSchema, nameSchema} from 'domain/fieldSchemas'
 
 import {DEFAULT_GEOFENCE_RADIUS_M, type Coordinates, type SiteSettings, type Tariff} from './types';
 
-export const MIN_GEOFENCE_RADIUS_M = 25;
-export const MAX_GEOFENCE_RADIUS_M = 20_000;
+const MIN_GEOFENCE_RADIUS_M = 25;
+const MAX_GEOFENCE_RADIUS_M = 20_000;
 export const MAX_TARIFF_COUNT = 100;
 
 /** The settings that a new site may leave as they are. */
@@ -30,7 +30,7 @@ export const coordinatesSchema = object({
 export const UNKNOWN_TIMEZONE_MESSAGE = 'Choose a time zone from the list.';
 
 /** Checks the form of the name; only the server knows whether the zone exists. */
-export const timezoneSchema = string()
+const timezoneSchema = string()
   .required('Choose a time zone.')
   .matches(/^[A-Z][\w+/-]{1,63}$/, {message: UNKNOWN_TIMEZONE_MESSAGE, excludeEmptyString: true});
 

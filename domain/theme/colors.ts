@@ -62,7 +62,7 @@ export interface Theme {
 const TINT_OPACITY = 0.13;
 
 /** Appends `opacity`, from 0 to 1, to a `#RRGGBB` colour. */
-export function withOpacity(color: string, opacity: number): string {
+function withOpacity(color: string, opacity: number): string {
   return (
     color +
     Math.round(opacity * 255)

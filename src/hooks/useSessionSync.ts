@@ -29,16 +29,19 @@ export function useSessionSync(): void {
       return;
     }
     let isActive = true;
-    const verify = async (): Promise<void> => {
+    const runVerification = async (): Promise<void> => {
       const result = await verifySession(backend);
       if (isActive) {
         store.setState(result);
       }
     };
-    void verify();
+    void runVerification();
     const intervalMs = isAuthReachable ? VERIFICATION_INTERVAL_MS : VERIFICATION_RETRY_INTERVAL_MS;
-    const stopInterval = clock.scheduleInterval(intervalMs, verify);
-    const appStateSubscription = AppState.addEventListener('change', state => state === 'active' && verify());
+    const stopInterval = clock.scheduleInterval(intervalMs, runVerification);
+    const appStateSubscription = AppState.addEventListener(
+      'change',
+      state => state === 'active' && runVerification(),
+    );
     return () => {
       isActive = false;
       stopInterval();

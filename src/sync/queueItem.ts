@@ -1,7 +1,7 @@
 import {SECOND_MS, type EpochMs} from 'domain/time';
 
 /** The delay before each retry. After the last retry fails, the item waits for the user. */
-export const RETRY_DELAYS_MS = [2 * SECOND_MS, 10 * SECOND_MS, 30 * SECOND_MS];
+const RETRY_DELAYS_MS = [2 * SECOND_MS, 10 * SECOND_MS, 30 * SECOND_MS];
 
 export interface QueueEntry<Operation> {
   /** Unique, and the same on every attempt, so that the server can recognise a repeat. */

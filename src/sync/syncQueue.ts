@@ -9,7 +9,7 @@ import {dependsOn, findNextItem, hasFailed, type QueueEntry, type QueueItem} fro
 import {QueueStorage} from './queueStorage';
 
 /** An attempt fails after this long without a reply or progress. */
-export const ATTEMPT_TIMEOUT_MS = 60 * SECOND_MS;
+const ATTEMPT_TIMEOUT_MS = 60 * SECOND_MS;
 const MAX_SENT_ITEM_COUNT = 500;
 
 /**

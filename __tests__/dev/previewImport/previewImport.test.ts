@@ -2,13 +2,13 @@ import {previewImport} from 'dev/previewImport/previewImport';
 
 const NOW = Date.UTC(2026, 5, 16);
 
-function preview(lines, options = {}) {
+function previewLines(lines, options = {}) {
   const bytes = Buffer.from(lines.join('\n'));
   return previewImport(bytes, {timezone: 'Europe/Helsinki', capacityKw: 5, ...options}, NOW);
 }
 
 function getTotals(lines, options = {}) {
-  return preview(lines, options).dailyEnergyKwh;
+  return previewLines(lines, options).dailyEnergyKwh;
 }
 
 function listHourRows(date, hours, value) {
@@ -63,7 +63,7 @@ describe('layouts', () => {
     ],
     ['a repeated row', ['Date,kWh', '2025-03-13,12.5', '2025-03-14,8', '2025-03-14,8', '2025-03-15,10.25']],
   ])('reads daily rows with %s', (_, lines) => {
-    expect(preview(lines)).toEqual({dailyEnergyKwh: TOTALS, rejectedRowCount: 0});
+    expect(previewLines(lines)).toEqual({dailyEnergyKwh: TOTALS, rejectedRowCount: 0});
   });
 
   it('joins a date column and a time column', () => {
@@ -85,7 +85,7 @@ describe('layouts', () => {
       'sensor.solar,unavailable,2025-03-13T10:30:00.000Z',
       'sensor.solar,302,2025-03-13T11:00:00.000Z',
     ];
-    expect(preview(lines, {column: 'sensor.solar', unit: 'kWh', kind: 'lifetime'})).toEqual({
+    expect(previewLines(lines, {column: 'sensor.solar', unit: 'kWh', kind: 'lifetime'})).toEqual({
       dailyEnergyKwh: {'2025-03-13': 2},
       rejectedRowCount: 0,
     });
@@ -123,14 +123,14 @@ describe('local times', () => {
     ['newest first', rows => rows.reverse()],
   ])('counts both repeated hours of a file sorted %s', (_, sortRows) => {
     const rows = listHourRows('2025-10-26', [0, 1, 2, 3, ...ALL_HOURS.slice(3)], 1);
-    expect(preview(['time,energy_kwh', ...sortRows(rows)])).toEqual({
+    expect(previewLines(['time,energy_kwh', ...sortRows(rows)])).toEqual({
       dailyEnergyKwh: {'2025-10-26': 25},
       rejectedRowCount: 0,
     });
   });
 
   it('rejects a time that the clocks skipped', () => {
-    expect(preview(['time,energy_kwh', ...listHourRows('2025-03-30', ALL_HOURS, 1)])).toEqual({
+    expect(previewLines(['time,energy_kwh', ...listHourRows('2025-03-30', ALL_HOURS, 1)])).toEqual({
       dailyEnergyKwh: {'2025-03-30': 23},
       rejectedRowCount: 1,
     });
@@ -214,7 +214,7 @@ describe('ambiguous and faulty files', () => {
       /Line 3 can’t be read/,
     ],
   ])('names the cause for %s', (_, lines, message) => {
-    expect(() => preview(lines)).toThrow(message);
+    expect(() => previewLines(lines)).toThrow(message);
   });
 
   it.each(['DD/MM/YYYY', 'dd/MM/yyyy HH:mm', '%d/%m/%Y', 'day-first', 'DMY'])(
@@ -240,11 +240,11 @@ describe('ambiguous and faulty files', () => {
       '2025-03-18,9000',
       '2099-01-01,1',
     ];
-    expect(preview(lines, {kind: 'interval'})).toEqual({dailyEnergyKwh: TOTALS, rejectedRowCount: 4});
+    expect(previewLines(lines, {kind: 'interval'})).toEqual({dailyEnergyKwh: TOTALS, rejectedRowCount: 4});
   });
 
   it('rejects the total of a day that is not over', () => {
-    expect(preview(['Date,kWh', '2026-06-14,9', '2026-06-15,7', '2026-06-16,1'])).toEqual({
+    expect(previewLines(['Date,kWh', '2026-06-14,9', '2026-06-15,7', '2026-06-16,1'])).toEqual({
       dailyEnergyKwh: {'2026-06-14': 9, '2026-06-15': 7},
       rejectedRowCount: 1,
     });

@@ -104,9 +104,11 @@ describe('downsample', () => {
     fc.assert(
       fc.property(values, fc.nat(399), (numbers, gapIndex) => {
         const points = numbers.toSpliced(gapIndex, 0, null).map((value, ts) => ({ts, value}));
-        const kept = downsample(points, ({value}) => value).map(({value}) => value);
-        expect(kept.length).toBeLessThanOrEqual(MAX_CHART_POINT_COUNT);
-        expect(kept).toEqual(expect.arrayContaining([Math.min(...numbers), Math.max(...numbers), null]));
+        const sampledValues = downsample(points, ({value}) => value).map(({value}) => value);
+        expect(sampledValues.length).toBeLessThanOrEqual(MAX_CHART_POINT_COUNT);
+        expect(sampledValues).toEqual(
+          expect.arrayContaining([Math.min(...numbers), Math.max(...numbers), null]),
+        );
       }),
       {seed: 20260301, numRuns: 30},
     );

@@ -28,7 +28,7 @@ function calculateFlows(series, {flow = 'generation', replacementTimes = [], ...
   return calculateAssetFlows({asset, flow, utcOffsets: UTC}, series, replacementTimes);
 }
 
-function integrate(steps, range = ALL_TIME) {
+function integrateSteps(steps, range = ALL_TIME) {
   return summariseSteps(steps, [range])[0]?.integral;
 }
 
@@ -53,12 +53,15 @@ describe('a lifetime counter', () => {
     {kind: 'is refreshed only hourly', values: [...Array(12).fill(100), 104.5], expectedKwh: 4.5},
     {kind: 'shows whole kilowatt-hours', values: [7, 7, 8, 8, 9], expectedKwh: 2},
   ])('books $expectedKwh kWh when it $kind', ({values, expectedKwh}) => {
-    expect(integrate(calculateFlows({energy_kwh: createSeries(values)}).forward)).toBeCloseTo(expectedKwh, 9);
+    expect(integrateSteps(calculateFlows({energy_kwh: createSeries(values)}).forward)).toBeCloseTo(
+      expectedKwh,
+      9,
+    );
   });
 
   it('books no energy for a night of zeros, however large the asset', () => {
     const series = createSeries([300, ...Array(150).fill(0), 300.2]);
-    expect(integrate(calculateFlows({energy_kwh: series}, {capacityKw: 500}).forward)).toBeCloseTo(0.2);
+    expect(integrateSteps(calculateFlows({energy_kwh: series}, {capacityKw: 500}).forward)).toBeCloseTo(0.2);
   });
 
   it('spreads its rise over a gap', () => {
@@ -69,7 +72,7 @@ describe('a lifetime counter', () => {
   it('books nothing between an old meter and its replacement', () => {
     const series = createHourlySeries({0: 4900, 240: 5000, 264: 5100, 480: 5150});
     const {forward} = calculateFlows({energy_kwh: series}, {replacementTimes: [MIDNIGHT + 264 * HOUR_MS]});
-    expect(integrate(forward)).toBeCloseTo(150);
+    expect(integrateSteps(forward)).toBeCloseTo(150);
   });
 
   it('books exactly its rise, whatever dropouts and spikes lie between good readings', () => {
@@ -84,7 +87,7 @@ describe('a lifetime counter', () => {
           1000,
           ...readings.flatMap(({riseKwh, glitches}) => [...glitches, (counterKwh += riseKwh)]),
         ];
-        expect(integrate(calculateFlows({energy_kwh: createSeries(values)}).forward)).toBeCloseTo(
+        expect(integrateSteps(calculateFlows({energy_kwh: createSeries(values)}).forward)).toBeCloseTo(
           counterKwh - 1000,
           6,
         );
@@ -105,7 +108,7 @@ describe('a daily counter', () => {
     {kind: 'the device restarts', values: [6, 6.2, 0, 0.3], expectedKwh: 6.5},
     {kind: 'its first reading is at noon', values: [9], expectedKwh: 9},
   ])('books $expectedKwh kWh when $kind', ({values, expectedKwh}) => {
-    expect(integrate(calculateDaily(createSeries(values)))).toBeCloseTo(expectedKwh, 9);
+    expect(integrateSteps(calculateDaily(createSeries(values)))).toBeCloseTo(expectedKwh, 9);
   });
 
   it("does not count yesterday's total while it is the only value so far", () => {
@@ -154,7 +157,7 @@ describe('interval energy', () => {
           times: rows.map(({gapMin}) => (ts += gapMin * MINUTE_MS)),
           values: rows.map(({kwh}) => kwh),
         };
-        expect(integrate(calculateInterval(series))).toBeCloseTo(
+        expect(integrateSteps(calculateInterval(series))).toBeCloseTo(
           series.values.reduce((a, b) => a + b),
           6,
         );
@@ -166,7 +169,9 @@ describe('interval energy', () => {
 
 describe('power', () => {
   it('is not integrated from 0 kW at 18:00 to 1 kW at 08:00', () => {
-    expect(integrate(calculateFlows({power_kw: createHourlySeries({18: 0, 32: 1})}).forward)).toBeUndefined();
+    expect(
+      integrateSteps(calculateFlows({power_kw: createHourlySeries({18: 0, 32: 1})}).forward),
+    ).toBeUndefined();
   });
 
   it.each([
@@ -180,7 +185,7 @@ describe('power', () => {
       const {times} = createSeries([1, 1, 1, 1], {stepMin});
       const series = {times: [...times, times[3] + silenceMin * MINUTE_MS], values: [1, 1, 1, 1, 1]};
       const coveredMin = 3 * stepMin + (isGap ? 0 : silenceMin);
-      expect(integrate(calculateFlows({power_kw: series}).forward)).toBeCloseTo(coveredMin / 60);
+      expect(integrateSteps(calculateFlows({power_kw: series}).forward)).toBeCloseTo(coveredMin / 60);
     },
   );
 
@@ -188,7 +193,7 @@ describe('power', () => {
     const hourly = createSeries(Array(6).fill(2), {start: NOON - 6 * HOUR_MS, stepMin: 60});
     const live = createSeries(Array(61).fill(2), {stepMin: 1});
     const series = {times: [...hourly.times, ...live.times], values: [...hourly.values, ...live.values]};
-    expect(integrate(calculateFlows({power_kw: series}).forward)).toBeCloseTo(14);
+    expect(integrateSteps(calculateFlows({power_kw: series}).forward)).toBeCloseTo(14);
   });
 
   it('keeps the gaps of a patchy stretch, although its intervals are mostly long', () => {
@@ -196,17 +201,17 @@ describe('power', () => {
     let ts = NOON;
     const times = [ts, ...intervalsMin.map(intervalMin => (ts += intervalMin * MINUTE_MS))];
     const {forward} = calculateFlows({power_kw: {times, values: times.map(() => 1)}});
-    expect(integrate(forward)).toBeCloseTo((24 * 15 + 3 * 30) / 60);
+    expect(integrateSteps(forward)).toBeCloseTo((24 * 15 + 3 * 30) / 60);
   });
 
   it('gives 2 and 3 kWh for a meter that imports 2 kWh and then exports 3 kWh', () => {
     const series = createSeries([...Array(12).fill(2), ...Array(13).fill(-3)]);
     const {forward, reverse} = calculateFlows({power_kw: series}, {type: 'meter', flow: 'grid'});
-    expect([integrate(forward), integrate(reverse)]).toEqual([2, 3]);
+    expect([integrateSteps(forward), integrateSteps(reverse)]).toEqual([2, 3]);
   });
 
   it('gives no generation for a standby draw', () => {
-    expect(integrate(calculateFlows({power_kw: createSeries([-0.08, -0.08])}).forward)).toBe(0);
+    expect(integrateSteps(calculateFlows({power_kw: createSeries([-0.08, -0.08])}).forward)).toBe(0);
   });
 
   it('is used only where no counter covers the time', () => {
@@ -214,7 +219,7 @@ describe('power', () => {
       power_kw: createSeries(Array(25).fill(3)),
       energy_kwh: createSeries([10, 12], {stepMin: 60}),
     };
-    expect(integrate(calculateFlows(series).forward)).toBeCloseTo(2 + 3);
+    expect(integrateSteps(calculateFlows(series).forward)).toBeCloseTo(2 + 3);
   });
 
   it('has the same total however the time is split into periods', () => {
@@ -224,7 +229,7 @@ describe('power', () => {
         const {forward} = calculateFlows({power_kw: createSeries(powersKw)});
         const buckets = splitRange({start: MIDNIGHT, end: MIDNIGHT + DAY_MS}, bucketMin * MINUTE_MS);
         const partsKwh = summariseSteps(forward, buckets).map(summary => summary?.integral ?? 0);
-        expect(partsKwh.reduce((a, b) => a + b)).toBeCloseTo(integrate(forward), 9);
+        expect(partsKwh.reduce((a, b) => a + b)).toBeCloseTo(integrateSteps(forward), 9);
       }),
       PROPERTY_OPTIONS,
     );
@@ -243,6 +248,6 @@ describe('import and export counters', () => {
     {type: 'solar', flow: 'generation', expectedKwh: [undefined, undefined]},
   ])('of a $type give $expectedKwh kWh forward and reverse', ({type, flow, expectedKwh}) => {
     const {forward, reverse} = calculateFlows(counters, {type, flow});
-    expect([integrate(forward), integrate(reverse)]).toEqual(expectedKwh);
+    expect([integrateSteps(forward), integrateSteps(reverse)]).toEqual(expectedKwh);
   });
 });

@@ -42,14 +42,16 @@ function createEnergy(forwardKwh, overrides = {}) {
 }
 
 describe('calculateSitePower', () => {
-  const calculate = (assets, site = {}) => calculateSitePower({...SITE, ...site}, assets, NOW);
+  const calculatePower = (assets, site = {}) => calculateSitePower({...SITE, ...site}, assets, NOW);
   const inverters = [
     createAsset('east', {power_kw: 6}, {parentId: 'meter'}),
     createAsset('west', {power_kw: 4}, {parentId: 'meter', type: 'wind'}),
   ];
 
   it('counts a generation meter of 10 kW over inverters of 6 and 4 kW once', () => {
-    expect(calculate([createAsset('meter', {power_kw: 10}, GENERATION_METER), ...inverters])).toMatchObject({
+    expect(
+      calculatePower([createAsset('meter', {power_kw: 10}, GENERATION_METER), ...inverters]),
+    ).toMatchObject({
       generationKw: 10,
       generationKwByType: {solar: 6, wind: 4},
     });
@@ -57,17 +59,17 @@ describe('calculateSitePower', () => {
 
   it('counts the inverters while their meter is offline', () => {
     const meter = createAsset('meter', {power_kw: 99}, {...GENERATION_METER, status: 'offline'});
-    expect(calculate([meter, ...inverters]).generationKw).toBe(10);
+    expect(calculatePower([meter, ...inverters]).generationKw).toBe(10);
   });
 
   it('gives generation 0 and consumption 0.5 kW for a standby draw of 0.08 kW and an import of 0.5 kW', () => {
     const assets = [createAsset('roof', {power_kw: -0.08}), createAsset('grid', {power_kw: 0.5}, GRID)];
-    expect(calculate(assets)).toMatchObject({generationKw: 0, consumptionKw: 0.5, gridKw: 0.5});
+    expect(calculatePower(assets)).toMatchObject({generationKw: 0, consumptionKw: 0.5, gridKw: 0.5});
   });
 
   it('counts a battery below an inverter as storage', () => {
     const battery = createAsset('battery', {power_kw: -2, soc_pct: 40}, {type: 'battery', parentId: 'roof'});
-    expect(calculate([createAsset('roof', {power_kw: 5}), battery], {isOffGrid: true})).toMatchObject({
+    expect(calculatePower([createAsset('roof', {power_kw: 5}), battery], {isOffGrid: true})).toMatchObject({
       generationKw: 5,
       batteryKw: -2,
       batterySocPct: 40,
@@ -82,7 +84,9 @@ describe('calculateSitePower', () => {
       createAsset('grid', {power_kw: 5}, GRID),
       createAsset('pump', {consumption_kw: 2}, {type: 'heat_pump'}),
     ];
-    expect(sources.map((_, index) => calculate(sources.slice(index)).consumptionKw)).toEqual([7, 6, 5, 2]);
+    expect(sources.map((_, index) => calculatePower(sources.slice(index)).consumptionKw)).toEqual([
+      7, 6, 5, 2,
+    ]);
   });
 
   it('leaves consumption unknown while the grid meter is offline', () => {
@@ -90,12 +94,12 @@ describe('calculateSitePower', () => {
       createAsset('roof', {power_kw: 3}),
       createAsset('grid', {power_kw: 1}, {...GRID, status: 'offline'}),
     ];
-    expect(calculate(assets)).toMatchObject({generationKw: 3, gridKw: null, consumptionKw: null});
+    expect(calculatePower(assets)).toMatchObject({generationKw: 3, gridKw: null, consumptionKw: null});
   });
 
   it('drops a power value that has lapsed although the asset reports other metrics', () => {
     const latestSamples = {power_kw: {ts: NOW - 16 * MINUTE_MS, value: 3}, temp_c: {ts: NOW, value: 20}};
-    expect(calculate([createAsset('roof', {}, {latestSamples})]).generationKw).toBeNull();
+    expect(calculatePower([createAsset('roof', {}, {latestSamples})]).generationKw).toBeNull();
   });
 
   it.each([
@@ -103,7 +107,7 @@ describe('calculateSitePower', () => {
     {reason: 'curtailment', expected: expectPower(8, {isCurtailed: true})},
     {reason: 'an expectation below 5% of capacity', expected: expectPower(0.2)},
   ])('has no performance figure for $reason', ({expected}) => {
-    expect(calculate([createAsset('roof', {power_kw: 0.1}, expected)]).performance).toBeNull();
+    expect(calculatePower([createAsset('roof', {power_kw: 0.1}, expected)]).performance).toBeNull();
   });
 
   it("compares a generator without a source with its own model, not its components' peers", () => {
@@ -113,7 +117,7 @@ describe('calculateSitePower', () => {
       createAsset('a', {power_kw: 3}, component),
       createAsset('b', {power_kw: 3}, component),
     ];
-    expect(calculate(assets).performance).toEqual({actualKw: 6, expectedKw: 9});
+    expect(calculatePower(assets).performance).toEqual({actualKw: 6, expectedKw: 9});
   });
 });
 

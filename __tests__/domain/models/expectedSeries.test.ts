@@ -21,14 +21,14 @@ function calculateExpectation(entries, siteSettings = {}) {
   return {...expected, isCurtailed};
 }
 
-const sensor = (values, ts = NOON) => ({type: 'meter', meterRole: 'consumption', values, ts});
+const buildSensor = (values, ts = NOON) => ({type: 'meter', meterRole: 'consumption', values, ts});
 const SUNSHINE = {poa_irradiance_w_m2: 800};
 
 describe('source', () => {
   it.each([
     ['reported', [{values: {expected_power_kw: 8, ...SUNSHINE}}]],
-    ['weather', [{}, sensor(SUNSHINE), {values: {power_kw: 5}}]],
-    ['weather', [{}, sensor({ghi_w_m2: 800})]],
+    ['weather', [{}, buildSensor(SUNSHINE), {values: {power_kw: 5}}]],
+    ['weather', [{}, buildSensor({ghi_w_m2: 800})]],
     ['peers', [{}, {values: {power_kw: 5}}]],
     ['clear_sky', [{}]],
     [undefined, [{type: 'wind'}]],
@@ -37,8 +37,8 @@ describe('source', () => {
   });
 
   it('uses weather up to the gap limit and no longer', () => {
-    expect(calculateExpectation([{}, sensor(SUNSHINE, NOON - 15 * MINUTE_MS)]).source).toBe('weather');
-    expect(calculateExpectation([{}, sensor(SUNSHINE, NOON - 16 * MINUTE_MS)]).source).toBe('clear_sky');
+    expect(calculateExpectation([{}, buildSensor(SUNSHINE, NOON - 15 * MINUTE_MS)]).source).toBe('weather');
+    expect(calculateExpectation([{}, buildSensor(SUNSHINE, NOON - 16 * MINUTE_MS)]).source).toBe('clear_sky');
   });
 
   it.each([0, 1900])('ignores a light sensor that reads %d W/m² at noon', value => {

@@ -21,7 +21,7 @@ const OWNER = {orgId: 'org', siteId: 'site', assetId: 'roof'};
 const PROPERTY_OPTIONS = {seed: 20260610, numRuns: 100};
 const FIRESTORE_DOCUMENT_LIMIT_BYTES = 1_048_576;
 
-function merge(day, samples, {counterKind = 'lifetime', now = NOW} = {}) {
+function mergeDay(day, samples, {counterKind = 'lifetime', now = NOW} = {}) {
   return mergeReadingDay(day, {owner: OWNER, date: DATE, samples, counterKind, now});
 }
 
@@ -49,8 +49,8 @@ function arbitrarySamples(value, maxSecond = 86_399) {
 
 describe('the stored resolution', () => {
   it('is the latest sample of each minute for an instantaneous metric', () => {
-    const {day} = merge(undefined, {power_kw: createSamples({10: 1, 50: 2, 60: 3})});
-    expect(readSamples(merge(day, {power_kw: createSamples({30: 9})}).day, 'power_kw')).toEqual(
+    const {day} = mergeDay(undefined, {power_kw: createSamples({10: 1, 50: 2, 60: 3})});
+    expect(readSamples(mergeDay(day, {power_kw: createSamples({30: 9})}).day, 'power_kw')).toEqual(
       createSamples({50: 2, 60: 3}),
     );
   });
@@ -58,20 +58,20 @@ describe('the stored resolution', () => {
   it('keeps every sample of interval energy', () => {
     const samples = createSamples({10: 0.1, 20: 0.1, 30: 0.2});
     expect(
-      readSamples(merge(undefined, {energy_kwh: samples}, {counterKind: 'interval'}).day, 'energy_kwh'),
+      readSamples(mergeDay(undefined, {energy_kwh: samples}, {counterKind: 'interval'}).day, 'energy_kwh'),
     ).toEqual(samples);
   });
 
   it('keeps every change of a fault code', () => {
-    const {day} = merge(undefined, {
+    const {day} = mergeDay(undefined, {
       fault_code: createSamples({0: 0, 5: 0, 10: 42, 15: 42, 20: 0, 25: 0, 55: 0}),
     });
     expect(readSamples(day, 'fault_code')).toEqual(createSamples({0: 0, 10: 42, 20: 0, 55: 0}));
   });
 
   it('replaces a sample that is sent again with another value', () => {
-    const {day} = merge(undefined, {power_kw: createSamples({0: 4200})});
-    expect(readSamples(merge(day, {power_kw: createSamples({0: 4.2})}).day, 'power_kw')).toEqual(
+    const {day} = mergeDay(undefined, {power_kw: createSamples({0: 4200})});
+    expect(readSamples(mergeDay(day, {power_kw: createSamples({0: 4.2})}).day, 'power_kw')).toEqual(
       createSamples({0: 4.2}),
     );
   });
@@ -81,7 +81,7 @@ describe('packing', () => {
   it('returns every time and value exactly', () => {
     fc.assert(
       fc.property(arbitrarySamples(fc.double({noNaN: true})), samples => {
-        const {day} = merge(undefined, {energy_kwh: samples}, {counterKind: 'interval'});
+        const {day} = mergeDay(undefined, {energy_kwh: samples}, {counterKind: 'interval'});
         expect(readSamples(day, 'energy_kwh')).toEqual([...samples].sort((a, b) => a.ts - b.ts));
       }),
       PROPERTY_OPTIONS,
@@ -107,7 +107,7 @@ describe('packing', () => {
   });
 
   it('refuses a document of another format version', () => {
-    const {day} = merge(undefined, {power_kw: createSamples({0: 1})});
+    const {day} = mergeDay(undefined, {power_kw: createSamples({0: 1})});
     expect(() => unpackMetric([{...day, formatVersion: 2}], 'power_kw')).toThrow('formatVersion 2');
   });
 });
@@ -133,10 +133,10 @@ describe('order, resends and splitting', () => {
     );
     fc.assert(
       fc.property(deliveries, ({samples, delivered, batchSize}) => {
-        const expectedDay = merge(undefined, {[metric]: samples}, {counterKind}).day;
+        const expectedDay = mergeDay(undefined, {[metric]: samples}, {counterKind}).day;
         let day;
         for (let start = 0; start < delivered.length; start += batchSize) {
-          day = merge(day, {[metric]: delivered.slice(start, start + batchSize)}, {counterKind}).day;
+          day = mergeDay(day, {[metric]: delivered.slice(start, start + batchSize)}, {counterKind}).day;
         }
         expect(day.series).toEqual(expectedDay.series);
         expect(calculateEnergyToday(source, [day], NOW)).toEqual(
@@ -152,18 +152,18 @@ describe('the dirty mark', () => {
   const liveSamples = ts => ({power_kw: [{ts, value: 1}]});
 
   it('is delayed for live readings, and not postponed by more of them', () => {
-    const {day} = merge(undefined, liveSamples(NOW));
+    const {day} = mergeDay(undefined, liveSamples(NOW));
     const later = NOW + MINUTE_MS;
-    expect(merge(day, liveSamples(later), {now: later}).day.rollupDueAt).toBe(NOW + LIVE_ROLLUP_DELAY_MS);
+    expect(mergeDay(day, liveSamples(later), {now: later}).day.rollupDueAt).toBe(NOW + LIVE_ROLLUP_DELAY_MS);
   });
 
   it('is due at once for a backfill', () => {
-    expect(merge(undefined, liveSamples(NOW - HOUR_MS)).day.rollupDueAt).toBe(NOW);
+    expect(mergeDay(undefined, liveSamples(NOW - HOUR_MS)).day.rollupDueAt).toBe(NOW);
   });
 
   it('is not set by a resend', () => {
     const day = {...merge(undefined, liveSamples(NOW)).day, rollupDueAt: null};
-    expect(merge(day, liveSamples(NOW))).toMatchObject({isChanged: false, day: {rollupDueAt: null}});
+    expect(mergeDay(day, liveSamples(NOW))).toMatchObject({isChanged: false, day: {rollupDueAt: null}});
   });
 });
 
@@ -176,16 +176,16 @@ describe('the size limit', () => {
 
   it('returns the new samples that do not fit, and keeps the stored ones', () => {
     const stored = createChangingSamples(MAX_SAMPLES_PER_DAY - 1, 1, 100);
-    const {day} = merge(undefined, {energy_kwh: stored}, {counterKind: 'interval'});
+    const {day} = mergeDay(undefined, {energy_kwh: stored}, {counterKind: 'interval'});
     const incoming = createChangingSamples(3, 1);
-    const merged = merge(day, {energy_kwh: incoming}, {counterKind: 'interval'});
+    const merged = mergeDay(day, {energy_kwh: incoming}, {counterKind: 'interval'});
     expect(merged.overflowSamples).toEqual(incoming.slice(1));
     expect(readSamples(merged.day, 'energy_kwh')).toEqual([incoming[0], ...stored]);
   });
 
   it('keeps the fullest possible day within a Firestore document', () => {
     const samples = createChangingSamples(86_400 / 5, 5);
-    const {day} = merge(undefined, Object.fromEntries(METRICS.map(metric => [metric, samples])), {
+    const {day} = mergeDay(undefined, Object.fromEntries(METRICS.map(metric => [metric, samples])), {
       counterKind: 'interval',
     });
     const {series, expected} = mergeExpectedSamples(

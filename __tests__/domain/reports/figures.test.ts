@@ -106,11 +106,14 @@ describe('alerts', () => {
 });
 
 describe('an asset', () => {
-  const calculate = (overrides, days) =>
+  const calculateFigures = (overrides, days) =>
     calculateAssetFigures(listReportAssets([buildTestAsset(overrides)])[0], days, MAY, CLOCK);
 
   it('has a yield, a capacity factor and a performance ratio', () => {
-    const figures = calculate({}, listDays(MAY, {forwardKwh: 48, nominalKwh: 60, nominalActualKwh: 48}));
+    const figures = calculateFigures(
+      {},
+      listDays(MAY, {forwardKwh: 48, nominalKwh: 60, nominalActualKwh: 48}),
+    );
     expect(figures).toMatchObject({
       specificYield: 148.8,
       capacityFactor: expect.closeTo(0.2),
@@ -124,7 +127,7 @@ describe('an asset', () => {
       openingForwardKwh: 5 * index,
       closingForwardKwh: 5 * index + 5,
     }));
-    expect(calculate({type: 'meter', meterRole: 'grid'}, days.slice(2)).registers).toEqual([
+    expect(calculateFigures({type: 'meter', meterRole: 'grid'}, days.slice(2)).registers).toEqual([
       {
         direction: 'forward',
         opening: {date: '2026-05-03', valueKwh: 10},
@@ -139,7 +142,7 @@ describe('an asset', () => {
       {firstDate: '2026-01-01', lastDate: APRIL.lastDate},
       {referenceKwh: 50, referenceActualKwh: 50},
     );
-    const {degradation} = calculate({}, [
+    const {degradation} = calculateFigures({}, [
       ...early,
       ...listDays(MAY, {referenceKwh: 50, referenceActualKwh: 45}),
     ]);

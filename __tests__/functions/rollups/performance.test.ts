@@ -8,7 +8,7 @@ const sendAtNoon = (sourceId, metric, value) => listReadings(sourceId, metric, N
 const readDay = async (site, assetId) => (await readTotalsByDate(site, assetId))[DATE];
 
 /** A calibration that multiplies the peers' estimate by `factor`. */
-function calibrate({context, orgId}, assetId, fittedAt, factor) {
+function storeCalibration({context, orgId}, assetId, fittedAt, factor) {
   const peers = {peerCapacityFactor: {positions: [0], factors: [factor]}};
   const calibration = {fittedAt, weather: null, peers, profileKw: null, longestIdleMin: null};
   return getAssetCollection(context.firestore, orgId).doc(assetId).update({calibration});
@@ -98,9 +98,9 @@ describe('calibration', () => {
   it('replaces nameplate values, but not those of an earlier calibration or the reference', async () => {
     const site = await createMonitoredSite({roof: {}, barn: {}});
     await rollUp(site, sendAtNoon('roof', 'power_kw', 3), sendAtNoon('barn', 'power_kw', 4));
-    await calibrate(site, 'roof', 1, 0.75);
+    await storeCalibration(site, 'roof', 1, 0.75);
     await rollUp(site, sendAtNoon('roof', 'temp_c', 30));
-    await calibrate(site, 'roof', 2, 0.5);
+    await storeCalibration(site, 'roof', 2, 0.5);
     await rollUp(site, sendAtNoon('roof', 'temp_c', 31));
 
     expect(await readDay(site, 'roof')).toMatchObject({

@@ -30,7 +30,7 @@ function listFailures(pairs, minContrast) {
   });
 }
 
-function combine(colors, backgrounds) {
+function listColorPairs(colors, backgrounds) {
   return colors.flatMap(color => backgrounds.map(background => ({color, background})));
 }
 
@@ -39,7 +39,7 @@ describe.each(Object.values(THEMES))('$mode theme', ({colors, text, tones, summa
 
   it('has readable text on every surface', () => {
     const textColors = [text.primary, text.secondary, text.tertiary, ...TONES.map(tone => text[tone])];
-    expect(listFailures(combine(textColors, surfaces), MIN_TEXT_CONTRAST)).toEqual([]);
+    expect(listFailures(listColorPairs(textColors, surfaces), MIN_TEXT_CONTRAST)).toEqual([]);
   });
 
   it('has readable text on the tint of each tone', () => {
@@ -65,7 +65,7 @@ describe.each(Object.values(THEMES))('$mode theme', ({colors, text, tones, summa
   it('has readable text across the summary gradient', () => {
     const backgrounds = summary.gradient.flatMap(color => [[color], [color, summary.overlay]]);
     expect(
-      listFailures(combine([text.onSummary, text.onSummaryMuted], backgrounds), MIN_TEXT_CONTRAST),
+      listFailures(listColorPairs([text.onSummary, text.onSummaryMuted], backgrounds), MIN_TEXT_CONTRAST),
     ).toEqual([]);
   });
 

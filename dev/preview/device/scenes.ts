@@ -1,7 +1,7 @@
 export const SCENE_WIDTH = 1200;
 export const SCENE_HEIGHT = 900;
 
-function repeat(count: number, drawItem: (index: number) => string): string {
+function drawItems(count: number, drawItem: (index: number) => string): string {
   return Array.from({length: count}, (_, index) => drawItem(index)).join('');
 }
 
@@ -25,11 +25,11 @@ const SOLAR_ARRAY = `
   <g fill="#fff" opacity=".85"><ellipse cx="260" cy="140" rx="130" ry="30"/><ellipse cx="320" cy="115" rx="75" ry="32"/>
     <ellipse cx="880" cy="190" rx="150" ry="24"/></g>
   <path d="M0 370Q260 270 560 350T1200 310V460H0z" fill="#6f9a6a"/><path d="M0 400H1200V900H0z" fill="#6c9a3e"/>
-  ${repeat(
+  ${drawItems(
     3,
     row => `<g transform="translate(${130 - row * 45} ${385 + row * row * 45 + row * 45}) scale(${0.6 + row * 0.4})">
       <path d="M-30 168H1700v26H-60z" fill="#3f6325" opacity=".6"/>
-      ${repeat(
+      ${drawItems(
         14,
         column => `<path d="M${column * 120} 140v40" stroke="#9aa3ab" stroke-width="7"/>
           <g transform="translate(${column * 120}) skewX(-18)">
@@ -39,7 +39,7 @@ const SOLAR_ARRAY = `
   )}`;
 
 const INVERTER = `${BRICK_WALL}
-  ${repeat(
+  ${drawItems(
     6,
     index => `<path d="M${430 + index * 68} 660v70q0 70 ${index * 14 - 35} 190" fill="none"
       stroke="${index % 2 ? '#1c1f24' : '#c0322b'}" stroke-width="16"/>
@@ -58,7 +58,7 @@ const INVERTER = `${BRICK_WALL}
 const FUSE_BOX = `
   <rect width="1200" height="900" fill="#8d949b"/><rect x="70" y="60" width="1060" height="780" rx="30" fill="#d9dde0"/>
   <rect x="110" y="100" width="980" height="700" rx="14" fill="#b4bac0"/><path d="M110 410h980v80H110z" fill="#7d858d"/>
-  ${repeat(
+  ${drawItems(
     6,
     index => `<g transform="translate(${190 + index * 140})">
       <path d="M60 100v190" stroke="#c0322b" stroke-width="20"/><path d="M60 610v190" stroke="#1c1f24" stroke-width="20"/>

@@ -82,7 +82,7 @@ export function decomposeGhi(globalHorizontalWM2: number, sun: SunPosition, ts: 
 }
 
 /** The cosine of the angle between the sun and the array's normal; 0 when the sun is behind the array. */
-export function calculateIncidenceCosine({tiltDeg, azimuthDeg}: ArrayOrientation, sun: SunPosition): number {
+function calculateIncidenceCosine({tiltDeg, azimuthDeg}: ArrayOrientation, sun: SunPosition): number {
   const vertical = cosDeg(tiltDeg) * sinDeg(sun.elevationDeg);
   const horizontal = sinDeg(tiltDeg) * cosDeg(sun.elevationDeg) * cosDeg(sun.azimuthDeg - azimuthDeg);
   return clamp(vertical + horizontal, 0, 1);

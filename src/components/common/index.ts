@@ -30,6 +30,7 @@ export * from './OptionSheet';
 export * from './PressableScale';
 export * from './ProgressBar';
 export * from './QuantityText';
+export * from './RecordCard';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './ScreenList';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
 import type {Report} from 'domain/reports/types';
-import {Badge, Card, Icon, IconContainer, ProgressBar, Row, Stack, Text} from 'src/components/common';
+import {Badge, ProgressBar, RecordCard, Row, Text} from 'src/components/common';
 
 import {
   describeHeadline,
@@ -22,45 +22,32 @@ export function ReportRow({report}: {report: Report}): ReactElement {
   const headline = report.state === 'ready' && report.headline ? describeHeadline(report.headline) : null;
   const spokenParts = [`Report, ${title}`, subtitle, stage, headline, ...badges.map(({label}) => label)];
   return (
-    <Card
+    <RecordCard
+      {...REPORT_APPEARANCE[report.kind]}
+      title={title}
+      subtitle={subtitle}
       accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Report', {reportId: report.id})}>
-      <Row align="flex-start">
-        <IconContainer {...REPORT_APPEARANCE[report.kind]} />
-        <Stack gap="sm" isFlexible>
-          <Row gap="xs">
-            <Stack gap="none" isFlexible>
-              <Text weight="semibold" numberOfLines={2}>
-                {title}
-              </Text>
-              <Text variant="caption" color="secondary">
-                {subtitle}
-              </Text>
-            </Stack>
-            <Icon name="chevron-right" size={20} color="secondary" />
-          </Row>
-          {headline !== null && (
-            <Text variant="bodySmall" weight="medium">
-              {headline}
-            </Text>
-          )}
-          {stage !== null && (
-            <>
-              <ProgressBar progress={report.progressRatio} label={stage} />
-              <Text variant="caption" color="accent" weight="medium">
-                {stage}
-              </Text>
-            </>
-          )}
-          {badges.length > 0 && (
-            <Row gap="sm" wraps>
-              {badges.map(badge => (
-                <Badge key={badge.label} {...badge} />
-              ))}
-            </Row>
-          )}
-        </Stack>
-      </Row>
-    </Card>
+      {headline !== null && (
+        <Text variant="bodySmall" weight="medium">
+          {headline}
+        </Text>
+      )}
+      {stage !== null && (
+        <>
+          <ProgressBar progress={report.progressRatio} label={stage} />
+          <Text variant="caption" color="accent" weight="medium">
+            {stage}
+          </Text>
+        </>
+      )}
+      {badges.length > 0 && (
+        <Row gap="sm" wraps>
+          {badges.map(badge => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+        </Row>
+      )}
+    </RecordCard>
   );
 }

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
 import type {Visit} from 'domain/visits/types';
-import {Badge, Card, Icon, IconContainer, Row, Stack, Text} from 'src/components/common';
+import {Badge, RecordCard, Row, Text} from 'src/components/common';
 import {useDevice} from 'src/device';
 
 import {describeVisitTime, getStateBadge, getVerificationBadge} from './visitLabels';
@@ -22,34 +22,22 @@ export function VisitRow({visit, showsSite = false}: VisitRowProps): ReactElemen
   const verificationBadge = getVerificationBadge(visit);
   const isCompleted = visit.state === 'completed';
   return (
-    <Card
+    <RecordCard
+      icon="engineering"
+      tone={isCompleted ? 'accent' : stateBadge.tone}
+      title={title}
+      subtitle={subtitle}
       accessibilityLabel={[`Visit, ${title}`, subtitle, stateBadge.label, verificationBadge.label].join(', ')}
       onPress={() => navigation.navigate('Visit', {visitId: visit.id})}>
-      <Row align="flex-start">
-        <IconContainer icon="engineering" tone={isCompleted ? 'accent' : stateBadge.tone} />
-        <Stack gap="sm" isFlexible>
-          <Row gap="xs">
-            <Stack gap="none" isFlexible>
-              <Text weight="semibold" numberOfLines={2}>
-                {title}
-              </Text>
-              <Text variant="caption" color="secondary">
-                {subtitle}
-              </Text>
-            </Stack>
-            <Icon name="chevron-right" size={20} color="secondary" />
-          </Row>
-          {visit.workDone !== '' && (
-            <Text variant="bodySmall" numberOfLines={2}>
-              {visit.workDone}
-            </Text>
-          )}
-          <Row gap="sm" wraps>
-            {!isCompleted && <Badge {...stateBadge} />}
-            <Badge {...verificationBadge} />
-          </Row>
-        </Stack>
+      {visit.workDone !== '' && (
+        <Text variant="bodySmall" numberOfLines={2}>
+          {visit.workDone}
+        </Text>
+      )}
+      <Row gap="sm" wraps>
+        {!isCompleted && <Badge {...stateBadge} />}
+        <Badge {...verificationBadge} />
       </Row>
-    </Card>
+    </RecordCard>
   );
 }

@@ -17,7 +17,7 @@ export function getVisitScope(visitId: string): string {
   return `visit/${visitId}`;
 }
 
-export function isVisitItem({scope}: QueueItem<Operation>, visitId: string): boolean {
+function isVisitItem({scope}: QueueItem<Operation>, visitId: string): boolean {
   return `${scope}/`.startsWith(`${getVisitScope(visitId)}/`);
 }
 

@@ -66,10 +66,10 @@ function chooseDateOrder(
   midnightsByOrder: Record<DateOrder, number[]>,
   chosenOrder: DateOrder | null,
 ): DateOrder | ImportQuestion | null {
-  const differs = (a: DateOrder, b: DateOrder, index: number): boolean =>
+  const doOrdersDiffer = (a: DateOrder, b: DateOrder, index: number): boolean =>
     !Object.is(midnightsByOrder[a][index], midnightsByOrder[b][index]);
   const dependentIndexes = [...dates.keys()].filter(index =>
-    DATE_ORDERS.some(order => differs(order, 'dmy', index)),
+    DATE_ORDERS.some(order => doOrdersDiffer(order, 'dmy', index)),
   );
   if (dependentIndexes.length === 0 || chosenOrder !== null) {
     return dependentIndexes.length === 0 ? null : chosenOrder;
@@ -78,7 +78,7 @@ function chooseDateOrder(
     dependentIndexes.every(index => !Number.isNaN(midnightsByOrder[order][index])),
   );
   const ambiguousIndex = dependentIndexes.find(index =>
-    orders.some(order => differs(order, orders[0], index)),
+    orders.some(order => doOrdersDiffer(order, orders[0], index)),
   );
   if (orders.length > 0 && ambiguousIndex === undefined) {
     return orders[0];

@@ -2,7 +2,7 @@ import type {Alert, AlertEvent, AlertResolution} from 'domain/alerts/alert';
 import type {OfflinePattern} from 'domain/alerts/offlinePattern';
 import {formatThreshold} from 'domain/alerts/wording';
 import type {Asset} from 'domain/assets/types';
-import {formatDuration, formatRecentTime} from 'domain/format/dates';
+import {formatDuration, formatRecentTime, toDurationQuantity} from 'domain/format/dates';
 import {toMetricQuantity} from 'domain/format/labels';
 import {formatCount, type Quantity} from 'domain/format/numbers';
 import {
@@ -41,13 +41,10 @@ export function getLostEnergyKwh(alert: Alert, {unresolvedAlerts}: Asset): numbe
   return (unresolvedAlerts.find(({id}) => id === alert.id) ?? alert).lostEnergyKwh;
 }
 
-function toDurationQuantity(durationMs: number): Quantity {
-  const minuteCount = Math.max(0, Math.floor(durationMs / MINUTE_MS));
-  if (durationMs < HOUR_MS) {
-    return {value: String(minuteCount), unit: 'min'};
-  }
+/** From two days on, the time is given in whole days. */
+function toOpenTimeQuantity(durationMs: number): Quantity {
   return durationMs < 2 * DAY_MS
-    ? {value: `${Math.floor(minuteCount / 60)}:${String(minuteCount % 60).padStart(2, '0')}`, unit: 'h'}
+    ? toDurationQuantity(durationMs)
     : {value: String(Math.floor(durationMs / DAY_MS)), unit: 'days'};
 }
 
@@ -62,7 +59,7 @@ function summariseRule({rule}: Alert): string | null {
 export function buildDurationStat(alert: Alert, now: EpochMs): Stat {
   return {
     label: alert.isResolved ? 'Was open for' : 'Open for',
-    quantity: toDurationQuantity((alert.resolvedAt ?? now) - alert.openedAt),
+    quantity: toOpenTimeQuantity((alert.resolvedAt ?? now) - alert.openedAt),
     context: summariseRule(alert),
   };
 }

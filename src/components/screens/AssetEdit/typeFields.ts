@@ -58,7 +58,7 @@ export const TYPE_SECTIONS: Partial<Record<AssetType, TypeSection>> = {
 };
 
 /** "Tilt 30° · Inverter limit 8 kW", or the benefit while nothing is entered. `values` follows `fields`. */
-export function summarizeTypeSection(
+export function summariseTypeSection(
   {fields, benefit}: TypeSection,
   values: readonly (number | null)[],
 ): string {

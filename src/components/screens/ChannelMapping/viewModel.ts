@@ -138,8 +138,10 @@ export function describeReplacement(
   {assetId, metric}: MappingValues,
   channels: readonly Channel[],
 ): string | null {
-  const other = channels.find(
+  const replacedChannel = channels.find(
     channel => channel.id !== id && channel.mapping?.assetId === assetId && channel.mapping.metric === metric,
   );
-  return other ? `This takes the place of ${other.name}, which will no longer be used.` : null;
+  return replacedChannel
+    ? `This takes the place of ${replacedChannel.name}, which will no longer be used.`
+    : null;
 }

@@ -45,6 +45,9 @@ export function findPeriod(
   utcOffsets: UtcOffsets,
   now: EpochMs,
 ): ExportPeriod {
-  const matches = (dates: DateRange): boolean => dates.firstDate === firstDate && dates.lastDate === lastDate;
-  return PERIOD_OPTIONS.find(({value}) => matches(getPeriodDates(value, utcOffsets, now)))?.value ?? 'custom';
+  const isSameRange = (dates: DateRange): boolean =>
+    dates.firstDate === firstDate && dates.lastDate === lastDate;
+  return (
+    PERIOD_OPTIONS.find(({value}) => isSameRange(getPeriodDates(value, utcOffsets, now)))?.value ?? 'custom'
+  );
 }

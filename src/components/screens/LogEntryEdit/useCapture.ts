@@ -10,7 +10,7 @@ import {createMediaCopy, type MediaCopy} from 'src/sync/logbook/mediaFiles';
 export type CaptureSource = 'photo' | 'video' | 'library';
 
 interface Capture {
-  capture(source: CaptureSource): Promise<void>;
+  captureMedia(source: CaptureSource): Promise<void>;
   isCapturing: boolean;
   isCameraDenied: boolean;
   /** Why the latest capture added nothing, or not everything. */
@@ -49,7 +49,7 @@ export function useCapture(maxCount: number, onCopy: (copy: MediaCopy) => void):
     );
   }
 
-  async function capture(source: CaptureSource): Promise<void> {
+  async function captureMedia(source: CaptureSource): Promise<void> {
     setErrorMessage(null);
     setIsCapturing(true);
     try {
@@ -62,5 +62,5 @@ export function useCapture(maxCount: number, onCopy: (copy: MediaCopy) => void):
     setIsCapturing(false);
   }
 
-  return {capture, isCapturing, isCameraDenied: permission.status === 'denied', errorMessage};
+  return {captureMedia, isCapturing, isCameraDenied: permission.status === 'denied', errorMessage};
 }

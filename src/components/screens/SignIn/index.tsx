@@ -13,7 +13,7 @@ import {useSession} from 'src/hooks/useSession';
 import {signInWithPassword} from 'src/networking/auth';
 import type {EmailCodeParams} from 'src/routes/types';
 
-import {SignInHero} from './components/SignInHero';
+import {SignInHeader} from './components/SignInHeader';
 import {SingleSignOnButton} from './components/SingleSignOnButton';
 
 export function SignInScreen(): ReactElement {
@@ -47,7 +47,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen>
-      <SignInHero />
+      <SignInHeader />
       {!isOnline && <Notice tone="warning" icon="cloud-off" message="You’re offline. Connect to sign in." />}
       {isOnline && error && <Notice tone="fault" message={error.message} />}
       {isOnline && !error && wasSessionRefused && (

@@ -8,15 +8,15 @@ const MAX_ACCURACY_M = 100;
 
 export type LocateStatus = 'idle' | 'locating' | 'denied' | 'unavailable' | 'approximate';
 
-/** Asks for the location permission when `locate` is called, then reports one fix. */
+/** Asks for the location permission when `requestPosition` is called, then reports one fix. */
 export function useCurrentPosition(onPosition: (position: Coordinates) => void): {
   status: LocateStatus;
-  locate: () => Promise<void>;
+  requestPosition: () => Promise<void>;
 } {
   const {location, permissions} = useDevice();
   const [status, setStatus] = useState<LocateStatus>('idle');
 
-  async function locate(): Promise<void> {
+  async function requestPosition(): Promise<void> {
     setStatus('locating');
     try {
       if ((await permissions.request('location')) !== 'granted') {
@@ -31,5 +31,5 @@ export function useCurrentPosition(onPosition: (position: Coordinates) => void):
     }
   }
 
-  return {status, locate};
+  return {status, requestPosition};
 }

@@ -70,11 +70,11 @@ function isEntered(value: number | null | undefined): value is number {
   return Number.isFinite(value);
 }
 
-export function summarizeGeofence(radiusM: number | null): string {
+export function summariseGeofence(radiusM: number | null): string {
   return isEntered(radiusM) ? `Within ${formatSetting(radiusM)} m of the pin` : 'Not set';
 }
 
-export function summarizeGrid(isOffGrid: boolean, exportLimitKw: number | null): string {
+export function summariseGrid(isOffGrid: boolean, exportLimitKw: number | null): string {
   if (isOffGrid) {
     return 'Off-grid';
   }
@@ -83,13 +83,13 @@ export function summarizeGrid(isOffGrid: boolean, exportLimitKw: number | null):
     : 'No export limit';
 }
 
-export function summarizePrices(tariffs: readonly TariffValues[], currency: string): string {
+export function summarisePrices(tariffs: readonly TariffValues[], currency: string): string {
   const {importPricePerKwh, exportPricePerKwh} = tariffs.at(-1) ?? {};
   return isEntered(importPricePerKwh) && isEntered(exportPricePerKwh)
     ? `Buy ${importPricePerKwh}, sell ${exportPricePerKwh} ${currency} per kWh`
     : 'Add them to see savings and revenue';
 }
 
-export function summarizeCo2(co2KgPerKwh: number | null): string {
+export function summariseCo2(co2KgPerKwh: number | null): string {
   return isEntered(co2KgPerKwh) ? `${formatSetting(co2KgPerKwh)} kg per kWh` : 'Add it to see CO₂ avoided';
 }

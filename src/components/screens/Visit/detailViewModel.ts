@@ -1,6 +1,11 @@
-import {formatDateTime, formatDuration, formatRecentTime, formatTime} from 'domain/format/dates';
-import type {Quantity} from 'domain/format/numbers';
-import {DAY_MS, HOUR_MS, MINUTE_MS, type EpochMs} from 'domain/time';
+import {
+  formatDateTime,
+  formatDuration,
+  formatRecentTime,
+  formatTime,
+  toDurationQuantity,
+} from 'domain/format/dates';
+import {MINUTE_MS, type EpochMs} from 'domain/time';
 import {OVERDUE_DELAY_MS, TRACKING_TIMEOUT_MS} from 'domain/visits/limits';
 import type {LocationFix} from 'domain/visits/locationFix';
 import type {Visit, VisitEvent} from 'domain/visits/types';
@@ -46,17 +51,6 @@ const CHECK_OUT_TEXTS: Record<'manual' | 'left_site', EventText> = {
   left_site: {icon: 'directions-walk', title: 'Left the site', detail: 'Checked out automatically'},
 };
 
-/** "48 min", "2:15 h" or "3.5 d" */
-function toDurationQuantity(durationMs: number): Quantity {
-  const minutes = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
-  if (durationMs < HOUR_MS) {
-    return {value: String(minutes), unit: 'min'};
-  }
-  return durationMs < 2 * DAY_MS
-    ? {value: `${Math.floor(durationMs / HOUR_MS)}:${String(minutes).padStart(2, '0')}`, unit: 'h'}
-    : {value: (durationMs / DAY_MS).toFixed(1), unit: 'd'};
-}
-
 export function buildStats(visit: Visit, now: EpochMs): Stat[] {
   const {checkInAt, checkOutAt, plannedEndAt, alertOpenedAt} = visit;
   const toTime = (time: EpochMs): string => formatTime(getVisitUtcOffsets(visit), time);
@@ -74,11 +68,11 @@ export function buildStats(visit: Visit, now: EpochMs): Stat[] {
   if (alertOpenedAt === null) {
     return [timeOnSite, plannedTime];
   }
-  const responseTime = toDurationQuantity(Math.max(0, checkInAt - alertOpenedAt));
+  const responseTime = toDurationQuantity(checkInAt - alertOpenedAt);
   return [timeOnSite, {label: 'Response time', quantity: responseTime, context: 'From alert to check-in'}];
 }
 
-export function describeVerification({checkInMethod, verification}: Visit): string | null {
+function describeVerification({checkInMethod, verification}: Visit): string | null {
   if (checkInMethod === 'none' || verification === null) {
     return null;
   }

@@ -52,13 +52,13 @@ function addMoney(flow: PageFlow, portfolio: SummaryFigures, sites: readonly Sit
   }
   const rows = sites.map(figures => ({...figures, name: figures.site.name}));
   const totals = currencies.map(currency => {
-    const select = (field: 'exportRevenue' | 'savings' | 'importCost'): MoneyRow['savings'] =>
+    const selectAmounts = (field: 'exportRevenue' | 'savings' | 'importCost'): MoneyRow['savings'] =>
       portfolio[field].filter(amount => amount.currency === currency);
     return {
       name: `Total in ${currency}`,
-      exportRevenue: select('exportRevenue'),
-      savings: select('savings'),
-      importCost: select('importCost'),
+      exportRevenue: selectAmounts('exportRevenue'),
+      savings: selectAmounts('savings'),
+      importCost: selectAmounts('importCost'),
     };
   });
   flow.addSection(

@@ -6,7 +6,7 @@ import type {AssetType} from 'domain/assets/types';
 import {CollapsibleCard, NumberField, Row, SelectField, SwitchField, TextField} from 'src/components/common';
 import {ASSET_APPEARANCE} from 'src/theme';
 
-import {summarizeTypeSection, type TypeSection} from '../typeFields';
+import {summariseTypeSection, type TypeSection} from '../typeFields';
 import {
   COUNTER_KIND_OPTIONS,
   describeOfflineTimeout,
@@ -30,7 +30,7 @@ export function TypeFieldsSection({
   return (
     <CollapsibleCard
       title={section.title}
-      summary={summarizeTypeSection(section, useWatch({control, name: names}))}
+      summary={summariseTypeSection(section, useWatch({control, name: names}))}
       hasError={names.some(name => name in errors)}
       {...ASSET_APPEARANCE[type]}>
       {section.fields.map(field => (

@@ -85,7 +85,7 @@ export function MappingForm({site, assets, channels, channel}: MappingFormProps)
     }
   }, [metric]);
 
-  function leave(message: string): void {
+  function closeWithToast(message: string): void {
     allowLeaving();
     showToast(message);
     navigation.goBack();
@@ -93,12 +93,12 @@ export function MappingForm({site, assets, channels, channel}: MappingFormProps)
 
   async function saveMapping(mapping: ChannelMapping): Promise<void> {
     await mapCommand.mutateAsync({...mapping, ...channelAddress});
-    leave('Channel in use');
+    closeWithToast('Channel in use');
   }
 
   async function removeMapping(): Promise<void> {
     await unmapCommand.mutateAsync(channelAddress);
-    leave('Channel no longer used');
+    closeWithToast('Channel no longer used');
   }
 
   return (

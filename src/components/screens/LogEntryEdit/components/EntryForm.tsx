@@ -48,7 +48,7 @@ export function EntryForm({visit}: {visit: Visit}): ReactElement {
   const [text, assetId] = useWatch({control, name: ['text', 'assetId']});
   useEffect(() => draftStorage.write({text, assetId, copies}), [draftStorage, text, assetId, copies]);
 
-  const {capture, isCapturing, isCameraDenied, errorMessage} = useCapture(
+  const {captureMedia, isCapturing, isCameraDenied, errorMessage} = useCapture(
     MAX_MEDIA_PER_ENTRY - copies.length,
     copy => {
       setCopies(previousCopies => [...previousCopies, copy]);
@@ -120,7 +120,7 @@ export function EntryForm({visit}: {visit: Visit}): ReactElement {
       <CaptureButtons
         isDisabled={isCapturing || copies.length >= MAX_MEDIA_PER_ENTRY}
         isCameraDenied={isCameraDenied}
-        onPress={capture}
+        onPress={captureMedia}
       />
       {copies.length > 0 && <CopyGrid copies={copies} onRemove={removeCopy} />}
       <Text variant="caption" color="secondary">

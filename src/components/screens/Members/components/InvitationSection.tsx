@@ -28,7 +28,7 @@ function InvitationSheet({invitation, onClose}: {invitation: Invitation; onClose
   const input = {invitationId: invitation.id};
   const error = revocation.error ?? resending.error;
 
-  function resend(): void {
+  function resendInvitation(): void {
     revocation.reset();
     resending.mutate(input, {
       onSuccess() {
@@ -51,7 +51,7 @@ function InvitationSheet({invitation, onClose}: {invitation: Invitation; onClose
             icon="send"
             isBusy={resending.isPending}
             disabledReason={offlineReason}
-            onPress={resend}
+            onPress={resendInvitation}
           />
           <Button
             label="Revoke invitation"

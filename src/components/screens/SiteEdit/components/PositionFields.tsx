@@ -38,7 +38,7 @@ export function PositionFields({form}: {form: SiteFormHandle}): ReactElement {
     setIsMapVisible(true);
   }
 
-  const {status, locate} = useCurrentPosition(setPosition);
+  const {status, requestPosition} = useCurrentPosition(setPosition);
   const message = LOCATE_MESSAGES[status];
   return (
     <>
@@ -60,7 +60,7 @@ export function PositionFields({form}: {form: SiteFormHandle}): ReactElement {
               isCompact
               isFlexible
               isBusy={status === 'locating'}
-              onPress={locate}
+              onPress={requestPosition}
             />
             <Button label="Use map" icon="map" variant="secondary" isCompact isFlexible onPress={openMap} />
           </Row>

@@ -17,7 +17,7 @@ import {
 import {useDevice} from 'src/device';
 import {usePhoneUtcOffsets} from 'src/hooks/usePhoneUtcOffsets';
 
-import {createTariffValues, summarizePrices, type SiteFormHandle} from '../viewModel';
+import {createTariffValues, summarisePrices, type SiteFormHandle} from '../viewModel';
 
 export function PricesSection({form: {control}}: {form: SiteFormHandle}): ReactElement {
   const {clock} = useDevice();
@@ -29,7 +29,7 @@ export function PricesSection({form: {control}}: {form: SiteFormHandle}): ReactE
   return (
     <CollapsibleCard
       title="Prices"
-      summary={summarizePrices(tariffs, currency)}
+      summary={summarisePrices(tariffs, currency)}
       icon="payments"
       tone="accent"
       hasError={'tariffs' in errors || 'currency' in errors}>

@@ -3,7 +3,7 @@ import {useFormState, useWatch} from 'react-hook-form';
 
 import {CollapsibleCard, NumberField, SwitchField} from 'src/components/common';
 
-import {summarizeCo2, summarizeGeofence, summarizeGrid, type SiteFormHandle} from '../viewModel';
+import {summariseCo2, summariseGeofence, summariseGrid, type SiteFormHandle} from '../viewModel';
 
 interface SectionProps {
   form: SiteFormHandle;
@@ -11,7 +11,7 @@ interface SectionProps {
 
 export function Co2Section({form: {control}}: SectionProps): ReactElement {
   const {errors} = useFormState({control});
-  const summary = summarizeCo2(useWatch({control, name: 'co2KgPerKwh'}));
+  const summary = summariseCo2(useWatch({control, name: 'co2KgPerKwh'}));
   return (
     <CollapsibleCard
       title="CO₂ factor"
@@ -36,7 +36,7 @@ export function GridSection({form: {control}}: SectionProps): ReactElement {
   return (
     <CollapsibleCard
       title="Grid connection"
-      summary={summarizeGrid(isOffGrid, exportLimitKw)}
+      summary={summariseGrid(isOffGrid, exportLimitKw)}
       icon="electrical-services"
       tone="info"
       hasError={'exportLimitKw' in errors}>
@@ -65,7 +65,7 @@ export function GeofenceSection({form: {control}}: SectionProps): ReactElement {
   return (
     <CollapsibleCard
       title="Check-in area"
-      summary={summarizeGeofence(useWatch({control, name: 'geofenceRadiusM'}))}
+      summary={summariseGeofence(useWatch({control, name: 'geofenceRadiusM'}))}
       icon="share-location"
       tone="hydro"
       hasError={'geofenceRadiusM' in errors}>

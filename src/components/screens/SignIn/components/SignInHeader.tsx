@@ -8,7 +8,7 @@ import {RADII, SPACING} from 'src/theme';
 
 const SCENE_HEIGHT = 200;
 
-export function SignInHero(): ReactElement {
+export function SignInHeader(): ReactElement {
   return (
     <View style={styles.card}>
       <Scene height={SCENE_HEIGHT}>
