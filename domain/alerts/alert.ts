@@ -4,8 +4,9 @@ import type {EpochMs} from 'domain/time';
 
 import type {AlertRuleSettings, Severity} from './types';
 
-/** `degradation` is a lasting fall against the fixed reference; it has no rule and is judged nightly. */
 export const VISIT_ALERT_KINDS = ['overdue', 'tracking_lost'] as const;
+
+/** `degradation` is a lasting fall against the fixed reference; it has no rule and is judged nightly. */
 export type AlertKind =
   | 'threshold'
   | 'deviation'
