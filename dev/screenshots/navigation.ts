@@ -17,6 +17,16 @@ export async function waitUntilLoaded(page: Page, text: string): Promise<void> {
   await page.waitForTimeout(500);
 }
 
+export async function openTab(page: Page, name: string, loadedText?: string): Promise<void> {
+  await page
+    .getByRole('tab', {name: new RegExp(`^${name}`)})
+    .last()
+    .click();
+  if (loadedText !== undefined) {
+    await waitUntilLoaded(page, loadedText);
+  }
+}
+
 /** The list renders only the cards near the viewport, so a site is opened through the search. */
 export async function openSite(page: Page, name: string): Promise<void> {
   await pressButton(page, 'Search');

@@ -32,12 +32,19 @@ export function toLinePath(positions: readonly Position[]): string {
   return `M${positions.map(({x, y}) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 }
 
-/** Returns the area between the two lines wherever both are known and `actual` is the lower. */
-export function buildShortfallPath(points: readonly ChartPoint[], project: Projection): string {
-  const edges = points.map(({ts, actual, expected = null}) =>
+/** Returns the area by which `actual` is below `expected`, at the points whose `isCurtailed` matches `filter`. */
+export function buildShortfallPath(
+  points: readonly ChartPoint[],
+  project: Projection,
+  filter: {isCurtailed: boolean},
+): string {
+  const edges = points.map(({ts, actual, expected = null, isCurtailed = false}) =>
     actual === null || expected === null
       ? null
-      : {top: project(ts, Math.max(actual, expected)), bottom: project(ts, actual)},
+      : {
+          top: project(ts, isCurtailed === filter.isCurtailed ? Math.max(actual, expected) : actual),
+          bottom: project(ts, actual),
+        },
   );
   return splitAtGaps(edges)
     .map(run => `${toLinePath([...run.map(({top}) => top), ...run.map(({bottom}) => bottom).reverse()])}Z`)

@@ -4,7 +4,7 @@ import {MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
 import {DAY_MS, MINUTE_MS, type EpochMs, type TimeRange} from 'domain/time';
 
 import {downsample} from './downsample';
-import {createGapPoint, type PowerPoint} from './powerPoints';
+import {createGapPoint, createSamplePoint, type PowerPoint} from './powerPoints';
 
 export const CHART_PERIOD_MS = {'24h': DAY_MS, '7d': 7 * DAY_MS, '30d': 30 * DAY_MS} as const;
 export type ChartPeriod = keyof typeof CHART_PERIOD_MS;
@@ -30,8 +30,9 @@ export interface PowerChart {
 export function getLivePoint(asset: Asset): PowerPoint | null {
   const sample = getPowerSample(asset);
   const {expected} = asset;
-  const expectedKw = expected !== null && expected.ts === sample?.ts ? expected.expectedPowerKw : null;
-  return sample && {ts: sample.ts, actualKw: sample.value, expectedKw};
+  return (
+    sample && createSamplePoint(sample.ts, sample.value, expected?.ts === sample.ts ? expected : undefined)
+  );
 }
 
 /** Returns the points of `history` and the newer of the ascending `livePoints` that lie in `range`. */

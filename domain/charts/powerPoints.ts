@@ -1,6 +1,7 @@
 import {getNetPower, isConsumer, unpackAssetFlows, type FlowSource} from 'domain/energy/assetFlows';
 import {holdExpectedSamples} from 'domain/energy/losses';
 import {calculateMeans, splitRange, summariseSteps} from 'domain/energy/steps';
+import type {ExpectedSample} from 'domain/readings/packing';
 import {unpackExpectedSamples, unpackMetric, type ReadingDay} from 'domain/readings/readingDay';
 import {toSamples} from 'domain/readings/series';
 import type {RollupRow} from 'domain/rollups/rollupDocument';
@@ -13,10 +14,16 @@ export interface PowerPoint {
   expectedKw: number | null;
   /** The highest power behind an `actualKw` that is a mean. */
   maxKw?: number;
+  /** Absent from a mean, because rollups store no curtailment by the hour. */
+  isCurtailed?: boolean;
 }
 
 export function createGapPoint(previousTs: EpochMs): PowerPoint {
   return {ts: previousTs + 1, actualKw: null, expectedKw: null};
+}
+
+export function createSamplePoint(ts: EpochMs, actualKw: number, expected?: ExpectedSample): PowerPoint {
+  return {ts, actualKw, expectedKw: expected?.expectedPowerKw ?? null, isCurtailed: expected?.isCurtailed};
 }
 
 /** Returns a point for each stored sample, or for each step of the counter where no power was sent. */
@@ -30,15 +37,13 @@ export function listSamplePoints(source: FlowSource, days: readonly ReadingDay[]
   for (const {ts, value} of [...ownConsumption, ...toSamples(unpackMetric(days, 'power_kw'))]) {
     powerByTime.set(ts, value);
   }
-  const expectedByTime = new Map(
-    unpackExpectedSamples(days).map(({ts, expectedPowerKw}) => [ts, expectedPowerKw]),
-  );
+  const expectedByTime = new Map(unpackExpectedSamples(days).map(sample => [sample.ts, sample]));
   const stepStarts = new Set(actual.map(({start}) => start));
 
   return [...powerByTime]
     .sort(([a], [b]) => a - b)
     .flatMap(([ts, actualKw], index, entries) => {
-      const point = {ts, actualKw, expectedKw: expectedByTime.get(ts) ?? null};
+      const point = createSamplePoint(ts, actualKw, expectedByTime.get(ts));
       return stepStarts.has(ts) || index === entries.length - 1 ? [point] : [point, createGapPoint(ts)];
     });
 }

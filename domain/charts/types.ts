@@ -5,6 +5,8 @@ export type ChartPoint = {
   ts: EpochMs;
   actual: number | null;
   expected?: number | null;
+  /** True where the output was limited on purpose, so that the difference from `expected` is no loss. */
+  isCurtailed?: boolean;
 };
 
 export interface Position {

@@ -13,15 +13,8 @@ import {buildAlert} from 'domain/alerts/buildAlert';
 import {MINUTE_MS} from 'domain/time';
 import {getAlertCollection} from 'functions/src/alerts/collections';
 
-import {fillField, openAsset, openSite, pressButton, waitUntilLoaded} from '../navigation';
+import {fillField, openAsset, openSite, openTab, pressButton, waitUntilLoaded} from '../navigation';
 import type {Scenario} from '../scenario';
-
-async function openTab(page: Page, name: string): Promise<void> {
-  await page
-    .getByRole('tab', {name: new RegExp(`^${name}`)})
-    .last()
-    .click();
-}
 
 async function openAlert(page: Page, rowName: string): Promise<void> {
   await pressButton(page, rowName);

@@ -1,17 +1,10 @@
-import type {Page} from 'playwright-core';
-
 import {DEMO_SITES} from 'dev/demo/sites';
 import {DEMO_ENGINEER, DEMO_VIEWER} from 'dev/demo/testLogins';
 
-import {openAsset, openSite, pressButton, scrollToHeading, waitUntilLoaded} from '../navigation';
+import {openAsset, openSite, openTab, pressButton, scrollToHeading, waitUntilLoaded} from '../navigation';
 import type {Scenario} from '../scenario';
 
 const [SITE] = DEMO_SITES;
-
-async function openTab(page: Page, name: string, expectedText: string): Promise<void> {
-  await page.getByRole('tab', {name}).click();
-  await waitUntilLoaded(page, expectedText);
-}
 
 export const scenarios: Scenario[] = [
   {

@@ -14,6 +14,7 @@ interface ChartLegendProps {
   /** Null when the chart has no second line. */
   expectedLabel: string | null;
   shortfallLabel: string | null;
+  hasCurtailment: boolean;
   note: string | null;
 }
 
@@ -22,6 +23,7 @@ export function ChartLegend({
   actualLabel,
   expectedLabel,
   shortfallLabel,
+  hasCurtailment,
   note,
 }: ChartLegendProps): ReactElement {
   const {text, tones} = useTheme();
@@ -37,21 +39,8 @@ export function ChartLegend({
           />
         </>
       )}
-      {shortfallLabel !== null && (
-        <LegendItem
-          label={shortfallLabel}
-          marker={
-            <Rect
-              x={3}
-              width={10}
-              height={10}
-              rx={3}
-              fill={tones.warning.fill}
-              opacity={SHORTFALL_OPACITY * 1.5}
-            />
-          }
-        />
-      )}
+      {shortfallLabel !== null && <AreaLegendItem label={shortfallLabel} color={tones.warning.fill} />}
+      {hasCurtailment && <AreaLegendItem label="Held back" color={tones.neutral.fill} />}
       {note !== null && (
         <Text variant="caption" color="tertiary">
           {note}
@@ -59,6 +48,11 @@ export function ChartLegend({
       )}
     </Row>
   );
+}
+
+function AreaLegendItem({label, color}: {label: string; color: string}): ReactElement {
+  const marker = <Rect x={3} width={10} height={10} rx={3} fill={color} opacity={SHORTFALL_OPACITY * 1.5} />;
+  return <LegendItem label={label} marker={marker} />;
 }
 
 function LegendItem({label, marker}: {label: string; marker: ReactElement}): ReactElement {

@@ -62,7 +62,18 @@ export const ChartUnderlay = memo(function ChartUnderlay({
         />
       )}
       {hasShortfall && (
-        <Path d={buildShortfallPath(points, project)} fill={tones.warning.fill} opacity={SHORTFALL_OPACITY} />
+        <>
+          <Path
+            d={buildShortfallPath(points, project, {isCurtailed: false})}
+            fill={tones.warning.fill}
+            opacity={SHORTFALL_OPACITY}
+          />
+          <Path
+            d={buildShortfallPath(points, project, {isCurtailed: true})}
+            fill={tones.neutral.fill}
+            opacity={SHORTFALL_OPACITY}
+          />
+        </>
       )}
       {runs.map(([{x, y}, next]) => !next && <Circle key={x} cx={x} cy={y} r={2} fill={text[tone]} />)}
       {hasLatestMarker && latestPosition && <LatestMarker {...latestPosition} color={text[tone]} />}

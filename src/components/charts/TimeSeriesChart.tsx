@@ -28,7 +28,7 @@ const DENSE_SPAN_MS = 2 * DAY_MS;
 interface TimeSeriesChartProps extends ChartContent {
   tone: Tone;
   actualLabel?: string;
-  /** Tints the area by which `actual` falls below `expected`. */
+  /** Tints the area by which `actual` falls below `expected`: amber, or grey at curtailed points. */
   hasShortfall?: boolean;
   shortfallLabel?: string;
   /** Marks the last point, for data that is live. */
@@ -205,6 +205,7 @@ export function TimeSeriesChart(props: TimeSeriesChartProps): ReactElement {
         actualLabel={actualLabel}
         expectedLabel={hasExpected ? expectedLabel : null}
         shortfallLabel={hasShortfall ? (props.shortfallLabel ?? 'Shortfall') : null}
+        hasCurtailment={hasShortfall && data.some(({isCurtailed}) => isCurtailed)}
         note={hasTimeOfDay ? describeSiteTime(utcOffsets, phoneUtcOffsets, range.end) : null}
       />
     </View>

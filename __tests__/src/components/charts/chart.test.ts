@@ -56,7 +56,20 @@ it('tints a shortfall, but neither a surplus nor a gap', () => {
     {ts: 1, actual: 5, expected: 8},
     {ts: 2, actual: null, expected: 8},
   ];
-  expect(buildShortfallPath(points, (x, y) => ({x, y}))).toBe('M0.0 9.0L1.0 8.0L1.0 5.0L0.0 9.0Z');
+  expect(buildShortfallPath(points, (x, y) => ({x, y}), {isCurtailed: false})).toBe(
+    'M0.0 9.0L1.0 8.0L1.0 5.0L0.0 9.0Z',
+  );
+});
+
+it.each([
+  {isCurtailed: false, expectedPath: 'M0.0 8.0L1.0 5.0L1.0 5.0L0.0 5.0Z'},
+  {isCurtailed: true, expectedPath: 'M0.0 5.0L1.0 8.0L1.0 5.0L0.0 5.0Z'},
+])('includes only the points with isCurtailed $isCurtailed in the area', ({isCurtailed, expectedPath}) => {
+  const points = [
+    {ts: 0, actual: 5, expected: 8},
+    {ts: 1, actual: 5, expected: 8, isCurtailed: true},
+  ];
+  expect(buildShortfallPath(points, (x, y) => ({x, y}), {isCurtailed})).toBe(expectedPath);
 });
 
 it('summarises the chart for a screen reader', () => {

@@ -34,7 +34,7 @@ describe('power', () => {
     expect(getPower(buildReportingAsset({power_kw: 5}, {expected: buildExpected(8)}))).toMatchObject({
       badge: {label: '38% below'},
       explanation: 'Expected 8.0 kW · from the measured sunlight',
-      shortfallLabel: 'Shortfall',
+      hasShortfall: true,
     });
   });
 
@@ -44,7 +44,7 @@ describe('power', () => {
     ).toMatchObject({
       badge: {label: 'Live'},
       expectedLabel: 'Clear-sky maximum',
-      shortfallLabel: null,
+      hasShortfall: false,
     });
   });
 

@@ -1,4 +1,5 @@
 import {isGeneratorType, type Asset, type AssetType, type ExpectationSource} from 'domain/assets/types';
+import type {ChartPeriod} from 'domain/charts/powerChart';
 import {formatRecentTime} from 'domain/format/dates';
 import {METRIC_LABELS, STATUS_LABELS, toMetricQuantity} from 'domain/format/labels';
 import {
@@ -29,8 +30,8 @@ export interface PowerViewModel {
   explanation: string | null;
   socPct: number | null;
   expectedLabel: string;
-  /** Names the area under the expectation; null when the expectation is too rough to tint it. */
-  shortfallLabel: string | null;
+  /** False when the expectation is too imprecise to tint the area under it. */
+  hasShortfall: boolean;
   /** Says what the sign of the chart's line means. */
   signNote: string | null;
 }
@@ -118,14 +119,12 @@ function selectBadge(
 export function buildPower(state: AssetState, site: Site, {now, isConnected}: DataTime): PowerViewModel {
   const {asset, flow, powerKw} = state;
   const {lastSeenAt} = asset;
-  const {utcOffsets, isOffGrid, exportLimitKw} = site;
+  const {utcOffsets} = site;
   const isLive = isConnected && isCurrent(lastSeenAt, now);
   const isCurrentPower = isLive || powerKw === null || lastSeenAt === null || state.isOnStandby;
   const when = isCurrentPower ? 'now' : `at ${formatRecentTime(utcOffsets, lastSeenAt, now)}`;
   const lastReading = lastSeenAt === null ? null : `Last reading ${formatAge(utcOffsets, lastSeenAt, now)}`;
   const source = asset.expected?.source;
-  const isComparable = flow === 'generation' && source !== undefined && isPerformanceSource(source);
-  const shortfallLabel = isOffGrid || exportLimitKw !== null ? 'Shortfall or held back' : 'Shortfall';
   return {
     heading: `${describeDirection(flow, powerKw) ?? (flow === 'load' || flow === 'consumption' ? 'Using' : 'Power')} ${when}`,
     power: toPowerQuantity(getDisplayedPowerKw(state)),
@@ -133,9 +132,14 @@ export function buildPower(state: AssetState, site: Site, {now, isConnected}: Da
     explanation: powerKw === null || state.isOnStandby ? lastReading : describePower(state, powerKw, site),
     socPct: state.getValue('soc_pct'),
     expectedLabel: (source && EXPECTED_LABELS[source]) ?? 'Expected',
-    shortfallLabel: isComparable ? shortfallLabel : null,
+    hasShortfall: flow === 'generation' && source !== undefined && isPerformanceSource(source),
     signNote: (flow && SIGN_NOTES[flow]) ?? null,
   };
+}
+
+/** The longer periods are drawn from hourly means, which do not separate curtailment from a shortfall. */
+export function getShortfallLabel({isOffGrid, exportLimitKw}: Site, period: ChartPeriod): string {
+  return period !== '24h' && (isOffGrid || exportLimitKw !== null) ? 'Shortfall or held back' : 'Shortfall';
 }
 
 /** Says what would give a generator a better expectation, or returns null when it has the best. */

@@ -38,10 +38,11 @@ function PowerEvidence({scope: {alert, asset, site}, range, options}: ChartProps
   const hasExpectation = source !== undefined && isPerformanceSource(source);
   const points = useMemo(
     () =>
-      chart.data?.points.map(({ts, actualKw, expectedKw}) => ({
+      chart.data?.points.map(({ts, actualKw, expectedKw, isCurtailed}) => ({
         ts,
         actual: actualKw,
         expected: hasExpectation ? expectedKw : null,
+        isCurtailed,
       })) ?? [],
     [chart.data, hasExpectation],
   );

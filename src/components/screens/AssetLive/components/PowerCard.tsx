@@ -25,7 +25,7 @@ import {usePowerChart} from 'src/hooks/usePowerChart';
 import {ASSET_APPEARANCE} from 'src/theme';
 import type {DataTime} from 'src/utils/freshness';
 
-import {buildPower} from '../viewModel';
+import {buildPower, getShortfallLabel} from '../viewModel';
 
 const PERIOD_OPTIONS = PERIOD_KEYS.map(value => ({value, label: value}));
 const LEGEND_HEIGHT = 18;
@@ -43,7 +43,12 @@ export function PowerCard({site, state, time, period, onChangePeriod}: PowerCard
   const {data} = chart;
   const points = useMemo(
     () =>
-      data?.points.map(({ts, actualKw, expectedKw}) => ({ts, actual: actualKw, expected: expectedKw})) ?? [],
+      data?.points.map(({ts, actualKw, expectedKw, isCurtailed}) => ({
+        ts,
+        actual: actualKw,
+        expected: expectedKw,
+        isCurtailed,
+      })) ?? [],
     [data],
   );
   const power = buildPower(state, site, time);
@@ -89,8 +94,8 @@ export function PowerCard({site, state, time, period, onChangePeriod}: PowerCard
             formatValue={formatPower}
             tone={tone}
             expectedLabel={power.expectedLabel}
-            hasShortfall={power.shortfallLabel !== null}
-            shortfallLabel={power.shortfallLabel ?? undefined}
+            hasShortfall={power.hasShortfall}
+            shortfallLabel={getShortfallLabel(site, period)}
             hasLatestMarker={state.powerKw !== null}
             isStale={chart.isPlaceholder}
           />
