@@ -26,6 +26,33 @@ const DEVICE_LIBRARIES = {
   message: 'Device libraries belong in src/device/native/; use the interfaces of src/device/.',
 };
 
+// These work in Chromium and Node, so no test would fail.
+const PHONE_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['Buffer', 'crypto', 'document', 'localStorage', 'structuredClone', 'TextDecoder'].map(name => ({
+      name,
+      message: 'React Native does not define it on every platform.',
+    })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+      message: 'Hermes implements only Intl.Collator, Intl.DateTimeFormat and Intl.NumberFormat.',
+    },
+    {
+      selector: 'Property[key.name="timeZone"]',
+      message: 'The time zones of Hermes are unreliable; format with UtcOffsets.',
+    },
+    {
+      selector: 'JSXExpressionContainer > LogicalExpression[operator="&&"][left.property.name="length"]',
+      message: 'A length of 0 is rendered, which is an error outside Text; compare it with 0.',
+    },
+  ],
+};
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -67,6 +94,7 @@ export default [
     },
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
+  {files: ['src/**', 'domain/**'], rules: PHONE_RULES},
   {files: ['__tests__/**'], ...jest.configs['flat/recommended']},
 
   // Imports run one way: screens → hooks → store, networking, sync, device → domain; and functions → domain.

@@ -1,5 +1,5 @@
 import {QueryClientProvider} from '@tanstack/react-query';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
@@ -27,6 +27,9 @@ export function App({device, backend}: AppProps): ReactElement {
   const [appearanceStore] = useState(() => createAppearanceStore(device.storage));
   const queryClient = useQueryClientInstance();
   const themePreference = useStore(appearanceStore, state => state.preference);
+  useEffect(() => {
+    device.appearance.setColorScheme(themePreference === 'system' ? null : themePreference);
+  }, [device, themePreference]);
 
   return (
     <DeviceContext value={device}>

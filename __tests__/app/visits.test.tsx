@@ -107,7 +107,8 @@ it('answers an alert: records the response time, and resolves the alert with the
   const {server, site, asset, listAlerts, waitForVisit} = await openSiteAsEngineer();
   const openedAt = FIXED_START_TIME - 45 * MINUTE_MS;
   const change = createAssetChange(asset);
-  addAssetAlert(change, site, {kind: 'fault', severity: 'warning', startedAt: openedAt, openedAt});
+  const draft = {kind: 'fault', severity: 'warning', startedAt: openedAt, openedAt};
+  addAssetAlert(change, {site, siteAssets: [asset]}, draft);
   await server.context.firestore.runTransaction(async transaction =>
     writeAssetChange(server.context, transaction, change),
   );

@@ -106,6 +106,10 @@ describe('the Android build', () => {
     );
   });
 
+  it('keeps the activity when Back leaves the app', () => {
+    expect(readKotlinClass('MainActivity')).toMatch(/invokeDefaultOnBackPressed\(\) \{\s+moveTaskToBack/);
+  });
+
   it('installs the fragment factory of react-native-screens before restoring state', () => {
     expect(readKotlinClass('MainActivity')).toMatch(/RNScreensFragmentFactory\(\)\s+super\.onCreate/);
   });

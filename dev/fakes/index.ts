@@ -2,6 +2,7 @@ import type {Coordinates} from 'domain/sites/types';
 import type {Device} from 'src/device';
 import type {Clock} from 'src/device/clock';
 
+import {createFakeAppearance, type FakeAppearance} from './appearance';
 import {createFakeCamera, type FakeCamera, type MediaSource} from './camera';
 import {createFakeClock, type FakeClock} from './clock';
 import {createFakeConnectivity, type FakeConnectivity} from './connectivity';
@@ -34,6 +35,7 @@ export interface FakeDeviceOptions<DeviceClock extends Clock = FakeClock> {
 }
 
 export interface FakeDevice<DeviceClock extends Clock = FakeClock> extends Device {
+  appearance: FakeAppearance;
   camera: FakeCamera;
   clock: DeviceClock;
   connectivity: FakeConnectivity;
@@ -56,6 +58,7 @@ export function createFakeDevice(options: FakeDeviceOptions<Clock> = {}): FakeDe
   const files = createFakeFileSystem(connectivity, options.fileStore);
   const camera = createFakeCamera(files, permissions, options.mediaSource);
   return {
+    appearance: createFakeAppearance(),
     camera,
     clock,
     connectivity,

@@ -18,6 +18,10 @@ export class FakePushService implements PushService {
     return this.inbox.registerToken(userId, token);
   }
 
+  unregisterToken(userId: string, token: string): Promise<void> {
+    return this.inbox.unregisterToken(userId, token);
+  }
+
   async send(userId: string, alert: AlertMessage): Promise<SendResult> {
     await this.applyBehaviour();
     const result = await this.inbox.send(userId, alert);

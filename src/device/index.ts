@@ -1,5 +1,6 @@
 import {createContext, useContext} from 'react';
 
+import type {SystemAppearance} from './appearance';
 import type {Camera} from './camera';
 import type {Clock} from './clock';
 import type {Connectivity} from './connectivity';
@@ -14,6 +15,7 @@ import type {DeviceViews} from './views';
 
 /** Everything the app asks of the phone. The entry point hands in the implementation. */
 export interface Device {
+  appearance: SystemAppearance;
   camera: Camera;
   clock: Clock;
   connectivity: Connectivity;

@@ -41,6 +41,12 @@ export function setNetworkEnabled({firestore}: Backend, isEnabled: boolean): Pro
   return isEnabled ? enableNetwork(firestore) : disableNetwork(firestore);
 }
 
+/** Replaces Firestore's streams. Listeners resume, and pending writes are sent again. */
+export async function reconnectFirestore({firestore}: Backend): Promise<void> {
+  // Both are queued at once, so that no read runs between them and fails as offline.
+  await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
+}
+
 export const BackendContext = createContext<Backend | null>(null);
 
 export function useBackend(): Backend {

@@ -5,6 +5,7 @@ import {
   createRoofSite,
   findNotification,
   openNotificationPreferences,
+  pressTab,
   toggleSwitch,
 } from '__tests__/support/alertFlow';
 import {pressButton} from '__tests__/support/interactions';
@@ -58,6 +59,21 @@ it('registers the phone and its time zone', async () => {
     expect(await readPreferences(site.context.firestore, site.viewer.userId)).toMatchObject({
       pushToken: expect.any(String),
       timezone: device.clock.getTimezone(),
+    }),
+  );
+});
+
+it('removes the phone’s token at sign-out', async () => {
+  const site = await createRoofSite();
+  const {device} = await renderApp(site, {user: site.viewer});
+  await waitFor(() => expect(device.storage.getString('push/registeredToken')).toBeDefined());
+  await pressTab(/^Settings/);
+
+  await pressButton('Sign out');
+
+  await waitFor(async () =>
+    expect(await readPreferences(site.context.firestore, site.viewer.userId)).toMatchObject({
+      pushToken: null,
     }),
   );
 });

@@ -19,6 +19,17 @@ async function createSiteWithRule(rule = {}, siteOptions = {}) {
   return {...site, ruleId: await site.saveRule('roof', rule)};
 }
 
+it('names a component with its machine', async () => {
+  const site = await createMonitoredSite({
+    turbine: {type: 'wind', name: 'Turbine 3'},
+    gearbox: {type: 'component', name: 'Gearbox', parentId: 'turbine'},
+  });
+
+  await site.send({gearbox: {fault_code: 7}});
+
+  expect(await site.listAlerts()).toMatchObject([{assetName: 'Turbine 3 › Gearbox'}]);
+});
+
 describe('a threshold rule', () => {
   it('opens nothing before its duration has passed', async () => {
     const site = await createSiteWithRule();

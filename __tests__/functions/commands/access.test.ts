@@ -16,6 +16,7 @@ const EXPECTED_CALLERS = {
   deleteAccount: SIGNED_IN_USERS,
   claimInvitations: SIGNED_IN_USERS,
   registerPushToken: SIGNED_IN_USERS,
+  unregisterPushToken: SIGNED_IN_USERS,
   sendTestAlert: MEMBERS,
 
   inviteMember: MANAGERS,

@@ -37,6 +37,14 @@ describe.each(Object.keys(IMPLEMENTATIONS))('%s', name => {
     });
   });
 
+  it('keeps the token of a newer phone when an earlier one is unregistered', async () => {
+    const {context, service} = await setUpService({pushToken: 'newer'});
+
+    await service.unregisterToken(USER_ID, 'earlier');
+
+    expect(await readPreferences(context.firestore, USER_ID)).toMatchObject({pushToken: 'newer'});
+  });
+
   it('puts an alert in the user’s inbox', async () => {
     const {service, listInbox} = await setUpService();
 

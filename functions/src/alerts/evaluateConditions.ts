@@ -4,10 +4,10 @@ import {addEnergyKwh, createLossReader, type LossStep} from 'domain/alerts/lostE
 import {ALERT_KIND_BY_OPERATOR, type ConditionProgress, type MonitoredRule} from 'domain/alerts/rule';
 import {applyCondition, type RuleState} from 'domain/alerts/ruleState';
 import type {Metric} from 'domain/readings/metrics';
-import type {Site} from 'domain/sites/types';
 import {
   addAssetAlert,
   removeAssetAlert,
+  type AlertScope,
   type AssetAlertDraft,
   type AssetChange,
 } from 'functions/src/assets/assetUpdate';
@@ -18,8 +18,7 @@ export interface NewSamples {
   gapLimitMs: number;
 }
 
-export interface EvaluationInput {
-  site: Site;
+export interface EvaluationInput extends AlertScope {
   getNewSamples(metric: Metric): NewSamples;
   lossSteps: LossStep[];
 }
@@ -37,7 +36,7 @@ function getEvidence({value, expected}: RuleSample): AlertEvidence {
 /** Steps a condition through its samples, and opens and resolves its alert on `change`. */
 function advanceCondition(
   change: AssetChange,
-  {site, lossSteps}: EvaluationInput,
+  {lossSteps, ...scope}: EvaluationInput,
   {alert, samples, applySample}: Condition,
   progress: ConditionProgress,
 ): ConditionProgress {
@@ -52,7 +51,7 @@ function advanceCondition(
     lostEnergyKwh = isOngoing ? addEnergyKwh(lostEnergyKwh, lossKwh) : null;
     if (nextState.isActive && !state.isActive) {
       const startedAt = nextState.metSince ?? ts;
-      addAssetAlert(change, site, {
+      addAssetAlert(change, scope, {
         ...alert,
         startedAt,
         openedAt: ts,

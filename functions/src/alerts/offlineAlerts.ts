@@ -33,12 +33,13 @@ function findGroupId(updates: readonly AssetUpdate[], lastSeenAt: EpochMs): stri
 /** Opens and resolves the offline alerts of a site. `updates` holds all its assets. */
 export function updateOfflineAlerts(updates: readonly AssetUpdate[], site: Site, now: EpochMs): void {
   updates.forEach(update => clearOfflineAlert(update, site, now));
+  const scope = {site, siteAssets: updates.map(({asset}) => asset)};
   for (const update of updates) {
     const {lastSeenAt} = update.asset;
     const alertTime = getOfflineAlertTime(update.asset, site);
     if (lastSeenAt !== null && alertTime !== null && now > alertTime) {
       const groupId = findGroupId(updates, lastSeenAt);
-      addAssetAlert(update, site, {
+      addAssetAlert(update, scope, {
         kind: 'offline',
         severity: 'warning',
         startedAt: lastSeenAt,

@@ -5,6 +5,7 @@ import type {Precondition, QueryDocumentSnapshot, Timestamp} from 'firebase-admi
 
 import type {Alert} from 'domain/alerts/alert';
 import {buildAlert, type AlertDraft} from 'domain/alerts/buildAlert';
+import {getQualifiedName} from 'domain/assets/qualifiedName';
 import type {Asset, AssetLiveState} from 'domain/assets/types';
 import type {Site} from 'domain/sites/types';
 import {openAlert, resolveAlert, type AlertOutcome} from 'functions/src/alerts/lifecycle';
@@ -26,6 +27,12 @@ export interface AssetUpdate extends AssetChange {
   readonly updateTime: Timestamp;
 }
 
+/** What an alert's names are taken from. */
+export interface AlertScope {
+  site: Site;
+  siteAssets: readonly Asset[];
+}
+
 export type AssetAlertDraft = Omit<AlertDraft, 'id' | 'orgId' | 'siteId' | 'siteName'>;
 
 export function createAssetChange(asset: Asset): AssetChange {
@@ -38,7 +45,11 @@ export function createAssetUpdate(snapshot: QueryDocumentSnapshot<Asset>): Asset
 }
 
 /** Opens an alert on the asset, unless its key has an unresolved one. */
-export function addAssetAlert({asset, openedAlerts}: AssetChange, site: Site, draft: AssetAlertDraft): void {
+export function addAssetAlert(
+  {asset, openedAlerts}: AssetChange,
+  {site, siteAssets}: AlertScope,
+  draft: AssetAlertDraft,
+): void {
   const alert = buildAlert({
     ...draft,
     id: randomUUID(),
@@ -46,7 +57,7 @@ export function addAssetAlert({asset, openedAlerts}: AssetChange, site: Site, dr
     siteId: site.id,
     siteName: site.name,
     assetId: asset.id,
-    assetName: asset.name,
+    assetName: getQualifiedName(asset, siteAssets),
   });
   const {id, key, kind, severity, groupId, startedAt, lostEnergyKwh} = alert;
   if (!asset.unresolvedAlerts.some(unresolvedAlert => unresolvedAlert.key === key)) {

@@ -95,7 +95,7 @@ export const calibrateAssetsJob: JobDefinition<SiteAddress & {assetIds: string[]
       if (calibration !== null && calibration !== asset.calibration) {
         await saveCalibration(context, asset, calibration);
       }
-      await updateDegradationAlert(context, site, asset, alerts);
+      await updateDegradationAlert(context, {site, siteAssets: assets}, asset, alerts);
     }
   },
 };

@@ -14,6 +14,7 @@ import {
   createAssetChange,
   removeAssetAlert,
   writeAssetChange,
+  type AlertScope,
 } from 'functions/src/assets/assetUpdate';
 import {getAssetCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
@@ -53,10 +54,11 @@ async function readComparison(
 /** Opens a warning on a generator's lasting fall against its fixed reference, and resolves it on recovery. */
 export async function updateDegradationAlert(
   context: ServerContext,
-  site: Site,
+  scope: AlertScope,
   asset: Asset,
   recentAlerts: readonly Alert[],
 ): Promise<void> {
+  const {site} = scope;
   const comparison = isGeneratorType(asset.type)
     ? await readComparison(context, site, asset, recentAlerts)
     : null;
@@ -77,7 +79,7 @@ export async function updateDegradationAlert(
     if (isOpen) {
       removeAssetAlert(change, key, {resolution: 'cleared', resolvedAt: now});
     } else {
-      addAssetAlert(change, site, {
+      addAssetAlert(change, scope, {
         kind: 'degradation',
         severity: 'warning',
         startedAt: getLocalDayStart(site.utcOffsets, comparison.firstDate),

@@ -19,6 +19,7 @@ const EMPTY_SERIES: Series = {times: [], values: []};
 
 export interface SiteEvaluation {
   site: Site;
+  siteAssets: readonly Asset[];
   readings: SiteReadings;
   /** The series' samples before this time are context from earlier requests. */
   firstTs: EpochMs;
@@ -34,7 +35,7 @@ export function isEvaluated(storedAsset: Asset, metric: Metric, ts: EpochMs, now
 /** Sets the asset's expected power, evaluates its alert conditions, and returns the expectations to store. */
 export function evaluateAsset(
   update: AssetUpdate,
-  {site, readings, firstTs, isImport, now}: SiteEvaluation,
+  {site, siteAssets, readings, firstTs, isImport, now}: SiteEvaluation,
 ): ExpectedSample[] {
   const {asset, storedAsset} = update;
   const listNewSamples = (metric: Metric): NewSamples => {
@@ -64,6 +65,7 @@ export function evaluateAsset(
   if (!isImport) {
     evaluateConditions(update, {
       site,
+      siteAssets,
       getNewSamples: metric =>
         metric === powerMetric ? {samples: powerSamples, gapLimitMs} : listNewSamples(metric),
       lossSteps: listLossSteps(

@@ -121,7 +121,7 @@ function evaluateTargets(
   {updates}: SiteState,
   targets: readonly Target[],
   daysByAssetId: ReadonlyMap<string, AssetDays>,
-  evaluation: Omit<SiteEvaluation, 'readings'>,
+  evaluation: Omit<SiteEvaluation, 'siteAssets' | 'readings'>,
 ): void {
   const assets = updates.map(({asset}) => asset);
   const seriesByAssetId: Record<string, SeriesByMetric> = Object.fromEntries(
@@ -133,7 +133,11 @@ function evaluateTargets(
       const parts = listPowerParts(node).flatMap(part => seriesByAssetId[part.id].power_kw ?? []);
       seriesByAssetId[id] = {power_kw: sumSeries(parts)};
     }
-    const expectations = evaluateAsset(update, {...evaluation, readings: {assets, seriesByAssetId}});
+    const expectations = evaluateAsset(update, {
+      ...evaluation,
+      siteAssets: assets,
+      readings: {assets, seriesByAssetId},
+    });
     mergeExpectations(daysByAssetId.get(id) ?? new Map(), expectations);
   }
 }

@@ -25,6 +25,12 @@ export const notificationCommandHandlers: CommandHandlers<typeof notificationCom
     return null;
   },
 
+  async unregisterPushToken(context, {token}) {
+    const {uid} = await requireActiveUser(context);
+    await context.pushService.unregisterToken(uid, token);
+    return null;
+  },
+
   /** It sends at once and not by a job, so that the caller learns of a refusal. */
   async sendTestAlert(context) {
     const {member} = context;

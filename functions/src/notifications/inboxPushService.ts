@@ -24,6 +24,15 @@ export class InboxPushService implements PushService {
     await getPreferencesRef(this.firestore, userId).set({pushToken: token}, {merge: true});
   }
 
+  async unregisterToken(userId: string, token: string): Promise<void> {
+    const ref = getPreferencesRef(this.firestore, userId);
+    await this.firestore.runTransaction(async transaction => {
+      if ((await transaction.get(ref)).data()?.pushToken === token) {
+        transaction.update(ref, {pushToken: null});
+      }
+    });
+  }
+
   async send(userId: string, alert: AlertMessage): Promise<SendResult> {
     const preferences = await readPreferences(this.firestore, userId);
     const mutedUntil = getMutedUntil(preferences, alert.severity, this.clock.now());

@@ -10,6 +10,8 @@ export interface SendResult {
 export interface PushService {
   /** Makes `token` the address of the user's phone. */
   registerToken(userId: string, token: string): Promise<void>;
+  /** Removes `token`, unless another phone has registered since. */
+  unregisterToken(userId: string, token: string): Promise<void>;
   /** Honours quiet hours, which a critical alert passes. A repeat for one alert shows nothing twice. */
   send(userId: string, alert: AlertMessage): Promise<SendResult>;
   /** Ignores quiet hours. */

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 
 import type {Connectivity} from 'src/device/connectivity';
 
@@ -13,6 +14,12 @@ export function createConnectivity(): Connectivity {
     if (isConnected !== null && isConnected !== isOnline) {
       isOnline = isConnected;
       listeners.forEach(onChange => onChange(isConnected));
+    }
+  });
+  // NetInfo reports no change that happened while the app was suspended.
+  AppState.addEventListener('change', appState => {
+    if (appState === 'active') {
+      void NetInfo.refresh();
     }
   });
 

@@ -1,5 +1,6 @@
 import type {Device} from 'src/device';
 
+import {appearance} from './appearance';
 import {camera} from './camera';
 import {createConnectivity} from './connectivity';
 import {documentPicker} from './documentPicker';
@@ -17,6 +18,7 @@ import {PdfViewer, VideoPlayer, WebPage} from './views/viewers';
 /** Call once, while the entry point loads: Android starts background tasks without rendering the app. */
 export function createNativeDevice({clock, singleSignOn}: Pick<Device, 'clock' | 'singleSignOn'>): Device {
   return {
+    appearance,
     camera,
     clock,
     connectivity: createConnectivity(),

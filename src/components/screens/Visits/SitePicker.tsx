@@ -1,18 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
-import {BottomSheet, DataBoundary, EmptyState, OptionSheet} from 'src/components/common';
+import {DataBoundary, EmptyState, OptionSheet} from 'src/components/common';
 import {listSiteOptions} from 'src/components/monitoring/siteOptions';
 import {useSites} from 'src/hooks/useSites';
-
-const TITLE = 'Which site are you visiting?';
 
 export function SitePicker({onClose}: {onClose(): void}): ReactElement {
   const navigation = useNavigation();
   const source = useSites();
-  if (!source.data?.length) {
-    return (
-      <BottomSheet isVisible title={TITLE} onClose={onClose}>
+  return (
+    <OptionSheet
+      isVisible
+      title="Which site are you visiting?"
+      options={listSiteOptions(source.data ?? [])}
+      placeholder={
         <DataBoundary source={source} isCompact>
           {() => (
             <EmptyState
@@ -23,14 +24,7 @@ export function SitePicker({onClose}: {onClose(): void}): ReactElement {
             />
           )}
         </DataBoundary>
-      </BottomSheet>
-    );
-  }
-  return (
-    <OptionSheet
-      isVisible
-      title={TITLE}
-      options={listSiteOptions(source.data)}
+      }
       onSelect={siteId => navigation.navigate('VisitStart', {siteId})}
       onClose={onClose}
     />
