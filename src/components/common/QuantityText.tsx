@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {MISSING_VALUE, type Quantity} from 'domain/format/numbers';
 import type {TextColor, TextVariant} from 'src/theme';
 
-import {Text} from './Text';
+import {FittedText, Text} from './Text';
 
 interface QuantityTextProps {
   quantity: Quantity;
@@ -20,7 +20,7 @@ export function QuantityText({
   unitColor = color === 'primary' ? 'secondary' : color,
 }: QuantityTextProps): ReactElement {
   return (
-    <Text variant={variant} weight="semibold" color={color} numberOfLines={1} adjustsFontSizeToFit>
+    <FittedText variant={variant} weight="semibold" color={color}>
       {value}
       {value !== MISSING_VALUE && unit !== '' && (
         // Without a line height of its own, the unit does not change that of the numeral on Android.
@@ -32,6 +32,6 @@ export function QuantityText({
           {` ${unit}`}
         </Text>
       )}
-    </Text>
+    </FittedText>
   );
 }

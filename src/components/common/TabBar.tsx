@@ -7,7 +7,7 @@ import {createThemedStyles, RADII, SIZES, SPACING, type IconName} from 'src/them
 import {CountBadge} from './Badge';
 import {Icon} from './Icon';
 import {PressableScale} from './PressableScale';
-import {Text} from './Text';
+import {FittedText} from './Text';
 
 /** The options of a tab's screen. A `badgeCount` of 0 shows no badge. */
 export function createTabOptions(title: string, icon: IconName, badgeCount = 0): BottomTabNavigationOptions {
@@ -54,15 +54,13 @@ export function TabBar({state, descriptors, navigation, insets, accessory}: TabB
                   </View>
                 ) : null}
               </View>
-              <Text
+              <FittedText
                 variant="micro"
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'accent' : 'secondary'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.3}>
                 {title}
-              </Text>
+              </FittedText>
             </PressableScale>
           );
         })}

@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 
 import {formatCount} from 'domain/format/numbers';
 import type {Site} from 'domain/sites/types';
-import {Card, Icon, QuantityText, Row, StatusLine, Text} from 'src/components/common';
+import {Card, FittedText, Icon, QuantityText, Row, StatusLine, Text} from 'src/components/common';
 import {useIsMotionEnabled} from 'src/hooks/useIsMotionEnabled';
 import {useLayoutWidth} from 'src/hooks/useLayoutWidth';
 import {createThemedStyles, RADII, SPACING, useTheme} from 'src/theme';
@@ -66,14 +66,9 @@ export function EnergyFlowCard({site, isLive}: {site: Site; isLive: boolean}): R
               <Icon name={icon} color={tone} />
             </View>
             <QuantityText quantity={power} variant="bodyLarge" />
-            <Text
-              variant="caption"
-              color="secondary"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <FittedText variant="caption" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {label}
-            </Text>
+            </FittedText>
           </View>
         ))}
         <View
