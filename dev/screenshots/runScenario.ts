@@ -54,7 +54,9 @@ export async function runScenario(scenario: Scenario, options: CaptureOptions): 
     return false;
   } finally {
     for (const problem of new Set(consoleProblems)) {
-      console.warn(`  console: ${problem}`);
+      if (!scenario.expectedConsolePattern?.test(problem)) {
+        console.warn(`  console: ${problem}`);
+      }
     }
     await page.close();
   }

@@ -17,5 +17,7 @@ export interface Scenario {
   name: string;
   /** Null starts at Sign-in. */
   login: PhonePageOptions['login'];
+  /** Matches what the browser or the Firebase SDK logs about a failure that the scenario causes on purpose. */
+  expectedConsolePattern?: RegExp;
   run(context: ScenarioContext): Promise<void>;
 }

@@ -53,6 +53,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'session',
     login: DEMO_VIEWER,
+    expectedConsolePattern: /status of 40[01]/,
     async run({page, capture, services, runOnPhone, setOnline, restartApp}) {
       const setAuthReachable = async (isReachable: boolean): Promise<void> => {
         await setOnline(false);
@@ -143,6 +144,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'members',
     login: DEMO_MANAGER,
+    expectedConsolePattern: /status of 409/,
     async run({page, capture, services, setOnline}) {
       const {firestore, clock} = services.context;
       const invitees = [

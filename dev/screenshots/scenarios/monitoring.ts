@@ -99,6 +99,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'site-unreachable',
     login: DEMO_VIEWER,
+    expectedConsolePattern: /Could not reach Cloud Firestore/,
     async run({page, capture, advanceClock}) {
       await waitUntilLoaded(page, 'Generating now');
       // Requests that are never answered keep the screen loading until its timeout.

@@ -9,6 +9,7 @@ import {
   SegmentedControl,
   type EmptyStateProps,
   type Option,
+  SkeletonList,
 } from 'src/components/common';
 import {useAlerts} from 'src/hooks/useAlerts';
 import {usePaging} from 'src/hooks/usePaging';
@@ -63,7 +64,7 @@ export function AlertInbox({siteId}: {siteId: string | null}): ReactElement {
     <>
       <SegmentedControl label="State" options={STATE_OPTIONS} value={isResolved} onChange={setIsResolved} />
       <ChipRow options={SEVERITY_FILTERS} value={severity} onChange={setSeverity} />
-      <DataBoundary source={source}>
+      <DataBoundary source={source} skeleton={<SkeletonList hasBadge />}>
         {alerts => (
           <ScreenList
             key={filterKey}

@@ -35,16 +35,23 @@ export function Skeleton({height, width = '100%', radius = 'card'}: SkeletonProp
 }
 
 /** Cards with an icon and two lines, the shape of most lists. */
-export function SkeletonList({rowCount = 4}: {rowCount?: number}): ReactElement {
+export function SkeletonList({
+  rowCount = 4,
+  hasBadge = false,
+}: {
+  rowCount?: number;
+  hasBadge?: boolean;
+}): ReactElement {
   return (
     <Stack>
       {Array.from({length: rowCount}, (_, index) => (
         <Card key={index}>
-          <Row>
+          <Row align={hasBadge ? 'flex-start' : 'center'}>
             <Skeleton width={44} height={44} radius="small" />
-            <Stack gap="sm" isFlexible>
+            <Stack gap={hasBadge ? 'md' : 'sm'} isFlexible>
               <Skeleton width="60%" height={14} />
               <Skeleton width="35%" height={10} />
+              {hasBadge && <Skeleton width={72} height={24} radius="full" />}
             </Stack>
           </Row>
         </Card>

@@ -6,6 +6,11 @@ import {getRuleName} from 'src/components/alerts/ruleNames';
 import {Badge, Card, Icon, IconContainer, Row, Stack, Text} from 'src/components/common';
 import {SEVERITY_APPEARANCE} from 'src/theme';
 
+/** Replaces the space after each digit with a no-break space, so that no line ends inside "1 h". */
+function joinNumbersToUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
 /** Without `onEdit` the card is read-only. */
 export function RuleCard({rule, onEdit}: {rule: AlertRule; onEdit?: () => void}): ReactElement {
   const name = getRuleName(rule);
@@ -25,7 +30,7 @@ export function RuleCard({rule, onEdit}: {rule: AlertRule; onEdit?: () => void})
               {onEdit && <Icon name="chevron-right" size={20} color="secondary" />}
             </Row>
             <Text variant="bodySmall" color="secondary">
-              {sentence}
+              {joinNumbersToUnits(sentence)}
             </Text>
           </Stack>
           <Row gap="sm" wraps>

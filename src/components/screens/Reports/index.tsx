@@ -11,6 +11,7 @@ import {
   PickerInput,
   Screen,
   ScreenList,
+  SkeletonList,
 } from 'src/components/common';
 import {ReportRow} from 'src/components/reports/ReportRow';
 import {listSiteOptions} from 'src/components/monitoring/siteOptions';
@@ -62,7 +63,7 @@ export function ReportsScreen(): ReactElement {
           onPress={() => setOpenSheet('filter')}
         />
       )}
-      <DataBoundary source={source}>
+      <DataBoundary source={source} skeleton={<SkeletonList hasBadge />}>
         {reports =>
           reports.length === 0 ? (
             <>

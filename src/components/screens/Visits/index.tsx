@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 
-import {ChipRow, DataBoundary, EmptyState, IconButton, Screen} from 'src/components/common';
+import {ChipRow, DataBoundary, EmptyState, IconButton, Screen, SkeletonList} from 'src/components/common';
 import {VisitList} from 'src/components/visits/VisitList';
 import {useIsManager} from 'src/hooks/useIsManager';
 import {useOrganisation} from 'src/hooks/useOrganisation';
@@ -32,7 +32,7 @@ export function VisitsScreen(): ReactElement {
       isScrollable={false}
       actions={<IconButton icon="add" label="Start a visit" onPress={pickSite} />}>
       <ChipRow options={FILTER_OPTIONS} value={isOwnOnly} onChange={setIsOwnOnly} />
-      <DataBoundary source={source}>
+      <DataBoundary source={source} skeleton={<SkeletonList hasBadge />}>
         {visits =>
           visits.length === 0 ? (
             <EmptyState

@@ -92,7 +92,6 @@ export function EntryForm({visit}: {visit: Visit}): ReactElement {
       footer={
         <Button
           label="Save entry"
-          icon="check"
           isBusy={formState.isSubmitting}
           isDisabled={isCapturing || formState.isSubmitSuccessful}
           onPress={saveEntry}

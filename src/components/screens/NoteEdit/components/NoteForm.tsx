@@ -67,14 +67,7 @@ export function NoteForm({site, asset, siteNotes, section, noteId}: NoteFormProp
     <Screen
       title={`${baseBody === '' ? 'Add' : 'Edit'} ${label.toLowerCase()}`}
       subtitle={`${site.name} · ${asset.name}`}
-      footer={
-        <Button
-          label="Save"
-          icon="check"
-          isBusy={isSaved}
-          onPress={handleSubmit(({body}) => saveBody(body))}
-        />
-      }>
+      footer={<Button label="Save" isBusy={isSaved} onPress={handleSubmit(({body}) => saveBody(body))} />}>
       {isFixed && currentBody !== baseBody && !isSaved && (
         <Notice
           tone="warning"

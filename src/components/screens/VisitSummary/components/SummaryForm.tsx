@@ -64,9 +64,7 @@ export function SummaryForm({visit}: {visit: Visit}): ReactElement {
     <Screen
       title="Visit summary"
       subtitle={visit.siteName}
-      footer={
-        <Button label="Save summary" icon="check" isBusy={formState.isSubmitting} onPress={saveSummary} />
-      }>
+      footer={<Button label="Save summary" isBusy={formState.isSubmitting} onPress={saveSummary} />}>
       <UnsentCheckInNotice visit={visit} />
       <Card padding="rows">
         <ListRow {...describeCheckOut(visit)} />
