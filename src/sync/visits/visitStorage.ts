@@ -4,6 +4,8 @@ import type {TrackedVisit} from 'domain/visits/tracking';
 import type {KeyValueStorage} from 'src/device/storage';
 
 const FORMAT_VERSION = 1;
+/** A route is stored in chunks, so that a new point does not rewrite it. */
+const ROUTE_CHUNK_POINT_COUNT = 20;
 
 /** The phone's own copy of a visit that it runs or ran. */
 export interface LocalVisit extends TrackedVisit {
@@ -48,15 +50,34 @@ export class VisitStorage {
   }
 
   readRoute(visitId: string): LocationFix[] {
-    return JSON.parse(this.storage.getString(this.routePrefix + visitId) ?? '[]') as LocationFix[];
+    return this.listRouteKeys(visitId).flatMap(
+      key => JSON.parse(this.storage.getString(key) as string) as LocationFix[],
+    );
   }
 
-  writeRoute(visitId: string, route: readonly LocationFix[]): void {
-    this.storage.set(this.routePrefix + visitId, JSON.stringify(route));
+  /** Writes the last chunk of `route`, which has at most one point more than the stored route. */
+  writeRouteEnd(visitId: string, route: readonly LocationFix[]): void {
+    const chunkIndex = Math.floor(Math.max(0, route.length - 1) / ROUTE_CHUNK_POINT_COUNT);
+    const chunk = route.slice(chunkIndex * ROUTE_CHUNK_POINT_COUNT);
+    this.storage.set(this.getRouteKey(visitId, chunkIndex), JSON.stringify(chunk));
   }
 
   remove(visitId: string): void {
-    this.storage.remove(this.routePrefix + visitId);
+    this.listRouteKeys(visitId)
+      .reverse()
+      .forEach(key => this.storage.remove(key));
     this.storage.remove(this.visitPrefix + visitId);
+  }
+
+  private getRouteKey(visitId: string, chunkIndex: number): string {
+    return `${this.routePrefix}${visitId}/${chunkIndex}`;
+  }
+
+  private listRouteKeys(visitId: string): string[] {
+    const keys: string[] = [];
+    while (this.storage.getString(this.getRouteKey(visitId, keys.length)) !== undefined) {
+      keys.push(this.getRouteKey(visitId, keys.length));
+    }
+    return keys;
   }
 }

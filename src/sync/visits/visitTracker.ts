@@ -224,7 +224,7 @@ export class VisitTracker {
   }
 
   private saveRoute(visitId: string, route: LocationFix[]): void {
-    this.storage.writeRoute(visitId, route);
+    this.storage.writeRouteEnd(visitId, route);
     this.store.setState(({routes}) => ({routes: {...routes, [visitId]: route}}));
   }
 }

@@ -28,7 +28,7 @@ function storeVisit({device}: PreviewPhone, {visit, fix}: NonNullable<StartingSt
   const storage = new VisitStorage(device.storage, visit.userId);
   const route = fix === null ? [] : [fix];
   const lastQueued = {ts: visit.checkInAt, lastFixAt: visit.lastFixAt, pointCount: route.length};
-  storage.writeRoute(visit.id, route);
+  storage.writeRouteEnd(visit.id, route);
   storage.write({...startTracking(visit, fix), lastQueued, isSummaryDue: false});
 }
 
