@@ -9,6 +9,9 @@ import {QuantityText} from './QuantityText';
 import {Row} from './Stack';
 import {Text} from './Text';
 
+/** The mean width of a digit or separator in the heading variant. */
+const VALUE_CHARACTER_WIDTH = 11.5;
+
 export interface Stat {
   label: string;
   quantity: Quantity;
@@ -19,8 +22,12 @@ export interface Stat {
 
 export function StatTile({label, quantity, context, color}: Stat): ReactElement {
   const spokenValue = quantity.value === MISSING_VALUE ? 'no data' : formatQuantity(quantity);
+  // A long value, such as a large amount of money, widens its tile instead of being truncated.
+  const minWidth = quantity.value.length * VALUE_CHARACTER_WIDTH + 2 * SPACING.lg;
   return (
-    <Card accessibilityLabel={[label, spokenValue, context].filter(Boolean).join(', ')} style={styles.tile}>
+    <Card
+      accessibilityLabel={[label, spokenValue, context].filter(Boolean).join(', ')}
+      style={[styles.tile, {minWidth}]}>
       <Text variant="caption" color="secondary">
         {label}
       </Text>

@@ -26,7 +26,9 @@ export const SiteCard = memo(function SiteCard({site, today, onOpen}: SiteCardPr
             <Text weight="semibold" numberOfLines={2} style={styles.name}>
               {site.name}
             </Text>
-            <QuantityText quantity={card.power} variant="subheading" />
+            <View>
+              <QuantityText quantity={card.power} variant="subheading" />
+            </View>
           </Row>
           <View style={styles.details}>
             <StatusLine status={card.status} label={card.statusLabel} />
@@ -44,7 +46,7 @@ export const SiteCard = memo(function SiteCard({site, today, onOpen}: SiteCardPr
 
 const styles = StyleSheet.create({
   card: {paddingVertical: 14},
-  name: {flex: 1},
+  name: {flex: 1, minWidth: 0},
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
