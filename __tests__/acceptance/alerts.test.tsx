@@ -6,10 +6,8 @@ import {
   findNotification,
   openNotificationPreferences,
   openRoofRules,
-  pressTab,
-  toggleSwitch,
 } from '__tests__/support/alertFlow';
-import {chooseOption, fillField, pressButton} from '__tests__/support/interactions';
+import {chooseOption, fillField, pressButton, pressTab, toggleSwitch} from '__tests__/support/interactions';
 import {renderApp} from '__tests__/support/renderApp';
 
 it('acceptance 2: 15 min at 5 of 8 expected kW opens a deviation alert, and a push arrives', async () => {

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {fillField, pressButton} from '__tests__/support/interactions';
-import {addEntry, openActiveVisit, openTab} from '__tests__/support/logbookFlow';
+import {fillField, pressButton, pressTab} from '__tests__/support/interactions';
+import {addEntry, openActiveVisit} from '__tests__/support/logbookFlow';
 import {openNotebook, setUpNotebookSite} from '__tests__/support/notebookFlow';
 
 it('acceptance 8: an entry with 2 photos made in airplane mode syncs, and its media is marked uploaded', async () => {
@@ -32,7 +32,7 @@ it('acceptance 9: changing firmware from 1.2 to 1.3 puts a snapshot with 1.2 in 
   await fillField('Firmware', '1.3');
   await pressButton('Save');
   await screen.findByText('1.3');
-  await openTab('History');
+  await pressTab('History');
 
   await screen.findByText('Firmware changed');
   expect(screen.getByText('1.2')).toBeTruthy();

@@ -1,8 +1,8 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {resetAppServer} from '__tests__/support/appServer';
 import {runCommand} from '__tests__/support/commands';
-import {pressButton} from '__tests__/support/interactions';
+import {pressButton, toggleSwitch} from '__tests__/support/interactions';
 import {createTestOrganisation} from '__tests__/support/organisations';
 import {renderApp} from '__tests__/support/renderApp';
 import {createTestAsset, createTestSite} from '__tests__/support/sites';
@@ -23,10 +23,6 @@ async function openSite(role = 'manager') {
   await pressButton(/^Mill Lane/);
   const readPage = async () => (await getPageRef(context.firestore, address).get()).data();
   return {...members, server, app, asset, readPage};
-}
-
-async function toggleSwitch(name) {
-  fireEvent.press(await screen.findByRole('switch', {name, disabled: false}));
 }
 
 async function waitForSavedSwitch(name, checked) {

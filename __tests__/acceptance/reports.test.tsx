@@ -8,7 +8,7 @@ import {ingestReadings} from 'functions/src/ingest/ingestReadings';
 import {getReportRef, getReportScheduleCollection} from 'functions/src/reports/collections';
 import {resetAppServer} from '__tests__/support/appServer';
 import {runCommand} from '__tests__/support/commands';
-import {chooseOption, fillField, pressButton} from '__tests__/support/interactions';
+import {chooseOption, fillField, pressButton, pressTab} from '__tests__/support/interactions';
 import {createTestOrganisation} from '__tests__/support/organisations';
 import {renderApp} from '__tests__/support/renderApp';
 import {extractPdfText, getReport, MAY_PERIOD} from '__tests__/support/reports';
@@ -41,10 +41,6 @@ async function createReadyReport(site, change = {}) {
   await getReportRef(site.context.firestore, {orgId: site.orgId, reportId}).update({id: reportId, ...change});
 }
 
-async function openReportsTab() {
-  fireEvent.press(await screen.findByRole('tab', {name: /Reports/}));
-}
-
 it('acceptance 12: a report on a month of readings goes from queued to ready, and its PDF opens', async () => {
   const {server, context, orgId, manager} = await createSite();
   const may = {start: '2026-04-30T23:00Z', end: '2026-05-31T23:00Z', stepMin: 15};
@@ -55,7 +51,7 @@ it('acceptance 12: a report on a month of readings goes from queued to ready, an
   getDiskMediaStore(context).setFaults({delayMs: 3000});
   const {device} = await renderApp(server, {user: manager});
 
-  await openReportsTab();
+  await pressTab(/Reports/);
   await pressButton('New report');
   await chooseOption('Last month');
   await pressButton('Generate report');
@@ -75,7 +71,7 @@ it('lets a viewer download and share a report, and open it again offline, with n
   const site = await createSite();
   await createReadyReport(site);
   const app = await renderApp(site.server, {user: site.viewer});
-  await openReportsTab();
+  await pressTab(/Reports/);
   await pressButton(/^Report, Mill Lane/);
   await pressButton('Share');
   await pressButton('Download');
@@ -84,7 +80,7 @@ it('lets a viewer download and share a report, and open it again offline, with n
   expect(app.device.sharing.state.getState()).toMatchObject({sharedFiles: [file], savedFiles: [file]});
 
   await app.restart(() => app.setOnline(false));
-  await openReportsTab();
+  await pressTab(/Reports/);
   expect(screen.queryByRole('button', {name: 'New report'})).toBeNull();
   await pressButton(/^Report, Mill Lane/);
   expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen();
@@ -93,7 +89,7 @@ it('lets a viewer download and share a report, and open it again offline, with n
 it('refuses a custom period that ends before it begins, under its field', async () => {
   const {server, manager} = await createSite();
   await renderApp(server, {user: manager});
-  await openReportsTab();
+  await pressTab(/Reports/);
   await pressButton('New report');
   await pressButton(/^Last day/);
   fireEvent(screen.getByTestId('date-time-picker'), 'confirm', '2026-04-20');
@@ -105,7 +101,7 @@ it('lets a manager try a failed report again', async () => {
   const site = await createSite();
   await createReadyReport(site, {state: 'failed', fileKey: null});
   await renderApp(site.server, {user: site.manager});
-  await openReportsTab();
+  await pressTab(/Reports/);
   await pressButton(/^Report, Mill Lane, May 2026, Failed/);
   await pressButton('Try again');
   expect(await screen.findByTestId('pdf-viewer')).toBeOnTheScreen();
@@ -114,7 +110,7 @@ it('lets a manager try a failed report again', async () => {
 it('saves the recipients of the monthly report, with an address that was typed and not added', async () => {
   const {server, context, orgId, manager, viewer} = await createSite();
   await renderApp(server, {user: manager});
-  await openReportsTab();
+  await pressTab(/Reports/);
   await pressButton(/Monthly reports/);
   fireEvent.press(await screen.findByRole('checkbox', {name: viewer.displayName}));
   await fillField('E-mail address', 'Bank@Example.org ');

@@ -1,7 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {resetAppServer} from '__tests__/support/appServer';
-import {chooseOption, pressButton} from '__tests__/support/interactions';
+import {chooseOption, pressButton, pressTab} from '__tests__/support/interactions';
 import {simulateSolarRows, toSourceReadings} from '__tests__/support/modelSeries';
 import {createTestOrganisation} from '__tests__/support/organisations';
 import {renderApp} from '__tests__/support/renderApp';
@@ -38,7 +38,7 @@ async function openConditionTab(role, dayCount) {
 async function navigateToTab() {
   await pressButton(/^Test Site/);
   await pressButton(/^Inverter 1,/);
-  fireEvent.press(await screen.findByRole('tab', {name: /Condition/}));
+  await pressTab(/Condition/);
 }
 
 it('shows a viewer the trends of the chosen period, and no reset', async () => {

@@ -1,8 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
-import {createRoofSite, pressTab} from '__tests__/support/alertFlow';
-import {chooseOption} from '__tests__/support/interactions';
+import {createRoofSite} from '__tests__/support/alertFlow';
+import {chooseOption, pressTab} from '__tests__/support/interactions';
 import {renderApp} from '__tests__/support/renderApp';
 import {MINUTE_MS} from 'domain/time';
 

@@ -1,9 +1,8 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {pressTab, toggleSwitch} from '__tests__/support/alertFlow';
 import {resetAppServer} from '__tests__/support/appServer';
 import {runCommand} from '__tests__/support/commands';
-import {chooseOption, fillField, pressButton} from '__tests__/support/interactions';
+import {chooseOption, fillField, pressButton, pressTab, toggleSwitch} from '__tests__/support/interactions';
 import {createTestOrganisation} from '__tests__/support/organisations';
 import {renderApp} from '__tests__/support/renderApp';
 import {createTestSite} from '__tests__/support/sites';

@@ -1,21 +1,12 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {resetAppServer} from './appServer';
-import {pressButton} from './interactions';
+import {pressButton, pressTab} from './interactions';
 import {addMonitoredSite} from './monitoredSite';
 
 /** The app's server with the site "Mill Lane" and its 10 kW solar asset `roof`, named "Main roof". */
 export async function createRoofSite() {
   return addMonitoredSite(await resetAppServer(), {roof: {name: 'Main roof', capacityKw: 10}});
-}
-
-/** Of two tabs with one name, the last is that of the screen on top. */
-export async function pressTab(name: string | RegExp) {
-  fireEvent.press((await screen.findAllByRole('tab', {name})).at(-1));
-}
-
-export async function toggleSwitch(name: string) {
-  fireEvent.press(await screen.findByRole('switch', {name}));
 }
 
 /** Goes from Portfolio to the Alerts tab of "Main roof". */

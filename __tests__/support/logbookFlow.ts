@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {waitUntil} from 'dev/waitUntil';
 
@@ -39,8 +39,4 @@ export async function addEntry(text: string, photoCount = 0) {
   await takePhotos(photoCount);
   await pressButton('Save entry');
   await screen.findByRole('heading', {name: 'Logbook'});
-}
-
-export async function openTab(name: string) {
-  fireEvent.press(await screen.findByRole('tab', {name}));
 }

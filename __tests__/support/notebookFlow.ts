@@ -2,8 +2,7 @@ import type {Role} from 'domain/members/types';
 
 import {resetAppServer} from './appServer';
 import {runCommand} from './commands';
-import {pressButton} from './interactions';
-import {openTab} from './logbookFlow';
+import {pressButton, pressTab} from './interactions';
 import {createTestOrganisation} from './organisations';
 import {renderApp} from './renderApp';
 import {createTestAsset, createTestSite} from './sites';
@@ -31,5 +30,5 @@ export async function setUpNotebookSite() {
 export async function openNotebook() {
   await pressButton(/^Test Site/);
   await pressButton(/^Roof,/);
-  await openTab('Notebook');
+  await pressTab('Notebook');
 }

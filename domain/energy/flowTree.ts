@@ -3,6 +3,9 @@ import {isGeneratorType, type Asset} from 'domain/assets/types';
 /** What an asset's power is. `consumption` is the whole site's, and `load` one consumer's. */
 export type FlowKind = 'generation' | 'load' | 'consumption' | 'grid' | 'storage';
 
+/** Below this absolute power, a flow is shown as idle. */
+export const MIN_FLOW_KW = 0.05;
+
 export type FlowAsset = Pick<Asset, 'id' | 'parentId' | 'type' | 'meterRole'>;
 
 export interface FlowNode<SiteAsset = Asset> {

@@ -38,12 +38,6 @@ export function getAllDates(utcOffsets: UtcOffsets, now: EpochMs): DateRange {
   return {firstDate: '2000-01-01', lastDate: getLocalDate(utcOffsets, now)};
 }
 
-/** Returns the current month up to today. */
-export function getMonthDates(utcOffsets: UtcOffsets, now: EpochMs): DateRange {
-  const today = getLocalDate(utcOffsets, now);
-  return {firstDate: `${today.slice(0, 'YYYY-MM'.length)}-01`, lastDate: today};
-}
-
 /** Returns the share of the period, as far as the rollups can have covered it at `readAt`, in `coveredHours`. */
 export function calculateCoverageRatio(
   coveredHours: number | undefined,

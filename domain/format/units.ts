@@ -30,10 +30,6 @@ export function formatEnergy(energyKwh: number | null): string {
   return formatQuantity(toEnergyQuantity(energyKwh));
 }
 
-export function formatMass(massKg: number | null): string {
-  return formatQuantity(toMassQuantity(massKg));
-}
-
 /** Writes `amount` in the ISO 4217 `currency`, without minor units from 1,000. */
 export function formatMoney(amount: number | null, currency: string): string {
   if (amount === null) {

@@ -57,8 +57,8 @@ export function listReportAssets(assets: readonly Asset[]): ListedAsset[] {
     [...nodes]
       .sort((a, b) => compareNames(a.asset.name, b.asset.name))
       .flatMap(({asset, flow, children}) => {
-        const listed = {asset, flow, depth: parent?.flow === flow ? parent.depth + 1 : 0};
-        return [listed, ...listSubtrees(children, listed)];
+        const reportAsset = {asset, flow, depth: parent?.flow === flow ? parent.depth + 1 : 0};
+        return [reportAsset, ...listSubtrees(children, reportAsset)];
       });
   return listSubtrees(buildFlowTree(assets), null);
 }
@@ -98,12 +98,12 @@ function calculateDegradation(
 
 /** `history` holds the asset's days up to the end of `dates`; those before `dates` serve only degradation. */
 export function calculateAssetFigures(
-  listed: ListedAsset,
+  reportAsset: ListedAsset,
   history: readonly DayTotals[],
   dates: DateRange,
   clock: ReportClock,
 ): AssetFigures {
-  const {asset, flow} = listed;
+  const {asset, flow} = reportAsset;
   const days = selectDays(history, dates);
   const totals = aggregateTotals(days);
   const {start, end} = getPeriodRange(clock.utcOffsets, dates);
@@ -111,7 +111,7 @@ export function calculateAssetFigures(
   const isGenerator = flow === 'generation' && asset.type !== 'meter';
   const specificYield = isGenerator ? calculateSpecificYield(asset, totals.forwardKwh ?? null) : null;
   return {
-    ...listed,
+    ...reportAsset,
     totals,
     coverageRatio: getCoverageRatio(totals.coveredHours, dates, clock),
     specificYield,

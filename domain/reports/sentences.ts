@@ -79,9 +79,9 @@ function describeLosses({losses, period}: SummaryFigures, sources: readonly Loss
     (a, b) => (losses[b].energyKwh ?? 0) - (losses[a].energyKwh ?? 0),
   );
   const [worstSource] = rankLossSources(sources);
-  const worth = value.length === 1 ? `, worth ${formatAmounts(value)},` : '';
+  const valueClause = value.length === 1 ? `, worth ${formatAmounts(value)},` : '';
   const origin = sources.length > 1 && worstSource ? `; ${worstSource.name} lost the most` : '';
-  return `About ${formatEnergy(lostKwh)}${worth} was lost, mainly to ${CAUSE_PHRASES[mainCause]}${origin}.`;
+  return `About ${formatEnergy(lostKwh)}${valueClause} was lost, mainly to ${CAUSE_PHRASES[mainCause]}${origin}.`;
 }
 
 function describeSupply({period: {totals}, importCost}: SummaryFigures): string {

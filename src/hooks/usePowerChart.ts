@@ -64,16 +64,16 @@ function useLivePoints(asset: Asset, reload: () => void): PowerPoint[] {
   // A slow logger, a counter without power, or a phone that was suspended leaves more than one point to add.
   const {id, lastSeenAt} = asset;
   const livePointTime = livePoint?.ts ?? -Infinity;
-  const drawn = useRef({id, until: lastSeenAt ?? -Infinity});
+  const renderedRangeRef = useRef({id, until: lastSeenAt ?? -Infinity});
   useEffect(() => {
     const seenAt = lastSeenAt ?? -Infinity;
-    if (drawn.current.id !== id) {
-      drawn.current = {id, until: seenAt};
-    } else if (seenAt - drawn.current.until > MAX_APPEND_INTERVAL_MS) {
-      drawn.current.until = seenAt;
+    if (renderedRangeRef.current.id !== id) {
+      renderedRangeRef.current = {id, until: seenAt};
+    } else if (seenAt - renderedRangeRef.current.until > MAX_APPEND_INTERVAL_MS) {
+      renderedRangeRef.current.until = seenAt;
       reload();
     } else {
-      drawn.current.until = Math.max(drawn.current.until, livePointTime);
+      renderedRangeRef.current.until = Math.max(renderedRangeRef.current.until, livePointTime);
     }
   }, [id, lastSeenAt, livePointTime, reload]);
 

@@ -1,13 +1,13 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import type {AppServer} from '__tests__/support/appServer';
 import {registerCleanup} from '__tests__/support/cleanup';
-import {fillField, pressButton} from '__tests__/support/interactions';
+import {fillField, pressButton, pressTab} from '__tests__/support/interactions';
 import {ControlClient} from 'dev/control/client';
 import {getOrigin} from 'dev/endpoints';
 
 export async function openSettings() {
-  fireEvent.press(await screen.findByRole('tab', {name: /^Settings/}));
+  await pressTab(/^Settings/);
 }
 
 export async function submitPassword(email: string, password: string) {

@@ -1,9 +1,9 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {FlashList} from '@shopify/flash-list';
 
-import {createRoofSite, pressTab} from '__tests__/support/alertFlow';
+import {createRoofSite} from '__tests__/support/alertFlow';
 import {buildTestAlert} from '__tests__/support/alerts';
-import {chooseOption, fillField, pressButton} from '__tests__/support/interactions';
+import {chooseOption, fillField, pressButton, pressTab} from '__tests__/support/interactions';
 import {renderApp} from '__tests__/support/renderApp';
 import {MINUTE_MS} from 'domain/time';
 import {getAlertCollection} from 'functions/src/alerts/collections';

@@ -5,10 +5,8 @@ import {
   createRoofSite,
   findNotification,
   openNotificationPreferences,
-  pressTab,
-  toggleSwitch,
 } from '__tests__/support/alertFlow';
-import {pressButton} from '__tests__/support/interactions';
+import {pressButton, pressTab, toggleSwitch} from '__tests__/support/interactions';
 import {addMonitoredSite} from '__tests__/support/monitoredSite';
 import {renderApp} from '__tests__/support/renderApp';
 import {getMemberCollection} from 'functions/src/collections';

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {createRoofSite, openRoofRules, toggleSwitch} from '__tests__/support/alertFlow';
-import {fillField, pressButton} from '__tests__/support/interactions';
+import {createRoofSite, openRoofRules} from '__tests__/support/alertFlow';
+import {fillField, pressButton, toggleSwitch} from '__tests__/support/interactions';
 import {renderApp} from '__tests__/support/renderApp';
 
 const SENTENCE = 'Raise a warning when temperature is above 70 °C for 15 min.';

@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 
 import {resetAppServer} from '__tests__/support/appServer';
 import {runCommand} from '__tests__/support/commands';
+import {pressButton} from '__tests__/support/interactions';
 import {toReadings} from '__tests__/support/monitoredSite';
 import {createTestOrganisation} from '__tests__/support/organisations';
 import {renderApp} from '__tests__/support/renderApp';
@@ -36,10 +37,6 @@ async function createPortfolio() {
       {isImport: false},
     );
   return {server, site, sendPower, ...members};
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 it('offers the first site only to a manager', async () => {

@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {fillField, pressButton} from '__tests__/support/interactions';
-import {openTab} from '__tests__/support/logbookFlow';
+import {fillField, pressButton, pressTab} from '__tests__/support/interactions';
 import {openNotebook, setUpNotebookSite} from '__tests__/support/notebookFlow';
 import {startVisit} from '__tests__/support/visitFlow';
 import {waitUntil} from 'dev/waitUntil';
@@ -40,7 +39,7 @@ it('gives a viewer no access note, snapshot or edit control', async () => {
   await openNotebook();
   await screen.findByText('Way 4');
   expect(screen.queryByRole('button', {name: /^(Edit|Add|Show)/})).toBeNull();
-  await openTab('History');
+  await pressTab('History');
   await screen.findByText('Nothing here yet');
 
   expect(isStored(app.device, '4711')).toBe(false);
@@ -60,7 +59,7 @@ it('shows both values in History when two people edit one field offline', async 
   await editAsManager({section: 'firmware', body: '1.4', baseBody: '1.2'});
   await app.advanceClock(MINUTE_MS);
   await app.setOnline(true);
-  await openTab('History');
+  await pressTab('History');
 
   await screen.findByText(/Made without seeing the edit before it/);
   expect(screen.getAllByText(/^1\.\d$/).map(({props}) => props.children)).toEqual([
@@ -83,7 +82,7 @@ it('adds a quirk and deletes it', async () => {
   await pressButton('Edit quirk');
   await pressButton('Delete quirk');
   await pressButton('Delete');
-  await openTab('History');
+  await pressTab('History');
 
   expect(await screen.findByText('Quirk removed')).toBeTruthy();
 });
@@ -112,7 +111,7 @@ it('shows a firmware change from Asset Edit in History', async () => {
   await pressButton(/^Make and model/);
   await fillField('Firmware', '2.0');
   await pressButton('Save asset');
-  await openTab('History');
+  await pressTab('History');
 
   await screen.findByText('Firmware changed');
   expect(screen.getAllByText(/^\d\.\d$/).map(({props}) => props.children)).toEqual(['1.2', '2.0']);

@@ -1,6 +1,6 @@
 import {formatDuration, formatRecentTime, formatUtcOffset} from 'domain/format/dates';
-import {formatNumber, formatSetting} from 'domain/format/numbers';
-import {formatEnergy, formatMass, formatMoney, formatPower} from 'domain/format/units';
+import {formatNumber, formatQuantity, formatSetting} from 'domain/format/numbers';
+import {formatEnergy, formatMoney, formatPower, toMassQuantity} from 'domain/format/units';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from 'domain/time';
 
 describe('quantities', () => {
@@ -18,7 +18,7 @@ describe('quantities', () => {
   });
 
   it('switches to MWh and tonnes for large values', () => {
-    expect([formatEnergy(2_500_000), formatMass(1500)]).toEqual(['2,500 MWh', '1.5 t']);
+    expect([formatEnergy(2_500_000), formatQuantity(toMassQuantity(1500))]).toEqual(['2,500 MWh', '1.5 t']);
   });
 
   it('groups only the integer digits', () => {

@@ -1,4 +1,4 @@
-import {buildAlert} from 'domain/alerts/buildAlert';
+import {buildTestAlert} from '__tests__/support/alerts';
 import {calculateAssetFigures, listReportAssets} from 'domain/reports/assetFigures';
 import {getAvailabilityRatio, getExpectedKwh} from 'domain/reports/periodFigures';
 import {PortfolioAccumulator} from 'domain/reports/portfolioAccumulator';
@@ -13,20 +13,12 @@ const OPENED_AT = Date.parse('2026-05-10T10:00:00Z');
 const SITE = buildTestSite();
 const CLOCK = {utcOffsets: SITE.utcOffsets, now: REPORT_TIME};
 
-function buildTestAlert(overrides = {}) {
-  const draft = {
-    id: 'alert',
-    kind: 'fault',
-    severity: 'critical',
-    assetId: 'roof',
-    startedAt: OPENED_AT,
-    openedAt: OPENED_AT,
-  };
-  return {...buildAlert(draft), ...overrides};
-}
-
 const buildVisitAt = (checkInAt, overrides) =>
   buildTestVisit(SITE, {userId: 'sam', displayName: 'Sam'}, {checkInAt, ...overrides});
+
+function buildRoofAlert(overrides = {}) {
+  return buildTestAlert({id: 'alert', startedAt: OPENED_AT, openedAt: OPENED_AT, ...overrides});
+}
 
 describe('a site', () => {
   it('prices export and own use apart', () => {
@@ -78,7 +70,7 @@ describe('a site', () => {
 
 describe('alerts', () => {
   it('times the acknowledgement, the first visit for the asset and the resolution', () => {
-    const alert = buildTestAlert({
+    const alert = buildRoofAlert({
       events: [{type: 'acknowledged', ts: OPENED_AT + HOUR_MS}],
       resolvedAt: OPENED_AT + 5 * HOUR_MS,
       resolution: 'manual',
@@ -96,10 +88,10 @@ describe('alerts', () => {
   it('lists those that were open in the period, and no alert on a visit', () => {
     const earlier = Date.parse('2026-04-10T10:00:00Z');
     const alerts = [
-      buildTestAlert({id: 'stillOpen', openedAt: earlier}),
-      buildTestAlert({id: 'resolvedBefore', openedAt: earlier, resolvedAt: earlier + HOUR_MS}),
-      buildTestAlert({id: 'openedAfter', openedAt: REPORT_TIME}),
-      buildTestAlert({id: 'overdue', assetId: null}),
+      buildRoofAlert({id: 'stillOpen', openedAt: earlier}),
+      buildRoofAlert({id: 'resolvedBefore', openedAt: earlier, resolvedAt: earlier + HOUR_MS}),
+      buildRoofAlert({id: 'openedAfter', openedAt: REPORT_TIME}),
+      buildRoofAlert({id: 'overdue', assetId: null}),
     ];
     expect(buildSiteFigures({alerts}).alerts.map(({alert}) => alert.id)).toEqual(['stillOpen']);
   });
@@ -195,7 +187,7 @@ describe('a portfolio', () => {
 describe('the three sentences', () => {
   it('state the energy, the loss and the response', () => {
     const totals = {generationKwh: 33, comparedKwh: 33, expectedKwh: 36, lostKwh: 3, outageLostKwh: 2};
-    const alert = buildTestAlert({isResolved: true, resolvedAt: OPENED_AT + 2 * HOUR_MS});
+    const alert = buildRoofAlert({isResolved: true, resolvedAt: OPENED_AT + 2 * HOUR_MS});
     const figures = buildSiteFigures({
       days: [...listDays(APRIL, {generationKwh: 31}), ...listDays(MAY, totals)],
       alerts: [alert],

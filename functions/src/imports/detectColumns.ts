@@ -68,12 +68,12 @@ export function selectDefaultColumns(
 ): ColumnSettings[] {
   const first = columns.find(({groupName}) => groupName === asset.name) ?? columns[0];
   const metrics = new Set([detectMetric(first, first.unit, flow)]);
-  const others = columns.filter(column => {
+  const otherColumns = columns.filter(column => {
     const metric = findNamedMetric(column);
     const isCandidate = metric !== undefined && column.groupName === first.groupName && column.example !== '';
     return isCandidate && !metrics.has(metric) && metrics.add(metric);
   });
-  return [first, ...others].map(({name}) => ({name, metric: null, unit: null, kind: null}));
+  return [first, ...otherColumns].map(({name}) => ({name, metric: null, unit: null, kind: null}));
 }
 
 /** Completes the metric and unit from the column's header. A unit that does not fit the metric is left open. */

@@ -34,12 +34,12 @@ export async function claimInvitations(context: SignedInCommandContext): Promise
     const memberships = (await transaction.get(getMembershipQuery(firestore, userId))).docs.map(doc =>
       doc.data(),
     );
-    const claimable = invitations.docs.filter(
+    const claimableInvitations = invitations.docs.filter(
       doc =>
         !isInvitationExpired(doc.data(), clock.now()) &&
         !memberships.some(({orgId}) => orgId === doc.data().orgId),
     );
-    for (const doc of claimable) {
+    for (const doc of claimableInvitations) {
       const {orgId, organisationName, role} = doc.data();
       const member = createMember(
         {id: orgId, name: organisationName},
@@ -55,6 +55,6 @@ export async function claimInvitations(context: SignedInCommandContext): Promise
       transaction.create(getMemberCollection(firestore, orgId).doc(userId), member);
       transaction.delete(doc.ref);
     }
-    return claimable.length;
+    return claimableInvitations.length;
   });
 }

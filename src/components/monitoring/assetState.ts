@@ -1,7 +1,7 @@
 import {calculateDeviationPct} from 'domain/alerts/evaluateRule';
 import {isMonitored} from 'domain/assets/status';
 import type {Asset, AssetType} from 'domain/assets/types';
-import {findTypedAsset, getFlowKind, type FlowKind} from 'domain/energy/flowTree';
+import {findTypedAsset, getFlowKind, MIN_FLOW_KW, type FlowKind} from 'domain/energy/flowTree';
 import {getPowerSample} from 'domain/energy/liveFlows';
 import type {Metric} from 'domain/readings/metrics';
 import type {ExpectedSample} from 'domain/readings/packing';
@@ -10,8 +10,6 @@ import {isCurrent} from 'src/utils/freshness';
 
 /** A smaller shortfall is within the error of the models, and is not pointed out. */
 const MIN_NOTABLE_DEVIATION_PCT = 15;
-/** Below this a battery or a grid connection counts as idle. */
-export const MIN_FLOW_KW = 0.05;
 
 /** An asset's values at one time. A value that has lapsed by then is null. */
 export interface AssetState {

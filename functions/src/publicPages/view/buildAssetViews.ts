@@ -1,6 +1,6 @@
 import {isSilent} from 'domain/assets/offline';
 import {ASSET_TYPES, type Asset} from 'domain/assets/types';
-import {getFlowKind, indexAssets, type FlowKind} from 'domain/energy/flowTree';
+import {getFlowKind, indexAssets, MIN_FLOW_KW, type FlowKind} from 'domain/energy/flowTree';
 import {getPowerSample} from 'domain/energy/liveFlows';
 import type {PublicMetric} from 'domain/publicPages/types';
 import type {Sample} from 'domain/readings/metrics';
@@ -9,8 +9,6 @@ import {getLocalDate, MINUTE_MS, type EpochMs} from 'domain/time';
 import {isKnown, selectFigures} from './figures';
 import type {AssetView, Freshness, ViewInput} from './types';
 
-/** Below this magnitude, power is written as 0.0 kW. */
-const IDLE_POWER_KW = 0.05;
 /** The scheduled refresh and the page's cache can each hold back a summary by a minute. */
 const SUMMARY_DELAY_MS = 3 * MINUTE_MS;
 
@@ -95,7 +93,7 @@ export function getFreshness(input: ViewInput, asset: Asset): Freshness {
 }
 
 function describeActivity({forwardActivity, reverseActivity}: FlowPolicy, powerKw: number): string {
-  if (Math.abs(powerKw) < IDLE_POWER_KW) {
+  if (Math.abs(powerKw) < MIN_FLOW_KW) {
     return 'Idle';
   }
   return powerKw > 0 ? forwardActivity : reverseActivity;

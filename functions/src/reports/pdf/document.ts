@@ -58,17 +58,22 @@ function drawCover(
   pdf.rect(0, 0, PAGE.width, bottom).fill(gradient);
   drawLogo(pdf, PAGE.margin, 34);
 
-  const strong = {...TEXT.lead, weight: 'medium', color: COLORS.white} as const;
+  const emphasisStyle = {...TEXT.lead, weight: 'medium', color: COLORS.white} as const;
   const muted = {...TEXT.body, color: COLORS.onAccentMuted};
-  drawText(pdf, organisationName, strong, {
+  drawText(pdf, organisationName, emphasisStyle, {
     x: PAGE.margin + LOGO_SIZE + 8,
     y: 37.5,
     width: 350,
     maxLineCount: 1,
   });
-  drawText(pdf, kindLabel, {...strong, color: COLORS.onAccentMuted}, {...box, y: 37.5, align: 'right'});
+  drawText(
+    pdf,
+    kindLabel,
+    {...emphasisStyle, color: COLORS.onAccentMuted},
+    {...box, y: 37.5, align: 'right'},
+  );
   drawText(pdf, title, titleStyle, {...box, y: titleTop});
-  drawText(pdf, period, {...strong, size: 13}, {...box, y: titleBottom + 2});
+  drawText(pdf, period, {...emphasisStyle, size: 13}, {...box, y: titleBottom + 2});
   drawText(pdf, details, muted, {...box, y: titleBottom + 24, maxLineCount: 1});
   flow.y = bottom + 22;
 }

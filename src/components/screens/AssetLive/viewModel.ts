@@ -1,5 +1,6 @@
 import {isGeneratorType, type Asset, type AssetType, type ExpectationSource} from 'domain/assets/types';
 import type {ChartPeriod} from 'domain/charts/powerChart';
+import {MIN_FLOW_KW} from 'domain/energy/flowTree';
 import {formatRecentTime} from 'domain/format/dates';
 import {METRIC_LABELS, STATUS_LABELS, toMetricQuantity} from 'domain/format/labels';
 import {
@@ -14,12 +15,7 @@ import {isPerformanceSource} from 'domain/models/expectedPower';
 import {METRICS, type Metric} from 'domain/readings/metrics';
 import type {Site} from 'domain/sites/types';
 import type {Tone} from 'domain/theme/colors';
-import {
-  describeDirection,
-  getDisplayedPowerKw,
-  MIN_FLOW_KW,
-  type AssetState,
-} from 'src/components/monitoring/assetState';
+import {describeDirection, getDisplayedPowerKw, type AssetState} from 'src/components/monitoring/assetState';
 import {formatAge, isCurrent, type DataTime} from 'src/utils/freshness';
 
 export interface PowerViewModel {

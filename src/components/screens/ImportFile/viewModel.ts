@@ -67,42 +67,43 @@ function withText(row: Omit<SettingRow, 'text'>): SettingRow {
 
 function buildColumnRows(description: FileDescription, choices: ImportSettings, index: number): SettingRow[] {
   const columns = listColumnChoices(description, choices);
-  const chosen = columns[index];
-  const detected = description.settings.columns.find(({name}) => name === chosen.name) ?? chosen;
-  const metric = chosen.metric ?? detected.metric;
+  const selectedColumn = columns[index];
+  const detected =
+    description.settings.columns.find(({name}) => name === selectedColumn.name) ?? selectedColumn;
+  const metric = selectedColumn.metric ?? detected.metric;
   const buildRow = (
     field: keyof ColumnSettings,
     label: string,
     options: SettingRow['options'],
-    kept: ColumnSettings,
+    baseSettings: ColumnSettings,
   ): SettingRow =>
     withText({
       label,
       options,
-      value: chosen[field] ?? detected[field],
+      value: selectedColumn[field] ?? detected[field],
       question:
         description.questions.find(
-          question => question.field === field && question.columnName === chosen.name,
+          question => question.field === field && question.columnName === selectedColumn.name,
         )?.message ?? null,
       choose: value => ({
         ...choices,
         columns: columns.flatMap(column =>
-          column !== chosen ? column : value === null ? [] : {...kept, [field]: value},
+          column !== selectedColumn ? column : value === null ? [] : {...baseSettings, [field]: value},
         ),
       }),
     });
   const columnOptions = description.valueColumns
-    .filter(({name}) => name === chosen.name || !columns.some(column => column.name === name))
+    .filter(({name}) => name === selectedColumn.name || !columns.some(column => column.name === name))
     .map(toColumnOption);
   const units = metric === null ? [] : listInputUnits(metric);
-  const kindRow = buildRow('kind', 'Kind', COUNTER_KIND_OPTIONS, chosen);
+  const kindRow = buildRow('kind', 'Kind', COUNTER_KIND_OPTIONS, selectedColumn);
   // Another column or metric has another unit and kind, so those choices are not kept.
-  const unsetColumn = createColumnChoice(chosen.name);
+  const unsetColumn = createColumnChoice(selectedColumn.name);
   const unitRow = buildRow(
     'unit',
     'Unit',
     units.map(unit => ({value: unit, label: unit})),
-    chosen,
+    selectedColumn,
   );
   return [
     buildRow(

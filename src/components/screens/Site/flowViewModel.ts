@@ -1,9 +1,10 @@
 import {isGeneratorType} from 'domain/assets/types';
+import {MIN_FLOW_KW} from 'domain/energy/flowTree';
 import {ASSET_TYPE_LABELS} from 'domain/format/labels';
 import {formatPercent, type Quantity} from 'domain/format/numbers';
 import {formatPower, toPowerQuantity} from 'domain/format/units';
 import type {Site, SitePower} from 'domain/sites/types';
-import {describeDirection, MIN_FLOW_KW} from 'src/components/monitoring/assetState';
+import {describeDirection} from 'src/components/monitoring/assetState';
 import {calculatePerformancePct} from 'src/components/monitoring/performance';
 import {ASSET_APPEARANCE, type Appearance} from 'src/theme/appearance';
 
