@@ -29,3 +29,14 @@ export function calculateWeightedMedian(values: Float64Array, weights: Float64Ar
   }
   return sortedValues[low];
 }
+
+/** Returns the sum of the known values, or undefined when none is known. */
+export function sumKnown(values: readonly (number | null | undefined)[]): number | undefined {
+  let sum: number | undefined;
+  for (const value of values) {
+    if (typeof value === 'number') {
+      sum = (sum ?? 0) + value;
+    }
+  }
+  return sum;
+}

@@ -1,4 +1,5 @@
 import {isGeneratorType, type Asset} from 'domain/assets/types';
+import {sumKnown} from 'domain/statistics';
 
 /** What an asset's power is. `consumption` is the whole site's, and `load` one consumer's. */
 export type FlowKind = 'generation' | 'load' | 'consumption' | 'grid' | 'storage';
@@ -86,17 +87,6 @@ export function findCountedNodes<SiteAsset>(
   };
   nodes.forEach(visitNode);
   return countedNodes;
-}
-
-/** Returns the sum of the known values, or undefined when none is known. */
-export function sumKnown(values: readonly (number | null | undefined)[]): number | undefined {
-  let sum: number | undefined;
-  for (const value of values) {
-    if (typeof value === 'number') {
-      sum = (sum ?? 0) + value;
-    }
-  }
-  return sum;
 }
 
 /** Sums `getValue` over the assets of `flow`, each counted once. A null `flow` takes assets of any flow. */

@@ -1,6 +1,6 @@
+import {sumKnown} from 'domain/statistics';
 import type {IsoDate} from 'domain/time';
 
-import {sumKnown} from './flowTree';
 import {calculateEnergyValue, findTariff, type PricedSite, type SiteDayEnergy} from './money';
 
 /** What a generated kWh earned on average that day; without generation, what the first would have earned. */

@@ -3,6 +3,7 @@ import {GENERATOR_TYPES, isGeneratorType, type Asset, type AssetEnergyToday} fro
 import type {Metric, Sample} from 'domain/readings/metrics';
 import type {ExpectedSample} from 'domain/readings/packing';
 import type {Site, SiteEnergyToday, SitePower} from 'domain/sites/types';
+import {sumKnown} from 'domain/statistics';
 import {getLocalDate, MINUTE_MS, type EpochMs, type IsoDate, type UtcOffsets} from 'domain/time';
 
 import {isConsumer} from './assetFlows';
@@ -14,7 +15,6 @@ import {
   isModelledAsWhole,
   listNodes,
   sumFlow,
-  sumKnown,
   type FlowNode,
 } from './flowTree';
 import {isComparable} from './losses';

@@ -1,7 +1,6 @@
 import type {SiteSettings, Tariff} from 'domain/sites/types';
+import {sumKnown} from 'domain/statistics';
 import type {IsoDate} from 'domain/time';
-
-import {sumKnown} from './flowTree';
 
 /** A site's energy on one local date. Null or absent is unknown. */
 export interface SiteDayEnergy {

@@ -1,4 +1,6 @@
-import {sumFlow, sumKnown, type FlowNode} from './flowTree';
+import {sumKnown} from 'domain/statistics';
+
+import {sumFlow, type FlowNode} from './flowTree';
 
 /** An asset's power or energy in each direction; neither is negative. An absent value is unknown. */
 export interface DirectedValues {

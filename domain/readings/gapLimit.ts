@@ -4,6 +4,11 @@ import {MINUTE_MS, type EpochMs} from 'domain/time';
 export const MIN_GAP_LIMIT_MS = 15 * MINUTE_MS;
 const GAP_LIMIT_INTERVAL_RATIO = 2.5;
 
+/** Returns the median time between the ascending `times`, or 0 for fewer than two. */
+export function calculateMedianIntervalMs(times: readonly EpochMs[]): number {
+  return times.length > 1 ? calculateMedian(times.slice(1).map((ts, index) => ts - times[index])) : 0;
+}
+
 export function calculateGapLimitMs(usualIntervalMs: number): number {
   return Math.max(MIN_GAP_LIMIT_MS, usualIntervalMs * GAP_LIMIT_INTERVAL_RATIO);
 }
@@ -18,5 +23,5 @@ export function getGapLimitMs(times: readonly EpochMs[]): number {
   if (longIntervalCount === 0 || longIntervalCount * 2 < times.length - 1) {
     return MIN_GAP_LIMIT_MS;
   }
-  return calculateGapLimitMs(calculateMedian(times.slice(1).map((ts, index) => ts - times[index])));
+  return calculateGapLimitMs(calculateMedianIntervalMs(times));
 }

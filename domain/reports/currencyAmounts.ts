@@ -1,6 +1,6 @@
-import {sumKnown} from 'domain/energy/flowTree';
 import {formatMoney} from 'domain/format/units';
 import {groupBy} from 'domain/groupBy';
+import {sumKnown} from 'domain/statistics';
 
 /** At most one amount for each currency. An empty list is unknown. */
 export type CurrencyAmounts = {currency: string; amount: number}[];

@@ -1,7 +1,7 @@
-import {sumKnown} from 'domain/energy/flowTree';
 import {calculateGenerationValue} from 'domain/energy/generationValue';
 import type {DayTotals, Totals} from 'domain/rollups/totals';
 import type {Site} from 'domain/sites/types';
+import {sumKnown} from 'domain/statistics';
 
 import {sumByCurrency, toCurrencyAmounts, type CurrencyAmounts} from './currencyAmounts';
 

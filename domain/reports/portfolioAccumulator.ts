@@ -1,6 +1,6 @@
-import {sumKnown} from 'domain/energy/flowTree';
 import type {DateRange} from 'domain/energy/periods';
 import {aggregateTotals} from 'domain/rollups/totals';
+import {sumKnown} from 'domain/statistics';
 import {listDates} from 'domain/time';
 
 import {sumByCurrency} from './currencyAmounts';

@@ -1,10 +1,11 @@
 import type {Alert} from 'domain/alerts/alert';
 import {isGeneratorType, type Asset} from 'domain/assets/types';
-import {buildFlowTree, listNodes, sumFlow, sumKnown, type FlowNode} from 'domain/energy/flowTree';
+import {buildFlowTree, listNodes, sumFlow, type FlowNode} from 'domain/energy/flowTree';
 import {calculateEnergyValue, splitGeneration} from 'domain/energy/money';
 import type {DateRange} from 'domain/energy/periods';
 import type {DayTotals} from 'domain/rollups/totals';
 import type {Site} from 'domain/sites/types';
+import {sumKnown} from 'domain/statistics';
 import type {EpochMs} from 'domain/time';
 import type {Visit} from 'domain/visits/types';
 

@@ -1,6 +1,6 @@
 import type {Asset} from 'domain/assets/types';
 import {getNetPower} from 'domain/energy/assetFlows';
-import {findCountedNodes, sumFlow, sumKnown, type FlowKind, type FlowNode} from 'domain/energy/flowTree';
+import {findCountedNodes, sumFlow, type FlowKind, type FlowNode} from 'domain/energy/flowTree';
 import {holdExpectedSamples} from 'domain/energy/losses';
 import {calculateSiteFlows, splitPower} from 'domain/energy/siteFlows';
 import {calculateMeans, type Step, type StepFunction} from 'domain/energy/steps';
@@ -8,6 +8,7 @@ import type {Sample, Series} from 'domain/readings/metrics';
 import {packExpectation, packSeries} from 'domain/readings/packing';
 import {createReadingDay, type ReadingDay, type SeriesOwner} from 'domain/readings/readingDay';
 import {groupByUtcDate, toSamples, toSeries} from 'domain/readings/series';
+import {sumKnown} from 'domain/statistics';
 import {getUtcDayStart, MINUTE_MS, type IsoDate, type TimeRange} from 'domain/time';
 
 import type {AssetHistory} from './assetTotals';

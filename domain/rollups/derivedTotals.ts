@@ -1,13 +1,7 @@
 import type {Asset} from 'domain/assets/types';
-import {
-  findCountedNodes,
-  listNodes,
-  sumFlow,
-  sumKnown,
-  type FlowKind,
-  type FlowNode,
-} from 'domain/energy/flowTree';
+import {findCountedNodes, listNodes, sumFlow, type FlowKind, type FlowNode} from 'domain/energy/flowTree';
 import {calculateSiteFlows, hasGridMeter} from 'domain/energy/siteFlows';
+import {sumKnown} from 'domain/statistics';
 
 import {HEAT_FIELDS, PERFORMANCE_FIELDS, type TotalField, type Totals} from './totals';
 

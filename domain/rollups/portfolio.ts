@@ -1,8 +1,8 @@
-import {sumKnown} from 'domain/energy/flowTree';
 import {holdSamples} from 'domain/energy/sampleSteps';
 import {calculateMeans, splitRange} from 'domain/energy/steps';
 import type {Metric} from 'domain/readings/metrics';
 import {unpackMetric, type ReadingDay} from 'domain/readings/readingDay';
+import {sumKnown} from 'domain/statistics';
 import {MINUTE_MS, type EpochMs, type IsoDate, type TimeRange} from 'domain/time';
 
 export const PORTFOLIO_SAMPLE_INTERVAL_MS = 15 * MINUTE_MS;

@@ -1,4 +1,4 @@
-import {sumKnown} from 'domain/energy/flowTree';
+import {sumKnown} from 'domain/statistics';
 import type {IsoDate} from 'domain/time';
 
 /** What a generator did against what it could have done. A site's or parent's figure sums its generators'. */

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo} from 'react';
 
 import {mergeHistory, type HistoryFilter, type HistoryItem} from 'domain/notebooks/history';
 import type {Snapshot} from 'domain/notebooks/types';
@@ -7,6 +7,7 @@ import {observeLatestSnapshots} from 'src/networking/notebooks';
 import {useAssetAlerts} from './useAlerts';
 import type {LiveData} from './useLiveData';
 import {useFieldRoleList} from './useNotebook';
+import {usePaging} from './usePaging';
 import {useAssetVisits} from './useVisits';
 
 const PAGE_SIZE = 20;
@@ -16,7 +17,7 @@ export function useAssetHistory(
   assetId: string,
   filter: HistoryFilter,
 ): LiveData<HistoryItem[]> & {loadMore(): void} {
-  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
+  const {maxCount, loadNextPage} = usePaging(assetId, PAGE_SIZE);
   const visits = useAssetVisits(assetId, maxCount);
   const alerts = useAssetAlerts(assetId, maxCount);
   const snapshots = useFieldRoleList<Snapshot>(
@@ -41,6 +42,6 @@ export function useAssetHistory(
     data,
     error: alerts.error ?? visits.error ?? snapshots.error,
     refresh: () => [alerts, visits, snapshots].forEach(({refresh}) => refresh()),
-    loadMore: () => setMaxCount(data?.length === maxCount ? maxCount + PAGE_SIZE : maxCount),
+    loadMore: () => loadNextPage(data?.length ?? 0),
   };
 }

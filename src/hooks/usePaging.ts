@@ -9,18 +9,18 @@ export interface Paging {
 }
 
 /** The limit of a list that grows as it is scrolled. A new `listKey` returns to the first page. */
-export function usePaging(listKey: string): Paging {
-  const [paging, setPaging] = useState({listKey, maxCount: PAGE_SIZE});
-  const maxCount = paging.listKey === listKey ? paging.maxCount : PAGE_SIZE;
+export function usePaging(listKey: string, pageSize = PAGE_SIZE): Paging {
+  const [paging, setPaging] = useState({listKey, maxCount: pageSize});
+  const maxCount = paging.listKey === listKey ? paging.maxCount : pageSize;
   return useMemo(
     () => ({
       maxCount,
       loadNextPage(loadedCount) {
         if (loadedCount >= maxCount) {
-          setPaging({listKey, maxCount: maxCount + PAGE_SIZE});
+          setPaging({listKey, maxCount: maxCount + pageSize});
         }
       },
     }),
-    [listKey, maxCount],
+    [listKey, maxCount, pageSize],
   );
 }

@@ -1,4 +1,4 @@
-import {useCallback, useState} from 'react';
+import {useCallback} from 'react';
 
 import type {Report, ReportSchedule} from 'domain/reports/types';
 import {
@@ -9,6 +9,7 @@ import {
 } from 'src/networking/reports';
 
 import {useLiveDocument, useLiveList, type LiveData} from './useLiveData';
+import {usePaging} from './usePaging';
 
 const PAGE_SIZE = 20;
 
@@ -25,11 +26,11 @@ export function useLatestReports({siteId, assetId}: ReportFilter, maxCount: numb
 }
 
 export function usePagedReports(filter: ReportFilter): LiveData<Report[]> & {loadMore(): void} {
-  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
+  const {maxCount, loadNextPage} = usePaging(JSON.stringify(filter), PAGE_SIZE);
   const source = useLatestReports(filter, maxCount);
   return {
     ...source,
-    loadMore: () => setMaxCount(source.data?.length === maxCount ? maxCount + PAGE_SIZE : maxCount),
+    loadMore: () => loadNextPage(source.data?.length ?? 0),
   };
 }
 

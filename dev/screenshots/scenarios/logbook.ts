@@ -6,15 +6,11 @@ import {getDiskMediaStore} from 'dev/functions/diskMediaStore';
 import {waitUntil} from 'dev/waitUntil';
 import {MINUTE_MS, SECOND_MS} from 'domain/time';
 
+import {advanceClockOnly} from '../clock';
 import {openSite, pressButton, scrollToHeading, waitUntilLoaded} from '../navigation';
 import type {Scenario, ScenarioContext} from '../scenario';
 
 const [SITE] = DEMO_SITES;
-
-async function passTime({services, runOnPhone}: ScenarioContext, durationMs: number): Promise<void> {
-  services.clock.advance(durationMs);
-  await runOnPhone(phone => phone.synchronizeClock());
-}
 
 async function startVisit({page, runOnPhone}: ScenarioContext): Promise<void> {
   await runOnPhone(({device}, position) => device.location.moveTo(position), {lat: SITE.lat, lng: SITE.lng});
@@ -49,7 +45,7 @@ export const scenarios: Scenario[] = [
       await capture('logbook--empty');
       await writeEntry(page, 'No DC voltage on strings 3 and 4.');
       await saveEntry(page, 'Synced');
-      await passTime(context, 4 * MINUTE_MS);
+      await advanceClockOnly(context, 4 * MINUTE_MS);
 
       await setOnline(false);
       await writeEntry(page, 'Replaced the blown fuse on string 3. Connector was heat damaged.');
@@ -92,7 +88,7 @@ export const scenarios: Scenario[] = [
       await page.getByRole('button', {name: 'Remove photo, 2 of 2'}).waitFor();
       await saveEntry(page, 'Sending');
       await waitUntil(async () => {
-        await passTime(context, 10 * SECOND_MS);
+        await advanceClockOnly(context, 10 * SECOND_MS);
         return page.getByRole('button', {name: 'Retry'}).isVisible();
       });
       await capture('logbook--retry');

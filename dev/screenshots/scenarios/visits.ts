@@ -8,6 +8,7 @@ import {getSiteCollection} from 'functions/src/collections';
 import {offsetPosition} from 'src/device/mapViewport';
 import type {PermissionName, PermissionStatus} from 'src/device/permissions';
 
+import {advanceClockOnly} from '../clock';
 import {openSite, pressButton, scrollToHeading, waitUntilLoaded} from '../navigation';
 import type {Scenario, ScenarioContext} from '../scenario';
 
@@ -44,12 +45,6 @@ async function showQrCode({page, runOnPhone, services}: ScenarioContext, siteId:
   const site = await getSiteCollection(services.context.firestore, DEMO_ORGANISATION.id).doc(siteId).get();
   await page.getByTestId('qr-scanner').waitFor();
   await runOnPhone(({device}, text) => device.camera.showQrCode(text), site.get('qrCode') as string);
-}
-
-/** Moves the clock without the simulator's readings, which a visit does not need. */
-async function passTime({services, runOnPhone}: ScenarioContext, durationMin: number): Promise<void> {
-  services.clock.advance(durationMin * MINUTE_MS);
-  await runOnPhone(phone => phone.synchronizeClock());
 }
 
 async function waitUntilSent({page, runOnPhone}: ScenarioContext): Promise<void> {
@@ -118,10 +113,10 @@ export const scenarios: Scenario[] = [
       await showQrCode(context, SITE.id);
       await waitUntilSent(context);
       for (const position of DEMO_WALK.slice(1)) {
-        await passTime(context, 7.05);
+        await advanceClockOnly(context, 7.05 * MINUTE_MS);
         await moveTo(context, position);
       }
-      await passTime(context, 0.3);
+      await advanceClockOnly(context, 0.3 * MINUTE_MS);
       await capture('visit-active--default');
 
       await pressButton(page, 'Back');
@@ -154,16 +149,16 @@ export const scenarios: Scenario[] = [
       await openSite(page, SITE.name);
       await checkInByProximity(context, '30 min');
       await waitUntilSent(context);
-      await passTime(context, 3);
+      await advanceClockOnly(context, 3 * MINUTE_MS);
       await setReporting(context, false);
-      await passTime(context, 11);
+      await advanceClockOnly(context, 11 * MINUTE_MS);
       await capture('visit-active--tracking-lost');
       await setReporting(context, true);
       await setOnline(false);
-      await passTime(context, 20);
+      await advanceClockOnly(context, 20 * MINUTE_MS);
       await capture('visit-active--late-offline');
       await setOnline(true);
-      await passTime(context, 27);
+      await advanceClockOnly(context, 27 * MINUTE_MS);
       await page.getByText('Checked out as overdue').waitFor();
       await capture('visit-summary--overdue');
 
@@ -185,11 +180,11 @@ export const scenarios: Scenario[] = [
       await openSite(page, SITE.name);
       await setOnline(false);
       await checkInByProximity(context);
-      await passTime(context, 25);
+      await advanceClockOnly(context, 25 * MINUTE_MS);
       await moveTo(context, [1.8, 0.5]);
-      await passTime(context, 2);
+      await advanceClockOnly(context, 2 * MINUTE_MS);
       await capture('visit-active--unsent-outside');
-      await passTime(context, 4);
+      await advanceClockOnly(context, 4 * MINUTE_MS);
       await page.getByText('Checked out when you left the site').waitFor();
       await pressButton(page, 'Save summary');
       await capture('visit-summary--left-site-invalid');
@@ -212,7 +207,7 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Back');
       await checkInByProximity(context);
       await waitUntilSent(context);
-      await passTime(context, 8);
+      await advanceClockOnly(context, 8 * MINUTE_MS);
       await pressButton(page, 'Check out');
       await pressButton(page, 'Check out now');
       await page.getByLabel('Work done').fill('Replaced the blown fuse on string 3.');

@@ -7,7 +7,7 @@ import {formatSetting} from 'domain/format/numbers';
 import {METRIC_LABELS} from 'domain/format/labels';
 import type {TimeMark} from 'domain/imports/types';
 import {getTimeRejection, getValueRejection} from 'domain/ingest/validateReadings';
-import {MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
+import {calculateMedianIntervalMs, MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
 import type {Metric, Series} from 'domain/readings/metrics';
 import {
   DAY_MS,
@@ -24,7 +24,7 @@ import type {Rejections} from './csv/rejections';
 import {TIME_FORMS} from './csv/rowTimes';
 import {listDayWindows, sliceWithContext} from './dayWindows';
 import type {ImportTarget} from './detectColumns';
-import {getUsualIntervalMs, isDailyOrCoarser} from './detectCounterKind';
+import {isDailyOrCoarser} from './detectCounterKind';
 
 export interface SeriesContext extends ImportTarget {
   timeMark: TimeMark;
@@ -80,7 +80,10 @@ export function keepLatestOfMinute({times, values}: Series): Series {
 
 /** A date without a time stands for at least a day. */
 export function getRowIntervalMs(samples: ColumnSamples): number {
-  return Math.max(getUsualIntervalMs(samples), samples.timeForm === TIME_FORMS.date ? DAY_MS : 0);
+  return Math.max(
+    calculateMedianIntervalMs(samples.times),
+    samples.timeForm === TIME_FORMS.date ? DAY_MS : 0,
+  );
 }
 
 function listIntervalStarts(

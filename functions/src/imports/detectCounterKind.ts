@@ -20,11 +20,6 @@ const STATED_KINDS: [RegExp, CounterKind][] = [
   [/\bper (interval|day)\b/, 'interval'],
 ];
 
-/** Returns the median time between samples, or 0 for a single sample. */
-export function getUsualIntervalMs({times}: Series): number {
-  return times.length > 1 ? calculateMedian(times.slice(1).map((ts, index) => ts - times[index])) : 0;
-}
-
 export function isDailyOrCoarser(intervalMs: number): boolean {
   return intervalMs >= MIN_DAY_MS;
 }

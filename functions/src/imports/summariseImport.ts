@@ -1,9 +1,9 @@
 import {downsample} from 'domain/charts/downsample';
 import {calculateAssetFlows} from 'domain/energy/assetFlows';
-import {sumKnown} from 'domain/energy/flowTree';
 import {MAX_ENERGY_INTERVAL_MS} from 'domain/energy/sampleSteps';
 import {summariseSteps} from 'domain/energy/steps';
 import type {ImportChart, ImportSummary} from 'domain/imports/types';
+import {sumKnown} from 'domain/statistics';
 import {
   getLocalDate,
   getLocalDayRange,

@@ -1,8 +1,9 @@
 import {isGeneratorType} from 'domain/assets/types';
-import {buildFlowTree, findCountedNodes, sumKnown} from 'domain/energy/flowTree';
+import {buildFlowTree, findCountedNodes} from 'domain/energy/flowTree';
 import {getAllDates} from 'domain/energy/periods';
 import type {SeriesByMetric} from 'domain/readings/metrics';
 import {EMPTY_SITE_SUMMARY} from 'domain/sites/summary';
+import {sumKnown} from 'domain/statistics';
 import {getLocalDate} from 'domain/time';
 
 import {buildAssetView, getFreshness, listShownAssets} from './buildAssetViews';

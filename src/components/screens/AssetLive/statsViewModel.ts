@@ -1,5 +1,4 @@
 import {calculateCycleCount, calculateSpecificYield} from 'domain/energy/assetRatios';
-import {sumKnown} from 'domain/energy/flowTree';
 import {calculateGenerationValue} from 'domain/energy/generationValue';
 import {MIN_NOTABLE_LOSS_RATIO} from 'domain/energy/losses';
 import {calculateEnergyValue, type EnergyValue, type SiteDayEnergy} from 'domain/energy/money';
@@ -7,6 +6,7 @@ import {formatMeasurement, formatNumber} from 'domain/format/numbers';
 import {formatMoney, toEnergyQuantity, toMassQuantity} from 'domain/format/units';
 import type {DayTotals, Totals} from 'domain/rollups/totals';
 import type {Site} from 'domain/sites/types';
+import {sumKnown} from 'domain/statistics';
 import type {Stat} from 'src/components/common';
 import type {AssetState} from 'src/components/monitoring/assetState';
 import {describeDailyRate} from 'src/components/monitoring/periods';

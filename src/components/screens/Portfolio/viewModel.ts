@@ -1,5 +1,4 @@
 import {ASSET_TYPES, GENERATOR_TYPES, type AssetType, type GeneratorType} from 'domain/assets/types';
-import {sumKnown} from 'domain/energy/flowTree';
 import {formatRecentTime} from 'domain/format/dates';
 import {ASSET_TYPE_LABELS} from 'domain/format/labels';
 import {
@@ -12,6 +11,7 @@ import {
 } from 'domain/format/numbers';
 import {formatPower, toEnergyQuantity, toPowerQuantity} from 'domain/format/units';
 import type {Site, SiteSummary} from 'domain/sites/types';
+import {sumKnown} from 'domain/statistics';
 import {getLocalDate, type UtcOffsets} from 'domain/time';
 import type {Option} from 'src/components/common';
 import {compareProblemsFirst} from 'src/components/monitoring/ordering';

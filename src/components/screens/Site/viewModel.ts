@@ -1,9 +1,9 @@
 import type {Asset} from 'domain/assets/types';
 import {calculateEnergyValue, splitGeneration, type SiteDayEnergy} from 'domain/energy/money';
-import {sumKnown} from 'domain/energy/flowTree';
 import {formatPercent} from 'domain/format/numbers';
 import {formatEnergy, formatMoney, toEnergyQuantity, toMassQuantity} from 'domain/format/units';
 import type {Site} from 'domain/sites/types';
+import {sumKnown} from 'domain/statistics';
 import type {DotStatus, Stat} from 'src/components/common';
 import {describeDailyRate} from 'src/components/monitoring/periods';
 import {formatAge, isCurrent, type DataTime} from 'src/utils/freshness';
