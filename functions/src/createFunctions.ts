@@ -13,7 +13,8 @@ import {processDueTasks} from './processDueTasks';
 import {createPagesApp} from './publicPages/createPagesApp';
 import {handleVisitWrite} from './visits/reviewVisits';
 
-const JOB_RUNTIME = {memory: '512MiB', timeoutSeconds: 540} as const;
+/** An instance runs up to 20 jobs at once, as each night's calibrations do, and each holds weeks of samples. */
+const JOB_RUNTIME = {memory: '2GiB', timeoutSeconds: 540} as const;
 /** The runtime reads and inflates a body before any code runs, so only these settings bound the load. */
 const INGEST_RUNTIME = {memory: '1GiB', timeoutSeconds: 300, concurrency: 20, maxInstances: 50} as const;
 /** A request holds a whole file in memory, in a few copies. */
