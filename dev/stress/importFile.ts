@@ -9,9 +9,7 @@ import type {StressHarness} from './harness';
 import {buildCommandRequest, buildUploadRequest, type HttpRequest} from './requests';
 import type {StressSite} from './site';
 
-export function buildEnergyColumn(name: string, metric: ColumnSettings['metric']): ColumnSettings {
-  return {name, metric, unit: 'kWh', kind: 'interval'};
-}
+const ENERGY_COLUMN: ColumnSettings = {name: 'energy', metric: 'energy_kwh', unit: 'kWh', kind: 'interval'};
 
 export function formatEnergyFile(intervals: readonly Reading[]): string {
   return ['time,energy', ...intervals.map(({ts, value}) => `${new Date(ts).toISOString()},${value}`)].join(
@@ -19,18 +17,18 @@ export function formatEnergyFile(intervals: readonly Reading[]): string {
   );
 }
 
-/** Returns the two requests that import `csv` into the site's first asset. */
+/** Returns the requests that import `csv` into the site's first asset. */
 export function buildImportRequests(
   site: StressSite,
   csv: string,
-  columns = [buildEnergyColumn('energy', 'energy_kwh')],
-): {upload: HttpRequest; start: HttpRequest} {
+): Record<'upload' | 'review' | 'start', HttpRequest> {
   const importId = randomUUID();
   const key = buildImportKey({orgId: site.orgId, userId: site.manager.userId, id: importId});
-  const settings = {...DETECTED_SETTINGS, decimalMark: '.', timeMark: 'start', columns};
+  const settings = {...DETECTED_SETTINGS, decimalMark: '.', timeMark: 'start', columns: [ENERGY_COLUMN]};
   const input = {importId, assetId: site.assetIds[0], fileName: 'history.csv', settings};
   return {
     upload: buildUploadRequest(site, key, Buffer.from(csv)),
+    review: buildCommandRequest(site, 'reviewImport', input),
     start: buildCommandRequest(site, 'startImport', input),
   };
 }

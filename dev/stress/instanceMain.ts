@@ -1,4 +1,5 @@
 /** The process behind `FunctionInstance`: the deployed functions on one port, with routes for their events. */
+import {readFileSync} from 'node:fs';
 import type {AddressInfo} from 'node:net';
 
 import express, {type RequestHandler} from 'express';
@@ -73,8 +74,15 @@ function handleEvent(handle: (body: Parameters<RequestHandler>[0]['body']) => un
   };
 }
 
+/** On Linux, `maxRSS` starts at the size of the parent process, so the peak is read from /proc. */
+function getPeakMemoryKb(): number {
+  return process.platform === 'linux'
+    ? Number(/VmHWM:\s*(\d+)/.exec(readFileSync('/proc/self/status', 'utf8'))?.[1])
+    : process.resourceUsage().maxRSS;
+}
+
 function getStatistics(): InstanceStatistics {
-  return {effectCount, maxCommitBytes, peakMemoryMb: Math.round(process.resourceUsage().maxRSS / 1024)};
+  return {effectCount, maxCommitBytes, peakMemoryMb: Math.round(getPeakMemoryKb() / 1024)};
 }
 
 const context = createContext();

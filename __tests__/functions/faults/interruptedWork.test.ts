@@ -1,8 +1,12 @@
 import {createPublishedSite} from '__tests__/functions/publicPages/support';
+import {createMonitoredSite, SITE_ID} from '__tests__/support/monitoredSite';
+import {listReadings} from '__tests__/support/rollups';
 import {createTestServer} from '__tests__/support/testServer';
 import {waitUntil} from 'dev/waitUntil';
+import {purgeAssetsJob} from 'functions/src/deletion/purgeAssets';
 import {JOB_LEASE_MS} from 'functions/src/jobs/job';
 import {CHUNK_BYTES, FirestoreMediaStore} from 'functions/src/media/firestoreMediaStore';
+import {refreshSiteRollups} from 'functions/src/rollups/runRollups';
 
 const KEY = 'reports/org/report.pdf';
 const EMAIL = 'ada@example.org';
@@ -71,4 +75,25 @@ describe('a subscriber’s e-mail', () => {
 
     expect(site.listMails(EMAIL)).toEqual([]);
   });
+});
+
+it('stores no rollup under an asset that was purged with its site while the rollup ran', async () => {
+  const site = await createMonitoredSite({roof: {}});
+  const {context, address} = site;
+  await site.ingest(
+    listReadings('roof', 'power_kw', {start: '2026-06-10T07:00Z', end: '2026-06-10T08:00Z'}, 4),
+  );
+  const getAll = context.firestore.getAll.bind(context.firestore);
+  const spy = jest.spyOn(context.firestore, 'getAll').mockImplementation(async (...refs) => {
+    if (refs[0].path.includes('/readingMonths/')) {
+      spy.mockRestore();
+      await site.run('deleteSite', {siteId: SITE_ID});
+      await purgeAssetsJob.run(context, {...address, assetIds: ['roof']});
+    }
+    return getAll(...refs);
+  });
+
+  await refreshSiteRollups(context, address);
+
+  expect((await context.firestore.collectionGroup('readingMonths').get()).size).toBe(0);
 });

@@ -3,6 +3,7 @@ import {Router, type Request, type RequestHandler, type Response} from 'express'
 import {parseEmoncmsBulk, parseEmoncmsPost} from 'domain/channels/emoncms';
 import {HttpError} from 'functions/src/ingest/httpError';
 import {
+  assertJsonContainerCount,
   findCredentials,
   getQueryParameters,
   inflateBytes,
@@ -53,9 +54,10 @@ export function createEmoncmsRouter(serveSender: SenderServer): Router {
       csv: parameters.get('csv'),
       data: parameters.get('data'),
     };
-    await serveSender(getKey(request, parameters), sender =>
-      ingestSamples(sender, parseEmoncmsPost(inputs, sender.context.clock.now())),
-    );
+    await serveSender(getKey(request, parameters), sender => {
+      assertJsonContainerCount(inputs.fulljson ?? '');
+      return ingestSamples(sender, parseEmoncmsPost(inputs, sender.context.clock.now()));
+    });
     if (inputs.fulljson === null) {
       sendOk(response);
     } else {
@@ -69,8 +71,9 @@ export function createEmoncmsRouter(serveSender: SenderServer): Router {
     const isCompressed = query.get('cb') === '1';
     const parameters = isCompressed ? query : parseParameters(query, body);
     await serveSender(getKey(request, parameters), async sender => {
-      const data = isCompressed ? (await inflateBytes(body)).toString() : parameters.get('data');
-      const bulk = parseEmoncmsBulk(data ?? '');
+      const data = isCompressed ? (await inflateBytes(body)).toString() : (parameters.get('data') ?? '');
+      assertJsonContainerCount(data);
+      const bulk = parseEmoncmsBulk(data);
       const reference = await resolveBulkReference(sender, parameters, bulk);
       const samples = bulk.samples.map(({channel, ts, value}) => ({channel, ts: reference + ts, value}));
       await ingestSamples(sender, {samples, errors: bulk.errors});

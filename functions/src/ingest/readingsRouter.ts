@@ -5,7 +5,12 @@ import {MAX_READINGS_PER_REQUEST, type ParsedReading} from 'domain/ingest/types'
 
 import {HttpError} from './httpError';
 import {ingestReadings} from './ingestReadings';
-import {createReadingCountError, findCredentials, readRequestBytes} from './requestBody';
+import {
+  assertJsonContainerCount,
+  createReadingCountError,
+  findCredentials,
+  readRequestBytes,
+} from './requestBody';
 import type {SenderServer} from './serveSender';
 
 function parseJson(text: string): unknown {
@@ -17,6 +22,7 @@ function parseJson(text: string): unknown {
 }
 
 export function parseReadingsBody(text: string): ParsedReading[] {
+  assertJsonContainerCount(text);
   const entries = (parseJson(text) as {readings?: unknown} | null)?.readings;
   if (!Array.isArray(entries)) {
     throw new HttpError(400, 'The body must be an object with a "readings" array.');

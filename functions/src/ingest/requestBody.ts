@@ -7,6 +7,9 @@ import {MAX_READINGS_PER_REQUEST, MAX_REQUEST_BYTES} from 'domain/ingest/types';
 
 import {HttpError} from './httpError';
 
+/** Far more arrays and objects than the largest allowed request needs. */
+const MAX_JSON_CONTAINER_COUNT = 10 * MAX_READINGS_PER_REQUEST;
+
 const readRawBody = promisify(express.raw({type: () => true, limit: MAX_REQUEST_BYTES}));
 
 function createSizeError(): HttpError {
@@ -15,6 +18,16 @@ function createSizeError(): HttpError {
 
 export function createReadingCountError(): HttpError {
   return new HttpError(413, `The limit is ${MAX_READINGS_PER_REQUEST} readings a request.`);
+}
+
+/** Call it before `JSON.parse`, which takes hundreds of megabytes for 10 MB of empty or nested containers. */
+export function assertJsonContainerCount(json: string): void {
+  const openingPattern = /[[{]/g;
+  for (let count = 1; openingPattern.test(json); count++) {
+    if (count > MAX_JSON_CONTAINER_COUNT) {
+      throw createReadingCountError();
+    }
+  }
 }
 
 /** Translates a failure of body-parser or zlib. Any other, such as a broken connection, stays as it is. */

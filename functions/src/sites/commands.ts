@@ -13,7 +13,7 @@ import {purgeSiteJob} from 'functions/src/deletion/purgeSite';
 import {enqueueJob} from 'functions/src/jobs/job';
 import {getPageRef} from 'functions/src/publicPages/collections';
 import {scheduleMonthlyReports} from 'functions/src/reports/schedule';
-import {requestSiteRollup} from 'functions/src/rollups/rollupState';
+import {getRollupStateRef, requestSiteRollup} from 'functions/src/rollups/rollupState';
 
 import {buildSite, generateQrCode} from './buildSite';
 import {readSite} from './readSite';
@@ -78,6 +78,8 @@ export const siteCommandHandlers: CommandHandlers<typeof siteCommands> = {
       deleteAssets(context, transaction, {orgId, siteId, assetIds: assets.docs.map(({id}) => id)});
       transaction.delete(getSiteCollection(firestore, orgId).doc(siteId));
       transaction.delete(getPageRef(firestore, {orgId, siteId}));
+      // Without its state, a rollup that is running commits nothing under the deleted assets.
+      transaction.delete(getRollupStateRef(firestore, {orgId, siteId}));
       enqueueJob(context, transaction, purgeSiteJob, {orgId, siteId});
       return null;
     }),

@@ -1,6 +1,6 @@
 import {FileError} from './fileError';
 import {isNumber} from './numbers';
-import {visitRecords, type CsvRecord} from './records';
+import {assertLineCount, visitRecords, type CsvRecord} from './records';
 import {findClockText, isTime, parseTimeCell} from './timeCells';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -101,6 +101,7 @@ function findLayout(delimiter: string, records: readonly CsvRecord[]): (Layout &
 
 /** The delimiter is the one that leaves a time in a cell of its own in the most rows. */
 export function detectLayout(bytes: Buffer): Layout {
+  assertLineCount(bytes);
   const heads = DELIMITERS.map(delimiter => ({delimiter, ...readHead(bytes, delimiter)}));
   const [layout] = heads
     .flatMap(({delimiter, records}) => findLayout(delimiter, records) ?? [])

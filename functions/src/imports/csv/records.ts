@@ -10,6 +10,23 @@ export interface CsvRecord {
 
 /** Far above any real row; it stops an unclosed quote from taking in the rest of the file. */
 const MAX_RECORD_BYTES = 100_000;
+/** csv-parse counts no delimiter towards a record's size, so it must take further ones as text. */
+const MAX_CELL_COUNT = 1000;
+/** More than the largest file holds of the shortest rows with a time and a value. */
+const MAX_LINE_COUNT = 2_000_000;
+
+export function assertLineCount(bytes: Buffer): void {
+  for (const lineBreak of Buffer.from('\n\r')) {
+    let lineCount = 0;
+    for (let index = bytes.indexOf(lineBreak); index >= 0; index = bytes.indexOf(lineBreak, index + 1)) {
+      if (++lineCount > MAX_LINE_COUNT) {
+        throw new FileError(
+          `The file has over ${MAX_LINE_COUNT / 1e6} million lines. Split it into several files.`,
+        );
+      }
+    }
+  }
+}
 
 interface RecordRange {
   fromLine?: number;
@@ -31,6 +48,7 @@ export function visitRecords(
       record_delimiter: ['\r\n', '\n', '\r'],
       from_line: fromLine,
       to: maxCount,
+      ignore_last_delimiters: MAX_CELL_COUNT,
       ltrim: true,
       max_record_size: MAX_RECORD_BYTES,
       relax_column_count: true,
