@@ -39,10 +39,14 @@ export function useAlerts(
   );
 }
 
-/** The organisation's unresolved alerts. Counting them also keeps them on the phone for offline use. */
-export function useOpenAlertCount(): number {
+/** The organisation's unresolved alerts. Observing them also keeps them on the phone for offline use. */
+export function useOpenAlerts(): LiveData<Alert[]> {
   const filter = {isResolved: false, severity: null, siteId: null};
-  return useAlerts('count', filter, MAX_COUNTED_ALERT_COUNT).data?.length ?? 0;
+  return useAlerts('count', filter, MAX_COUNTED_ALERT_COUNT);
+}
+
+export function useOpenAlertCount(): number {
+  return useOpenAlerts().data?.length ?? 0;
 }
 
 /** Open and closed, newest first. */

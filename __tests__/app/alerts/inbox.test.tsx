@@ -76,6 +76,18 @@ it('shows an open alert after an offline cold start, and still offers a visit', 
   expect(screen.getByRole('button', {name: 'Start visit'})).toBeEnabled();
 });
 
+it('lists a site’s open alerts offline, although the site was never opened', async () => {
+  const site = await createRoofSite();
+  await site.send({roof: {power_kw: 4, fault_code: 214}});
+  const app = await renderApp(site, {user: site.engineer});
+  await screen.findByRole('tab', {name: 'Alerts, 1'});
+  await app.setOnline(false);
+
+  await pressButton(/^Mill Lane/);
+
+  expect(await screen.findByRole('button', {name: /^Reporting fault code 214, Main roof/})).toBeOnTheScreen();
+});
+
 it('filters by severity, from the count on Portfolio', async () => {
   const site = await createRoofSite();
   await storeAlerts(site, [{kind: 'outage'}, {kind: 'offline', severity: 'warning'}]);

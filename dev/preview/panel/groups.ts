@@ -20,7 +20,7 @@ export interface PanelGroup {
 
 /** The panel's tabs. */
 export const GROUPS: PanelGroup[] = [
-  {title: 'Explore', sections: [login, clock, readings]},
+  {title: 'Explore', sections: [login, readings, clock]},
   {title: 'Acceptance checks', sections: [acceptance]},
   {title: 'Phone', sections: [visit, network, permissions, files]},
   {title: 'Service failures', sections: [uploads, push, accounts]},

@@ -1,20 +1,23 @@
-import {doc} from 'firebase/firestore';
+import {query, where} from 'firebase/firestore';
 
 import type {IngestLog, IngestLogName} from 'domain/ingest/types';
-import {observeDocument, type Observer} from 'src/networking/observe';
+import {observeQuery, type Observer} from 'src/networking/observe';
 import {getOrganisationCollection, type OrganisationBackend} from 'src/networking/paths';
 import type {Unsubscribe} from 'src/types/common';
 
-/** A log that has not been written yet is reported as empty. */
+/**
+ * A log that has not been written yet is reported as empty. It is observed by a query, because a listener
+ * on a missing document loses its creation when the emulator reports a concurrent commit first.
+ */
 export function observeIngestLog<Item>(
   backend: OrganisationBackend,
   siteId: string,
   name: IngestLogName,
   observer: Observer<Item[]>,
 ): Unsubscribe {
-  const ref = doc(getOrganisationCollection(backend, 'sites', siteId, 'ingestLogs'), name);
-  return observeDocument<IngestLog<Item>>(ref, {
+  const logs = getOrganisationCollection(backend, 'sites', siteId, 'ingestLogs');
+  return observeQuery<IngestLog<Item>>(query(logs, where('__name__', '==', name)), {
     ...observer,
-    onData: log => observer.onData(log?.items ?? []),
+    onData: ([log]) => observer.onData(log?.items ?? []),
   });
 }

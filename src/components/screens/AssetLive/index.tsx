@@ -9,6 +9,7 @@ import {ConnectSourceCard} from 'src/components/monitoring/ConnectSourceCard';
 import {AssetTabScreen, useAssetScope} from 'src/components/screens/AssetDetail/AssetTabScreen';
 import {useDataTime} from 'src/hooks/useDataTime';
 import {useHasFieldRole} from 'src/hooks/useHasFieldRole';
+import {useIsManager} from 'src/hooks/useIsManager';
 import {ASSET_APPEARANCE} from 'src/theme';
 
 import {ComponentsSection} from './components/ComponentsSection';
@@ -27,7 +28,7 @@ export function AssetLiveScreen(): ReactElement {
     asset.sourceId === '' &&
     siteAssets.some(({parentId, sourceId}) => parentId === asset.id && sourceId !== '');
   const canAddReading = useHasFieldRole() && asset.isReadManually;
-  const suggestion = suggestBetterExpectation(asset);
+  const suggestion = useIsManager() ? suggestBetterExpectation(asset) : null;
 
   return (
     <AssetTabScreen footer={canAddReading && <AddReadingButton />}>

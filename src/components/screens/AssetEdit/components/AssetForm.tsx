@@ -131,7 +131,7 @@ export function AssetForm({siteId, siteAssets, asset, values}: AssetFormProps): 
         hint={
           isReadManually
             ? 'A short name that its readings are kept under. Any will do.'
-            : 'The name a script sends its readings under; with Home Assistant or a similar logger, any will do. Leave it empty to add up its components instead.'
+            : 'Keep this, unless your logger already sends under another ID. Leave it empty to add up its components instead.'
         }
         autoCapitalize="none"
         autoCorrect={false}

@@ -25,12 +25,12 @@ export function SummaryForm({visit}: {visit: Visit}): ReactElement {
     localVisits.some(local => local.visit.id === visit.id && local.isSummaryDue),
   );
   const assetChoices = listAssetChoices(useSiteAssets(visit.siteId).data ?? [], visit);
-  const loggedAssetIds = new Set(useLogbook(visit.id).data?.flatMap(({assetId}) => assetId ?? []));
+  const loggedAssetIds = useLogbook(visit.id).data?.flatMap(({assetId}) => assetId ?? []) ?? [];
   const [shouldResolveAlert, setShouldResolveAlert] = useState(false);
   const {control, formState, handleSubmit} = useForm({
     resolver: yupResolver(visitSummarySchema),
     defaultValues: {
-      assetIds: visit.summarySavedAt === null ? [...loggedAssetIds] : visit.assetIds,
+      assetIds: visit.summarySavedAt === null ? [...new Set([...visit.assetIds, ...loggedAssetIds])] : visit.assetIds,
       workDone: visit.workDone,
     },
   });
