@@ -33,6 +33,15 @@ export class Simulation {
     return this.enqueueOperation(() => this.runStep());
   }
 
+  /** Runs `changeData` while no readings are being sent, and then catches up. */
+  runChange<Result>(changeData: () => Promise<Result>): Promise<Result> {
+    return this.enqueueOperation(async () => {
+      const result = await changeData();
+      await this.runStep();
+      return result;
+    });
+  }
+
   advanceClock(durationMs: number): Promise<void> {
     const stepMs = Math.max(MIN_STEP_MS, Math.ceil(durationMs / MAX_STEP_COUNT));
     return this.enqueueOperation(async () => {
@@ -52,7 +61,7 @@ export class Simulation {
   }
 
   /** Due tasks that ran between a clock change and its readings would mark every asset offline. */
-  private enqueueOperation(runOperation: () => Promise<void>): Promise<void> {
+  private enqueueOperation<Result>(runOperation: () => Promise<Result>): Promise<Result> {
     const operation = this.lastOperation.then(runOperation, runOperation);
     this.lastOperation = operation;
     return operation;

@@ -65,8 +65,9 @@ export function createSimulationRoutes(services: DevServices, simulation: Simula
     })
     .post('/control/acceptance-checks', async (request, response) => {
       const checkNumber = checkNumberSchema.validateSync(request.body.checkNumber);
-      const state = await createStartingState(services, checkNumber, request.body.phoneTimezone);
-      await simulation.catchUp();
+      const state = await simulation.runChange(() =>
+        createStartingState(services, checkNumber, request.body.phoneTimezone),
+      );
       response.json(state);
     })
     .get('/control/data-sources/:userId', async (request, response) => {

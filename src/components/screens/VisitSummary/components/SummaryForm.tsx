@@ -30,7 +30,8 @@ export function SummaryForm({visit}: {visit: Visit}): ReactElement {
   const {control, formState, handleSubmit} = useForm({
     resolver: yupResolver(visitSummarySchema),
     defaultValues: {
-      assetIds: visit.summarySavedAt === null ? [...new Set([...visit.assetIds, ...loggedAssetIds])] : visit.assetIds,
+      assetIds:
+        visit.summarySavedAt === null ? [...new Set([...visit.assetIds, ...loggedAssetIds])] : visit.assetIds,
       workDone: visit.workDone,
     },
   });
