@@ -162,7 +162,7 @@ describe('the dirty mark', () => {
   });
 
   it('is not set by a resend', () => {
-    const day = {...merge(undefined, liveSamples(NOW)).day, rollupDueAt: null};
+    const day = {...mergeDay(undefined, liveSamples(NOW)).day, rollupDueAt: null};
     expect(mergeDay(day, liveSamples(NOW))).toMatchObject({isChanged: false, day: {rollupDueAt: null}});
   });
 });

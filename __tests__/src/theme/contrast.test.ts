@@ -51,7 +51,7 @@ describe.each(Object.values(THEMES))('$mode theme', ({colors, text, tones, summa
     const pairs = [
       {color: text.onAccent, background: [tones.accent.fill]},
       {color: text.onDanger, background: [colors.danger]},
-      ...combine(
+      ...listColorPairs(
         [text.secondary],
         [
           [colors.page, colors.divider],
@@ -72,8 +72,8 @@ describe.each(Object.values(THEMES))('$mode theme', ({colors, text, tones, summa
   it('has visible icons, input borders and summary curve', () => {
     const pairs = [
       ...TONES.map(tone => ({color: text[tone], background: [colors.page, tones[tone].tint]})),
-      ...combine([colors.inputBorder], surfaces),
-      ...combine(
+      ...listColorPairs([colors.inputBorder], surfaces),
+      ...listColorPairs(
         [summary.line],
         summary.gradient.map(color => [color]),
       ),
