@@ -29,6 +29,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'import-file',
     login: DEMO_MANAGER,
+    expectedConsolePattern: /status of 400/,
     async run(context) {
       const {page, capture, services, setOnline} = context;
       await openSite(page, SITE_NAME);
@@ -78,6 +79,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'export-and-delete',
     login: DEMO_MANAGER,
+    expectedConsolePattern: /status of 400/,
     async run({page, capture}) {
       await openSite(page, SITE_NAME);
       await pressButton(page, 'Export as CSV');

@@ -62,7 +62,7 @@ export const scenarios: Scenario[] = [
       await openTab(page, 'History');
       await captureLoadStates(context, 'history');
       await openTab(page, 'Condition');
-      await context.capture('condition--loading');
+      await context.capture('asset-condition--loading');
     },
   },
 ];

@@ -10,6 +10,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'channels',
     login: DEMO_MANAGER,
+    expectedConsolePattern: /status of 400/,
     async run({page, capture, setOnline}) {
       await openSite(page, 'Ashcombe School');
       await pressButton(page, '.*Data sources');

@@ -115,7 +115,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     backgroundColor: colors.card,
   },
   titleRow: {paddingLeft: SPACING.xl, paddingRight: SPACING.sm},
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: SPACING.sm},
   scroll: {flexGrow: 0},
   content: {gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm},
   section: {gap: SPACING.sm, paddingHorizontal: SPACING.xl},
