@@ -22,7 +22,7 @@ import {buildSiteOffsets} from './siteOffsets';
 import {isKnownTimezone, listTimezones} from './timezones';
 
 /** Returns the settings as they are stored, or refuses a time zone that does not exist. */
-function normalizeSettings(settings: SiteSettings): SiteSettings {
+function normaliseSettings(settings: SiteSettings): SiteSettings {
   if (!isKnownTimezone(settings.timezone)) {
     throw new CommandError('invalid-argument', UNKNOWN_TIMEZONE_MESSAGE, 'timezone');
   }
@@ -34,7 +34,7 @@ export const siteCommandHandlers: CommandHandlers<typeof siteCommands> = {
   createSite: (context, {siteId, ...settings}) => {
     const {firestore, clock, orgId, runOnce} = context;
     const identity = {id: siteId, orgId, qrCode: generateQrCode(), createdAt: clock.now()};
-    const site = buildSite(identity, normalizeSettings(settings));
+    const site = buildSite(identity, normaliseSettings(settings));
     return runOnce(async transaction => {
       const siteRef = getSiteCollection(firestore, orgId).doc(siteId);
       if ((await transaction.get(siteRef)).exists) {
@@ -54,7 +54,7 @@ export const siteCommandHandlers: CommandHandlers<typeof siteCommands> = {
 
   updateSite: (context, {siteId, ...input}) => {
     const {firestore, clock, orgId} = context;
-    const settings = normalizeSettings(input);
+    const settings = normaliseSettings(input);
     return runSiteChange(context, async transaction => {
       const site = await readSite(context, transaction, siteId);
       transaction.update(getSiteCollection(firestore, orgId).doc(siteId), {
