@@ -52,6 +52,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'manual-meter',
     login: DEMO_MANAGER,
+    expectedConsolePattern: /status of 400/,
     async run({page, capture}) {
       await openSite(page, 'Ashcombe School');
       await scrollToHeading(page, 'Assets');

@@ -6,6 +6,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'sign-in',
     login: null,
+    expectedConsolePattern: /status of 400/,
     async run({page, capture}) {
       await page.getByLabel('E-mail', {exact: true}).waitFor();
       await capture('sign-in--empty');
