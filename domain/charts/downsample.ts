@@ -8,7 +8,7 @@ const MAX_POINTS_PER_BUCKET = 3;
  * Returns at most MAX_CHART_POINT_COUNT of the ascending `points`. It keeps the first and the last, and of
  * each equal span of time the lowest value, the highest and one null, so that peaks and gaps survive.
  */
-export function downsample<Point extends {ts: EpochMs}>(
+export function downsamplePoints<Point extends {ts: EpochMs}>(
   points: readonly Point[],
   getValue: (point: Point) => number | null,
 ): Point[] {

@@ -3,7 +3,7 @@ import type {Series} from 'domain/readings/metrics';
 import {toSamples} from 'domain/readings/series';
 import type {EpochMs} from 'domain/time';
 
-import {downsample} from './downsample';
+import {downsamplePoints} from './downsample';
 
 /** A null is a gap in the line. */
 export type MetricPoint = {ts: EpochMs; actual: number | null};
@@ -15,5 +15,5 @@ export function listMetricPoints(series: Series): MetricPoint[] {
     const isBeforeGap = (series.times[index + 1] ?? ts) - ts > gapLimitMs;
     return isBeforeGap ? [point, {ts: ts + 1, actual: null}] : [point];
   });
-  return downsample(points, ({actual}) => actual);
+  return downsamplePoints(points, ({actual}) => actual);
 }

@@ -3,7 +3,7 @@ import {getPowerSample} from 'domain/energy/liveFlows';
 import {MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
 import {DAY_MS, MINUTE_MS, type EpochMs, type TimeRange} from 'domain/time';
 
-import {downsample} from './downsample';
+import {downsamplePoints} from './downsample';
 import {createGapPoint, createSamplePoint, type PowerPoint} from './powerPoints';
 
 export const CHART_PERIOD_MS = {'24h': DAY_MS, '7d': 7 * DAY_MS, '30d': 30 * DAY_MS} as const;
@@ -54,7 +54,7 @@ export function buildPowerChart(
   const peaksKw = points.flatMap(({actualKw, maxKw}) => maxKw ?? actualKw ?? []);
   return {
     range,
-    points: downsample(points, ({actualKw}) => actualKw),
+    points: downsamplePoints(points, ({actualKw}) => actualKw),
     peakKw: peaksKw.length > 0 ? peaksKw.reduce((a, b) => Math.max(a, b)) : null,
   };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {downsample, MAX_CHART_POINT_COUNT} from 'domain/charts/downsample';
+import {downsamplePoints, MAX_CHART_POINT_COUNT} from 'domain/charts/downsample';
 import {buildPowerChart} from 'domain/charts/powerChart';
 import {loadPowerHistory} from 'domain/charts/powerHistory';
 import {mergeReadingDay} from 'domain/readings/readingDay';
@@ -104,7 +104,7 @@ describe('downsample', () => {
     fc.assert(
       fc.property(values, fc.nat(399), (numbers, gapIndex) => {
         const points = numbers.toSpliced(gapIndex, 0, null).map((value, ts) => ({ts, value}));
-        const sampledValues = downsample(points, ({value}) => value).map(({value}) => value);
+        const sampledValues = downsamplePoints(points, ({value}) => value).map(({value}) => value);
         expect(sampledValues.length).toBeLessThanOrEqual(MAX_CHART_POINT_COUNT);
         expect(sampledValues).toEqual(
           expect.arrayContaining([Math.min(...numbers), Math.max(...numbers), null]),

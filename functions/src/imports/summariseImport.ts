@@ -1,4 +1,4 @@
-import {downsample} from 'domain/charts/downsample';
+import {downsamplePoints} from 'domain/charts/downsample';
 import {calculateAssetFlows} from 'domain/energy/assetFlows';
 import {MAX_ENERGY_INTERVAL_MS} from 'domain/energy/sampleSteps';
 import {summariseSteps} from 'domain/energy/steps';
@@ -77,7 +77,7 @@ function buildChart(
   const range = {start, end: Math.max(start + MINUTE_MS, points[points.length - 1].ts)};
   return {
     metric: isDaily ? null : metric,
-    points: downsample(points, ({actual}) => actual),
+    points: downsamplePoints(points, ({actual}) => actual),
     range,
     utcOffsets,
   };
