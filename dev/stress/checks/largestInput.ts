@@ -142,7 +142,6 @@ export async function runCheck(harness: StressHarness): Promise<string> {
       indexEntryCount: Math.max(...documents.map(countIndexEntries)),
       memoryMb: peakMemoryMb,
     };
-    console.log(name, figures, performance.now());
     for (const key of Object.keys(limits) as (keyof typeof limits)[]) {
       comparisons.expectBetween(key, figures[key], 1, limits[key]);
       maxima[key] = Math.max(maxima[key], figures[key]);
