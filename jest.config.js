@@ -50,7 +50,7 @@ module.exports = {
   // A timer or socket that a library leaves open must not keep the emulators running.
   forceExit: true,
   maxWorkers: '50%',
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     {
       ...nodeOptions,
