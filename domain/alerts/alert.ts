@@ -27,10 +27,10 @@ export interface AlertActor {
 }
 
 /**
- * Why an alert was resolved: by a member, because its condition ended, or because its rule, asset or
- * site was changed or deleted.
+ * Why an alert was resolved: by a member, because its condition ended, because its rule, asset or
+ * site was changed or deleted, or because a more specific alert opened.
  */
-export type AlertResolution = 'manual' | 'cleared' | 'withdrawn';
+export type AlertResolution = 'manual' | 'cleared' | 'withdrawn' | 'superseded';
 
 export interface AlertEvent {
   /** `noted`: a member added the note after the alert was resolved. */
@@ -94,6 +94,8 @@ export interface Alert {
   ackBy: string | null;
   resolvedAt: EpochMs | null;
   resolution: AlertResolution | null;
+  /** The id of the more specific alert; only with the resolution `superseded`. */
+  supersededBy?: string;
   note: string | null;
   /** In the order in which they were recorded. */
   events: AlertEvent[];

@@ -4,7 +4,7 @@ import {MINUTE_MS, type EpochMs} from 'domain/time';
 const CLEAR_DURATION_MIN = 15;
 
 export interface RuleState {
-  /** Whether the rule has an unresolved alert. */
+  /** Whether the rule has an unresolved alert, or is superseded by a more specific one. */
   isActive: boolean;
   /** The time of the newest sample for which the condition was either met or clear. */
   lastEvaluatedAt: EpochMs | null;

@@ -2,7 +2,7 @@ import type {Alert, AlertDelivery} from 'domain/alerts/alert';
 import type {Member} from 'domain/members/types';
 import {HOUR_MS, type EpochMs} from 'domain/time';
 
-/** Longer than the built-in deviation rule takes to follow the fault of a stopped machine. */
+/** Longer than a deviation rule usually takes to follow the fault of a stopped machine. */
 const INCIDENT_WINDOW_MS = 3 * HOUR_MS;
 const MAX_PAST_GAP_AGE_MS = HOUR_MS;
 
@@ -36,9 +36,12 @@ export function isDelivered({deliveries}: Alert, {userId, channel}: AlertDeliver
   return deliveries.some(delivery => delivery.userId === userId && delivery.channel === channel);
 }
 
-/** Returns those of the asset's `unresolvedAlerts` whose notification would stand for that of `alert`. */
-export function listCoveringAlerts(alert: Alert, unresolvedAlerts: readonly Alert[]): Alert[] {
-  return unresolvedAlerts.filter(
+/**
+ * `relatedAlerts` are the asset's unresolved ones and those that `alert` superseded.
+ * Returns those whose notification stands for its own.
+ */
+export function listCoveringAlerts(alert: Alert, relatedAlerts: readonly Alert[]): Alert[] {
+  return relatedAlerts.filter(
     ({id, severity, openedAt}) =>
       id !== alert.id && severity === 'critical' && Math.abs(alert.openedAt - openedAt) <= INCIDENT_WINDOW_MS,
   );
@@ -47,5 +50,5 @@ export function listCoveringAlerts(alert: Alert, unresolvedAlerts: readonly Aler
 /** Orders the alerts of one incident, so that of those that open together exactly one is sent first. */
 export function hasPrecedence(criticalAlert: Alert, alert: Alert): boolean {
   const order = criticalAlert.openedAt - alert.openedAt || criticalAlert.id.localeCompare(alert.id);
-  return alert.severity !== 'critical' || order < 0;
+  return !criticalAlert.isResolved && (alert.severity !== 'critical' || order < 0);
 }

@@ -23,7 +23,7 @@ function isAnswer(
   return checkInAt >= openedAt && (alertId === id || isOnAsset);
 }
 
-/** `visits` are ascending by check-in. An alert that was withdrawn with its rule has no time to resolve. */
+/** `visits` are ascending by check-in. A withdrawn or superseded alert has no time to resolve. */
 export function calculateAlertResponse(alert: Alert, visits: readonly Visit[]): AlertResponse {
   const getDelayMs = (time: EpochMs | null | undefined): number | null =>
     typeof time === 'number' ? time - alert.openedAt : null;
@@ -31,7 +31,9 @@ export function calculateAlertResponse(alert: Alert, visits: readonly Visit[]): 
     alert,
     acknowledgeMs: getDelayMs(alert.events.find(({type}) => type === 'acknowledged')?.ts),
     arriveMs: getDelayMs(visits.find(visit => isAnswer(visit, alert))?.checkInAt),
-    resolveMs: getDelayMs(alert.resolution === 'withdrawn' ? null : alert.resolvedAt),
+    resolveMs: getDelayMs(
+      alert.resolution === 'withdrawn' || alert.resolution === 'superseded' ? null : alert.resolvedAt,
+    ),
   };
 }
 

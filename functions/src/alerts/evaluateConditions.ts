@@ -1,16 +1,14 @@
-import {getAlertKey, type AlertEvidence} from 'domain/alerts/alert';
+import {listBuiltInRuleKinds} from 'domain/alerts/builtInRules';
 import {evaluateRule, type RuleSample} from 'domain/alerts/evaluateRule';
-import {addEnergyKwh, createLossReader, type LossStep} from 'domain/alerts/lostEnergy';
-import {ALERT_KIND_BY_OPERATOR, type ConditionProgress, type MonitoredRule} from 'domain/alerts/rule';
-import {applyCondition, type RuleState} from 'domain/alerts/ruleState';
+import type {LossStep} from 'domain/alerts/lostEnergy';
+import {ALERT_KIND_BY_OPERATOR, type MonitoredRule} from 'domain/alerts/rule';
+import {applyCondition} from 'domain/alerts/ruleState';
+import {getSpecificityRank} from 'domain/alerts/supersession';
 import type {Metric} from 'domain/readings/metrics';
-import {
-  addAssetAlert,
-  removeAssetAlert,
-  type AlertScope,
-  type AssetAlertDraft,
-  type AssetChange,
-} from 'functions/src/assets/assetUpdate';
+import type {AlertScope, AssetChange} from 'functions/src/assets/assetUpdate';
+
+import {getBuiltInRuleId} from './assetRules';
+import {ConditionTracker, type Condition} from './conditionTracker';
 
 /** The samples of one metric that no condition has seen yet, ascending by time. */
 export interface NewSamples {
@@ -23,56 +21,6 @@ export interface EvaluationInput extends AlertScope {
   lossSteps: LossStep[];
 }
 
-interface Condition {
-  alert: Pick<AssetAlertDraft, 'kind' | 'severity' | 'ruleId' | 'rule'>;
-  samples: RuleSample[];
-  applySample(state: RuleState, sample: RuleSample): RuleState;
-}
-
-function getEvidence({value, expected}: RuleSample): AlertEvidence {
-  return {value, expectedKw: expected?.expectedPowerKw ?? null, expectationSource: expected?.source ?? null};
-}
-
-/** Steps a condition through its samples, and opens and resolves its alert on `change`. */
-function advanceCondition(
-  change: AssetChange,
-  {lossSteps, ...scope}: EvaluationInput,
-  {alert, samples, applySample}: Condition,
-  progress: ConditionProgress,
-): ConditionProgress {
-  const key = getAlertKey({...alert, assetId: change.asset.id});
-  const readLossKwh = createLossReader(lossSteps);
-  let {state, lostEnergyKwh} = progress;
-  for (const sample of samples) {
-    const {ts} = sample;
-    const nextState = applySample(state, sample);
-    const lossKwh = readLossKwh(ts);
-    const isOngoing = state.isActive || (state.metSince !== null && state.metSince === nextState.metSince);
-    lostEnergyKwh = isOngoing ? addEnergyKwh(lostEnergyKwh, lossKwh) : null;
-    if (nextState.isActive && !state.isActive) {
-      const startedAt = nextState.metSince ?? ts;
-      addAssetAlert(change, scope, {
-        ...alert,
-        startedAt,
-        openedAt: ts,
-        evidence: getEvidence(sample),
-        lostEnergyKwh,
-      });
-    } else if (state.isActive && !nextState.isActive) {
-      removeAssetAlert(change, key, {resolution: 'cleared', resolvedAt: ts, lostEnergyKwh});
-      lostEnergyKwh = null;
-    }
-    state = nextState;
-  }
-  if (state.isActive) {
-    lostEnergyKwh = addEnergyKwh(lostEnergyKwh, readLossKwh(Infinity));
-    change.asset.unresolvedAlerts = change.asset.unresolvedAlerts.map(unresolvedAlert =>
-      unresolvedAlert.key === key ? {...unresolvedAlert, lostEnergyKwh} : unresolvedAlert,
-    );
-  }
-  return {state, lostEnergyKwh};
-}
-
 function createRuleCondition(
   {asset}: AssetChange,
   {site, getNewSamples}: EvaluationInput,
@@ -82,6 +30,7 @@ function createRuleCondition(
   const context = {rule, model: {asset, site, calibration: asset.calibration}, gapLimitMs};
   return {
     alert: {kind: ALERT_KIND_BY_OPERATOR[rule.operator], severity: rule.severity, ruleId, rule},
+    isBuiltInRule: listBuiltInRuleKinds(asset.type).some(kind => getBuiltInRuleId(asset.id, kind) === ruleId),
     samples,
     applySample: (state, sample) => evaluateRule(context, state, sample),
   };
@@ -99,19 +48,46 @@ function createFaultCondition({asset}: AssetChange, {getNewSamples}: EvaluationI
   const timing = {durationMin: 0, gapLimitMs: Math.max(codes.gapLimitMs, power.gapLimitMs)};
   return {
     alert: {kind: 'fault', severity: 'critical'},
+    isBuiltInRule: false,
     samples: [...codes.samples, ...heldZeros],
     applySample: (state, {ts, value}) => applyCondition(state, {ts, isMet: value !== 0}, timing),
   };
 }
 
+/** Applies all samples in the order of time. At the same time, the more specific condition goes first. */
+function applySamples(trackers: readonly ConditionTracker[], scope: AlertScope): void {
+  const steps = trackers
+    .flatMap(tracker => {
+      const rank = getSpecificityRank(tracker.condition.alert.kind);
+      return tracker.condition.samples.map(sample => ({tracker, sample, rank}));
+    })
+    .sort((a, b) => a.sample.ts - b.sample.ts || a.rank - b.rank);
+  for (const {tracker, sample} of steps) {
+    const openedAlert = tracker.applySample(sample, scope);
+    if (openedAlert !== undefined) {
+      trackers.forEach(other => other.handleOpenedAlert(openedAlert, sample.ts));
+    }
+  }
+}
+
 /** Evaluates an asset's enabled rules and its fault code. `change.asset` has its new `latestSamples`. */
 export function evaluateConditions(change: AssetChange, input: EvaluationInput): void {
   const {monitoring} = change.asset;
-  const rules = monitoring.rules.map(rule =>
-    rule.settings.enabled
-      ? {...rule, ...advanceCondition(change, input, createRuleCondition(change, input, rule), rule)}
-      : rule,
+  const {lossSteps} = input;
+  const faultCondition = createFaultCondition(change, input);
+  const faultTracker = new ConditionTracker(change, faultCondition, monitoring.fault, lossSteps);
+  const trackersByRule = new Map(
+    monitoring.rules
+      .filter(({settings}) => settings.enabled)
+      .map(rule => [
+        rule,
+        new ConditionTracker(change, createRuleCondition(change, input, rule), rule, lossSteps),
+      ]),
   );
-  const fault = advanceCondition(change, input, createFaultCondition(change, input), monitoring.fault);
-  change.asset.monitoring = {...monitoring, rules, fault};
+  applySamples([faultTracker, ...trackersByRule.values()], input);
+  change.asset.monitoring = {
+    ...monitoring,
+    rules: monitoring.rules.map(rule => ({...rule, ...trackersByRule.get(rule)?.finishRequest()})),
+    fault: faultTracker.finishRequest(),
+  };
 }

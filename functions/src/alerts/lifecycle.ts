@@ -13,6 +13,7 @@ export interface AlertOutcome {
   resolution: AlertResolution;
   resolvedAt: EpochMs;
   actor?: AlertActor;
+  supersededBy?: string;
   note?: string | null;
   lostEnergyKwh?: number | null;
 }

@@ -50,13 +50,14 @@ async function readCoveringAlerts({firestore}: ServerContext, alert: Alert): Pro
   if (alert.assetId === null || alert.kind === 'offline') {
     return [];
   }
-  const unresolvedAlerts = await getAlertCollection(firestore, alert.orgId)
-    .where('assetId', '==', alert.assetId)
-    .where('isResolved', '==', false)
-    .get();
+  const alerts = getAlertCollection(firestore, alert.orgId);
+  const results = await Promise.all([
+    alerts.where('assetId', '==', alert.assetId).where('isResolved', '==', false).get(),
+    alerts.where('supersededBy', '==', alert.id).get(),
+  ]);
   return listCoveringAlerts(
     alert,
-    unresolvedAlerts.docs.map(snapshot => snapshot.data()),
+    results.flatMap(({docs}) => docs.map(snapshot => snapshot.data())),
   );
 }
 

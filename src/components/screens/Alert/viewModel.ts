@@ -26,6 +26,7 @@ const SERVER_RESOLUTIONS: Record<AlertResolution, string> = {
   manual: 'Resolved',
   cleared: 'Cleared by itself',
   withdrawn: 'Closed by a change to its rule, asset or site',
+  superseded: 'Replaced by a more specific alert',
 };
 
 export function getChartRange({startedAt, resolvedAt}: Alert, now: EpochMs): TimeRange {

@@ -28,6 +28,9 @@ function toResolutionCell({alert, resolveMs}: AlertResponse): Cell | string {
   if (!alert.isResolved) {
     return {text: 'Unresolved', color: COLORS.warningText};
   }
+  if (alert.resolution === 'superseded') {
+    return 'Replaced';
+  }
   return resolveMs === null
     ? 'Withdrawn'
     : {text: formatOptionalDuration(resolveMs), note: alert.resolution === 'cleared' ? 'cleared' : undefined};

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
 import type {Alert} from 'domain/alerts/alert';
@@ -16,10 +16,18 @@ interface RelatedLinksProps {
 export function RelatedLinks({alert, asset, responsibleComponent}: RelatedLinksProps): ReactElement {
   const navigation = useNavigation();
   const hasFieldRole = useHasFieldRole();
-  const {id: alertId, siteId, visitId} = alert;
+  const {id: alertId, siteId, visitId, supersededBy} = alert;
   const isDegradation = alert.kind === 'degradation';
   return (
     <Card padding="rows">
+      {supersededBy !== undefined && (
+        <ListRow
+          icon="warning-amber"
+          tone="warning"
+          title="The alert that replaced this one"
+          onPress={() => navigation.dispatch(StackActions.push('Alert', {alertId: supersededBy}))}
+        />
+      )}
       {responsibleComponent && (
         <ListRow
           icon="memory"
