@@ -6,9 +6,14 @@ import {createBackend, type Backend} from 'src/networking/backend';
 import {getFunctionsUrl, getOrigin, getPort, PROJECT_ID, type Endpoints} from './endpoints';
 
 /** Returns the app's backend, connected to the emulators at `endpoints`. */
-export function createDevBackend(endpoints: Endpoints, persistence: Persistence, appName?: string): Backend {
+export function createDevBackend(
+  endpoints: Endpoints,
+  persistence: Persistence,
+  appName?: string,
+  projectId = PROJECT_ID,
+): Backend {
   const backend = createBackend({
-    firebaseOptions: {apiKey: 'emulator', projectId: PROJECT_ID},
+    firebaseOptions: {apiKey: 'emulator', projectId},
     functionsUrl: getFunctionsUrl(endpoints),
     persistence,
     appName,

@@ -4,7 +4,7 @@ export function clamp(value: number, minimum: number, maximum: number): number {
 
 /** Returns the quantile at `probability` (0 to 1) of non-empty `values`, interpolated linearly. */
 export function calculateQuantile(values: readonly number[], probability: number): number {
-  const sortedValues = Float64Array.from(values).sort();
+  const sortedValues = new Float64Array(values).sort();
   const rank = (sortedValues.length - 1) * probability;
   const lower = sortedValues[Math.floor(rank)];
   return lower + (sortedValues[Math.ceil(rank)] - lower) * (rank % 1);

@@ -108,10 +108,25 @@ export function holdSamples(series: Series | undefined): Step[] {
   return steps;
 }
 
+/** Tells whether the interval after `times[index]` is no longer than any of a full side before it. */
+function isNoLongerThanPrevious(times: readonly EpochMs[], index: number): boolean {
+  const intervalMs = times[index + 1] - times[index];
+  for (let previous = index - ENERGY_NEIGHBOURHOOD.intervalCount; previous < index; previous++) {
+    if (previous < 0 || times[previous + 1] - times[previous] < intervalMs) {
+      return false;
+    }
+  }
+  return true;
+}
+
 /** Returns the end of the interval that starts at `times[index]`. */
 function getIntervalEnd(times: readonly EpochMs[], index: number, utcOffsets: UtcOffsets): EpochMs {
   const start = times[index];
   const nextStart = times[index + 1] ?? Infinity;
+  // Most intervals are as long as those before them, and then the usual one is no shorter.
+  if (nextStart - start <= MAX_ENERGY_INTERVAL_MS && isNoLongerThanPrevious(times, index)) {
+    return nextStart;
+  }
   const usualMs = Math.min(
     getUsualIntervalMs(times, index, ENERGY_NEIGHBOURHOOD) ??
       (nextStart - start <= HOUR_MS ? HOUR_MS : MIN_GAP_LIMIT_MS),

@@ -1,3 +1,4 @@
+import {concatArrays} from 'domain/concatArrays';
 import {groupBy} from 'domain/groupBy';
 import type {Reading} from 'domain/readings/metrics';
 import {DAY_MS} from 'domain/time';
@@ -27,5 +28,5 @@ export function splitReadings(readings: readonly Reading[]): Reading[][] {
       slices.push({days: [day], assetDayCount: assetCount});
     }
   }
-  return slices.map(({days}) => ([] as Reading[]).concat(...days));
+  return slices.map(({days}) => concatArrays(days));
 }

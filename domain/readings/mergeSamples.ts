@@ -23,8 +23,23 @@ interface Timed {
   ts: EpochMs;
 }
 
+/** Tells whether `incoming` are in whole seconds, ascending, and all later than `stored`. */
+function isExtension(stored: readonly Timed[], incoming: readonly Timed[]): boolean {
+  let previousTs = stored.at(-1)?.ts ?? -Infinity;
+  for (const {ts} of incoming) {
+    if (ts <= previousTs || ts !== floorTime(ts, SECOND_MS)) {
+      return false;
+    }
+    previousTs = ts;
+  }
+  return true;
+}
+
 /** Merges at a resolution of one second. Within a second, an incoming sample replaces a stored one. */
 export function mergeByTime<Item extends Timed>(stored: readonly Item[], incoming: readonly Item[]): Item[] {
+  if (isExtension(stored, incoming)) {
+    return stored.concat(incoming);
+  }
   const flooredIncoming = [...incoming]
     .sort((a, b) => a.ts - b.ts)
     .map(item => (item.ts % SECOND_MS === 0 ? item : {...item, ts: floorTime(item.ts, SECOND_MS)}));

@@ -1,4 +1,5 @@
 import type {CounterKind} from 'domain/assets/types';
+import {concatArrays} from 'domain/concatArrays';
 import type {EnergyOffset} from 'domain/energy/tailEnergy';
 import {getUtcDayStart, MINUTE_MS, type EpochMs, type IsoDate} from 'domain/time';
 
@@ -15,7 +16,7 @@ import {
   type ExpectedSample,
   type PackedExpectation,
 } from './packing';
-import {toSamples, toSeries} from './series';
+import {concatSeries, toSamples, toSeries} from './series';
 
 /** Live readings are rolled up together after this delay, so that rollups are not rewritten every minute. */
 export const LIVE_ROLLUP_DELAY_MS = 10 * MINUTE_MS;
@@ -97,12 +98,7 @@ export function unpackMetric(days: readonly ReadingDay[], metric: Metric): Serie
     const bytes = day.series[metric];
     return bytes ? [unpackSeries(bytes, getUtcDayStart(day.id))] : [];
   });
-  return parts.length === 1
-    ? parts[0]
-    : {
-        times: ([] as EpochMs[]).concat(...parts.map(({times}) => times)),
-        values: ([] as number[]).concat(...parts.map(({values}) => values)),
-      };
+  return parts.length === 1 ? parts[0] : concatSeries(parts);
 }
 
 /** A metric without samples is absent from the result. */
@@ -119,7 +115,7 @@ export function unpackExpectedSamples(days: readonly ReadingDay[]): ExpectedSamp
     assertFormatVersion(day);
     return day.expected ? unpackExpectation(day.expected, getUtcDayStart(day.id)) : [];
   });
-  return ([] as ExpectedSample[]).concat(...parts);
+  return concatArrays(parts);
 }
 
 /** Returns `stored` with the new samples and, if they change it, the dirty mark. */

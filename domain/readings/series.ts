@@ -1,3 +1,4 @@
+import {concatArrays} from 'domain/concatArrays';
 import {groupBy} from 'domain/groupBy';
 import {DAY_MS, getUtcDate, type EpochMs, type IsoDate, type TimeRange} from 'domain/time';
 
@@ -9,6 +10,14 @@ export function toSamples({times, values}: Series): Sample[] {
 
 export function toSeries(samples: readonly Sample[]): Series {
   return {times: samples.map(({ts}) => ts), values: samples.map(({value}) => value)};
+}
+
+/** `parts` are ascending, and do not overlap. */
+export function concatSeries(parts: readonly Series[]): Series {
+  return {
+    times: concatArrays(parts.map(({times}) => times)),
+    values: concatArrays(parts.map(({values}) => values)),
+  };
 }
 
 export function isInRange({start, end}: TimeRange, ts: EpochMs): boolean {

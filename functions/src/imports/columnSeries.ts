@@ -9,6 +9,7 @@ import type {TimeMark} from 'domain/imports/types';
 import {getTimeRejection, getValueRejection} from 'domain/ingest/validateReadings';
 import {calculateMedianIntervalMs, MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
 import type {Metric, Series} from 'domain/readings/metrics';
+import {concatSeries} from 'domain/readings/series';
 import {
   DAY_MS,
   floorTime,
@@ -73,9 +74,14 @@ export function validateValues(
 
 /** Reduces an instantaneous metric to the resolution at which it is stored. */
 export function keepLatestOfMinute({times, values}: Series): Series {
-  const isLatest = (_: number, index: number): boolean =>
-    !(floorTime(times[index + 1], MINUTE_MS) <= times[index]);
-  return {times: times.filter(isLatest).map(ts => floorTime(ts, SECOND_MS)), values: values.filter(isLatest)};
+  const latest: Series = {times: [], values: []};
+  for (let index = 0; index < times.length; index++) {
+    if (index === times.length - 1 || floorTime(times[index + 1], MINUTE_MS) > times[index]) {
+      latest.times.push(floorTime(times[index], SECOND_MS));
+      latest.values.push(values[index]);
+    }
+  }
+  return latest;
 }
 
 /** A date without a time stands for at least a day. */
@@ -152,5 +158,5 @@ export function readEnergy(samples: ColumnSamples, kind: CounterKind, context: S
     });
     return toIntervalSeries(restrictSteps(forward, [{...window, value: 0}]), utcOffsets);
   });
-  return {times: parts.flatMap(({times}) => times), values: parts.flatMap(({values}) => values)};
+  return concatSeries(parts);
 }

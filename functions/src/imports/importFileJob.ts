@@ -1,11 +1,12 @@
 import type {DocumentReference} from 'firebase-admin/firestore';
 
 import {CommandError} from 'domain/commands/commandError';
+import {concatArrays} from 'domain/concatArrays';
 import {buildImportKey} from 'domain/imports/keys';
 import type {FileImport} from 'domain/imports/types';
 import {MAX_READINGS_PER_REQUEST} from 'domain/ingest/types';
 import type {Reading} from 'domain/readings/metrics';
-import {countTimesBefore} from 'domain/readings/series';
+import {countTimesBefore, sliceSeries} from 'domain/readings/series';
 import {DAY_MS, MINUTE_MS, type EpochMs} from 'domain/time';
 import type {ServerContext} from 'functions/src/context';
 import {ingestReadings} from 'functions/src/ingest/ingestReadings';
@@ -53,12 +54,12 @@ function selectChunk(
     findTimeAfter(0) + MAX_CHUNK_MS,
     findTimeAfter(Math.floor(MAX_READINGS_PER_REQUEST / columns.length)),
   );
-  const readings = columns.flatMap(({metric, series}) => {
-    const startIndex = countTimesBefore(series.times, start);
-    return series.times
-      .slice(startIndex, countTimesBefore(series.times, end))
-      .map((ts, index) => ({sourceId, metric, ts, value: series.values[startIndex + index]}));
-  });
+  const readings = concatArrays(
+    columns.map(({metric, series}) => {
+      const {times, values} = sliceSeries(series, {start, end});
+      return times.map((ts, index) => ({sourceId, metric, ts, value: values[index]}));
+    }),
+  );
   return {readings, end, progress: countAllBefore(end) / countAllBefore(Infinity)};
 }
 

@@ -16,7 +16,7 @@ export class PackedCells implements Cells {
     this.length++;
     if (this.pendingCells.push(cell) === BLOCK_CELL_COUNT) {
       let end = 0;
-      const ends = Uint32Array.from(this.pendingCells, ({length}) => (end += length));
+      const ends = new Uint32Array(this.pendingCells.map(({length}) => (end += length)));
       this.blocks.push({text: this.pendingCells.join(''), ends});
       this.pendingCells = [];
     }

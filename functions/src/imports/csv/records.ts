@@ -14,6 +14,10 @@ const MAX_RECORD_BYTES = 100_000;
 const MAX_CELL_COUNT = 1000;
 /** More than the largest file holds of the shortest rows with a time and a value. */
 const MAX_LINE_COUNT = 2_000_000;
+/** The first byte of the byte-order mark of UTF-16, which no UTF-8 text has. */
+const UTF16_FIRST_BYTE = 0xff;
+const LINE_PATTERN = /[^\r\n]*(?:\r\n?|\n|$)/g;
+const LONG_LINE_PATTERN = new RegExp(`(?:^|[\\r\\n])[^\\r\\n]{${MAX_CELL_COUNT}}`);
 
 export function assertLineCount(bytes: Buffer): void {
   for (const lineBreak of Buffer.from('\n\r')) {
@@ -33,12 +37,13 @@ interface RecordRange {
   maxCount?: number;
 }
 
-/** Calls `visitRecord` for each record that has a non-empty cell, without keeping the records in memory. */
-export function visitRecords(
+type RecordVisitor = (record: CsvRecord) => void;
+
+function parseRecords(
   bytes: Buffer,
   delimiter: string,
   {fromLine, maxCount}: RecordRange,
-  visitRecord: (record: CsvRecord) => void,
+  visitRecord: RecordVisitor,
 ): void {
   let lastLine = (fromLine ?? 1) - 1;
   try {
@@ -54,14 +59,11 @@ export function visitRecords(
       relax_column_count: true,
       relax_quotes: true,
       skip_empty_lines: true,
-      on_record(record, {lines}) {
-        const cells = record.map(cell => cell.trim());
+      on_record(cells, {lines}) {
         lastLine = lines;
-        if (cells.some(cell => cell !== '')) {
-          visitRecord({line: lines, cells});
-        }
+        visitRecord({line: lines, cells});
         // csv-parse counts only the records that it keeps towards `to`.
-        return maxCount === undefined ? null : record;
+        return maxCount === undefined ? null : cells;
       },
     });
   } catch (error) {
@@ -70,5 +72,45 @@ export function visitRecords(
           `Line ${lastLine + 1} can’t be read: a quotation mark isn’t closed, or this isn’t a CSV file.`,
         )
       : error;
+  }
+}
+
+/** Returns the text of a UTF-8 file that has no quotation mark and no line near a limit, or else null. */
+function decodePlainText(bytes: Buffer): string | null {
+  if (bytes[0] === UTF16_FIRST_BYTE || bytes.includes('"')) {
+    return null;
+  }
+  const text = bytes.toString();
+  return LONG_LINE_PATTERN.test(text) ? null : text;
+}
+
+function splitRecords(text: string, delimiter: string, fromLine: number, visitRecord: RecordVisitor): void {
+  let line = 0;
+  for (const [lineText] of text.matchAll(LINE_PATTERN)) {
+    if (++line >= fromLine) {
+      visitRecord({line, cells: lineText.split(delimiter)});
+    }
+  }
+}
+
+/** Calls `visitRecord` for each record that has a non-empty cell, without keeping the records in memory. */
+export function visitRecords(
+  bytes: Buffer,
+  delimiter: string,
+  range: RecordRange,
+  visitRecord: RecordVisitor,
+): void {
+  const visitTrimmedRecord: RecordVisitor = record => {
+    const cells = record.cells.map(cell => cell.trim());
+    if (cells.some(cell => cell !== '')) {
+      visitRecord({line: record.line, cells});
+    }
+  };
+  const text = range.maxCount === undefined ? decodePlainText(bytes) : null;
+  if (text === null) {
+    parseRecords(bytes, delimiter, range, visitTrimmedRecord);
+  } else {
+    // Without quoting a line is a record, and splitting it takes a fraction of csv-parse's time.
+    splitRecords(text, delimiter, range.fromLine ?? 1, visitTrimmedRecord);
   }
 }
