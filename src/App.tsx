@@ -5,7 +5,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
-import {ErrorBoundary, ToastHost} from 'src/components/common';
+import {ErrorBoundary, ToastProvider} from 'src/components/common';
 import {DeviceContext, type Device} from 'src/device';
 import {AppearanceStoreContext} from 'src/hooks/useAppearance';
 import {useQueryClientInstance} from 'src/hooks/useQueryClientInstance';
@@ -40,10 +40,11 @@ export function App({device, backend}: AppProps): ReactElement {
               <GestureHandlerRootView style={styles.root}>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics}>
                   <ThemeProvider preference={themePreference}>
-                    <ErrorBoundary>
-                      <SessionRouter />
-                    </ErrorBoundary>
-                    <ToastHost />
+                    <ToastProvider>
+                      <ErrorBoundary>
+                        <SessionRouter />
+                      </ErrorBoundary>
+                    </ToastProvider>
                   </ThemeProvider>
                 </SafeAreaProvider>
               </GestureHandlerRootView>

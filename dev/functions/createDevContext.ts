@@ -35,6 +35,7 @@ export function createDevContext({
   const firestore = getFirestore(app);
   const mediaUrlSigner = new MediaUrlSigner(functionsUrl, 'development-secret', clock);
   return {
+    appDownloadUrl: 'https://fieldwatt.test/app',
     auth: getAuth(app),
     clock,
     firestore,

@@ -7,6 +7,7 @@ import {object, string} from 'yup';
 import {emailSchema} from 'domain/accounts/schemas';
 import {documentIdSchema} from 'domain/commands/definition';
 import type {Organisation} from 'domain/members/types';
+import {parseAppDownloadUrl} from 'functions/src/appDownloadUrl';
 import {getOrganisationRef} from 'functions/src/collections';
 import {createSmtpMailer} from 'functions/src/mail/mailer';
 import {createOrganisation} from 'functions/src/members/createOrganisation';
@@ -17,7 +18,8 @@ const USAGE = `Creates an organisation and e-mails an invitation to its first ma
   npm run create-organisation -- --project <id> --name <name> --manager <e-mail address>
 Invites a manager to an organisation that exists:
   npm run create-organisation -- --project <id> --org-id <id> --manager <e-mail address>
-Both need SMTP_URL and MAIL_SENDER in the environment, and Application Default Credentials.`;
+Both need SMTP_URL and MAIL_SENDER in the environment, and Application Default Credentials.
+With APP_DOWNLOAD_URL, the invitation links to the app.`;
 
 const clock = {now: Date.now};
 
@@ -68,6 +70,7 @@ async function runCommand(): Promise<void> {
     smtpUrl: process.env.SMTP_URL,
     mailSender: process.env.MAIL_SENDER,
   });
+  const appDownloadUrl = parseAppDownloadUrl(process.env.APP_DOWNLOAD_URL);
   const firestore = getFirestore(initializeApp({projectId: options.project}));
   const mailer = createSmtpMailer(options.smtpUrl, options.mailSender);
 
@@ -82,7 +85,7 @@ async function runCommand(): Promise<void> {
   );
   const invitationRef = getInvitationCollection(firestore, orgId).doc(invitation.id);
   await invitationRef.set(invitation);
-  await deliverInvitation({mailer, clock}, invitationRef).catch(cause => {
+  await deliverInvitation({mailer, clock, appDownloadUrl}, invitationRef).catch(cause => {
     throw new Error(`The invitation was not e-mailed. Run the command again with --org-id ${orgId}`, {cause});
   });
   console.log(`Invited ${options.manager} as a manager`);

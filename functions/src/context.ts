@@ -15,6 +15,8 @@ export interface ServerClock {
 
 /** Everything outside the process that server code uses, and its cache. The entry point hands it in. */
 export interface ServerContext {
+  /** The page from which people install the app, if the operator has set one. */
+  appDownloadUrl: string | null;
   auth: Auth;
   clock: ServerClock;
   firestore: Firestore;

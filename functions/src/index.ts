@@ -4,6 +4,7 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {setGlobalOptions} from 'firebase-functions/options';
 import {defineSecret, defineString} from 'firebase-functions/params';
 
+import {parseAppDownloadUrl} from './appDownloadUrl';
 import type {ServerContext} from './context';
 import {createFunctions} from './createFunctions';
 import {SiteCache} from './ingest/siteCache';
@@ -34,6 +35,8 @@ function createContext(): ServerContext {
   const firestore = getFirestore(app);
   const mediaUrlSigner = new MediaUrlSigner(requireValue(functionsUrl), requireValue(mediaUrlSecret), clock);
   return {
+    // Not a parameter: a non-interactive deployment fails on an unset parameter, even one with a default.
+    appDownloadUrl: parseAppDownloadUrl(process.env.APP_DOWNLOAD_URL),
     auth: getAuth(app),
     clock,
     firestore,

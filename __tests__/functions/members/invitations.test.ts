@@ -39,6 +39,24 @@ describe('inviting', () => {
     ]);
   });
 
+  it('links to the app’s download address', async () => {
+    const {invite, inbox, context} = await setUp();
+    context.appDownloadUrl = 'https://example.test/app';
+
+    await invite();
+
+    expect(inbox.mails[0].text).toContain('Get the app: https://example.test/app');
+  });
+
+  it('names the inviter as the source of the app when no download address is set', async () => {
+    const {invite, inbox, context} = await setUp();
+    context.appDownloadUrl = null;
+
+    await invite();
+
+    expect(inbox.mails[0].text).toContain('ask Maya Manager where to get it');
+  });
+
   it('keeps the organisation’s name as text in the e-mail', async () => {
     const {invite, inbox} = await setUp('<b>Sun & Wind</b>');
 

@@ -1,6 +1,7 @@
 import {DEMO_MANAGER} from 'dev/demo/testLogins';
 import {MINUTE_MS} from 'domain/time';
 
+import {advanceClockOnly} from '../clock';
 import {openSite, openTab, pressButton, waitUntilLoaded} from '../navigation';
 import type {Scenario, ScenarioContext} from '../scenario';
 
@@ -10,19 +11,24 @@ async function stallFirestore({page}: ScenarioContext): Promise<void> {
 }
 
 /** Captures the skeleton of the current screen, and its error state after the connection timeout. */
-async function captureLoadStates(
-  {page, capture, services, runOnPhone}: ScenarioContext,
-  screenName: string,
-): Promise<void> {
+async function captureLoadStates(context: ScenarioContext, screenName: string): Promise<void> {
+  const {page, capture} = context;
   await capture(`${screenName}--loading`);
-  services.clock.advance(MINUTE_MS);
-  await runOnPhone(phone => phone.synchronizeClock());
+  await advanceClockOnly(context, MINUTE_MS);
   await page
     .getByText(/Try again|Can’t reach Fieldwatt/)
     .filter({visible: true})
     .first()
     .waitFor();
   await capture(`${screenName}--error`);
+}
+
+/** Also captures the screen offline with nothing cached. */
+async function captureUncachedStates(context: ScenarioContext, screenName: string): Promise<void> {
+  await captureLoadStates(context, screenName);
+  await context.setOnline(false);
+  await context.capture(`${screenName}--offline-uncached`);
+  await context.setOnline(true);
 }
 
 export const scenarios: Scenario[] = [
@@ -62,7 +68,38 @@ export const scenarios: Scenario[] = [
       await openTab(page, 'History');
       await captureLoadStates(context, 'history');
       await openTab(page, 'Condition');
-      await context.capture('asset-condition--loading');
+      await captureUncachedStates(context, 'asset-condition');
+      await openTab(page, 'Alerts');
+      await captureLoadStates(context, 'asset-alerts');
+      await pressButton(page, 'Alert rules');
+      await captureLoadStates(context, 'alert-rules');
+      await pressButton(page, 'Add rule');
+      await captureUncachedStates(context, 'alert-rule-edit');
+      for (const buttonName of ['Back', 'Back', 'Back', 'Data sources']) {
+        await pressButton(page, buttonName);
+      }
+      await captureLoadStates(context, 'data-sources');
+    },
+  },
+  {
+    name: 'load-states-settings',
+    login: DEMO_MANAGER,
+    expectedConsolePattern: /Could not reach Cloud Firestore/,
+    async run(context) {
+      const {page} = context;
+      await waitUntilLoaded(page, 'Generating now');
+      await stallFirestore(context);
+      await openTab(page, 'Settings');
+      await pressButton(page, 'Members');
+      await captureUncachedStates(context, 'members');
+      await pressButton(page, 'Back');
+      await page.getByText('Severities, e-mail').click();
+      await captureUncachedStates(context, 'notifications');
+      await pressButton(page, 'Back');
+      await openTab(page, 'Reports');
+      await pressButton(page, 'Monthly reports');
+      await pressButton(page, 'Ashcombe');
+      await captureUncachedStates(context, 'monthly-report');
     },
   },
 ];

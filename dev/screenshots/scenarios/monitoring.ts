@@ -119,6 +119,9 @@ export const scenarios: Scenario[] = [
       await capture('site--default');
       await scrollToHeading(page, 'Energy');
       await capture('site--energy');
+      await page.getByRole('radio', {name: 'This year'}).click();
+      await waitUntilLoaded(page, 'Generated');
+      await capture('site--energy-year');
 
       await openAsset(page, 'Main hall roof');
       await capture('asset-live--shortfall');

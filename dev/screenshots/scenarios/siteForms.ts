@@ -5,9 +5,6 @@ import {DEMO_MANAGER, EMPTY_MANAGER} from 'dev/demo/testLogins';
 import {fillField} from '../navigation';
 import type {Scenario} from '../scenario';
 
-/** A toast stays in the page after it has slid out of view, so there is no state to wait for. */
-const TOAST_DURATION_MS = 3500;
-
 async function clickButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', {name, exact: true}).last().click();
 }
@@ -52,7 +49,7 @@ export const scenarios: Scenario[] = [
 
       await clickButton(page, /Data sources/);
       await page.getByText('No keys yet').waitFor();
-      await page.waitForTimeout(TOAST_DURATION_MS);
+      await page.getByText('Site added').waitFor({state: 'detached'});
       await capture('data-sources--empty');
 
       await clickButton(page, 'Add asset');

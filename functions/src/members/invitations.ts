@@ -28,9 +28,16 @@ export function createInvitation(
   };
 }
 
-function createInvitationMail({organisationName, email, role, inviterName}: Invitation): MailMessage {
+function createInvitationMail(
+  {organisationName, email, role, inviterName}: Invitation,
+  appDownloadUrl: string | null,
+): MailMessage {
   const heading = `Join ${organisationName} on Fieldwatt`;
   const opening = inviterName === null ? 'You have been invited' : `${inviterName} has invited you`;
+  const installation =
+    appDownloadUrl === null
+      ? `If you don’t have the app yet, ask ${inviterName ?? 'your administrator'} where to get it.`
+      : 'If you don’t have the app yet, open this link on your phone.';
   return {
     to: email,
     subject: heading,
@@ -40,7 +47,9 @@ function createInvitationMail({organisationName, email, role, inviterName}: Invi
         `${opening} to ${organisationName}, which uses the Fieldwatt app to monitor and maintain its energy sites.`,
         `Your role: ${ROLE_LABELS[role]}. ${ROLE_DESCRIPTIONS[role]}`,
         `Open Fieldwatt on your phone, enter ${email} and choose “E-mail me a code”. If you are signed in already, opening the app is enough.`,
+        installation,
       ],
+      action: appDownloadUrl === null ? undefined : {label: 'Get the app', url: appDownloadUrl},
       footer: `This invitation is valid for ${INVITATION_VALIDITY_DAYS} days. If you weren’t expecting it, you can ignore it.`,
     }),
   };
@@ -48,7 +57,7 @@ function createInvitationMail({organisationName, email, role, inviterName}: Invi
 
 /** E-mails the stored invitation unless that has been done, so a repeated command sends only after a failure. */
 export async function deliverInvitation(
-  {mailer, clock}: Pick<ServerContext, 'mailer' | 'clock'>,
+  {mailer, clock, appDownloadUrl}: Pick<ServerContext, 'mailer' | 'clock' | 'appDownloadUrl'>,
   ref: DocumentReference<Invitation>,
 ): Promise<void> {
   const invitation = (await ref.get()).data();
@@ -57,7 +66,7 @@ export async function deliverInvitation(
   }
   await sendOrRefuse(
     mailer,
-    createInvitationMail(invitation),
+    createInvitationMail(invitation, appDownloadUrl),
     'The invitation couldn’t be e-mailed. Check the address and try again.',
   );
   await ref.update({sentAt: clock.now()}).catch(error => {

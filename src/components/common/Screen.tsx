@@ -7,6 +7,7 @@ import {createThemedStyles, SPACING, useTheme} from 'src/theme';
 
 import {InputScrollView} from './InputScrollView';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+import {ToastArea} from './Toast';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   children: ReactNode;
@@ -50,26 +51,28 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={[styles.screen, {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right}]}>
       {title !== undefined && <ScreenHeader title={title} {...header} />}
-      {isScrollable ? (
-        <InputScrollView
-          contentContainerStyle={[styles.content, {paddingBottom: contentInset + SPACING.xxl}]}
-          refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={wasPulled && isRefreshing}
-                onRefresh={() => {
-                  setWasPulled(true);
-                  onRefresh();
-                }}
-                tintColor={theme.text.secondary}
-              />
-            )
-          }>
-          {children}
-        </InputScrollView>
-      ) : (
-        <View style={[styles.content, styles.fixedContent, {paddingBottom: contentInset}]}>{children}</View>
-      )}
+      <ToastArea bottomInset={contentInset}>
+        {isScrollable ? (
+          <InputScrollView
+            contentContainerStyle={[styles.content, {paddingBottom: contentInset + SPACING.xxl}]}
+            refreshControl={
+              onRefresh && (
+                <RefreshControl
+                  refreshing={wasPulled && isRefreshing}
+                  onRefresh={() => {
+                    setWasPulled(true);
+                    onRefresh();
+                  }}
+                  tintColor={theme.text.secondary}
+                />
+              )
+            }>
+            {children}
+          </InputScrollView>
+        ) : (
+          <View style={[styles.content, styles.fixedContent, {paddingBottom: contentInset}]}>{children}</View>
+        )}
+      </ToastArea>
       {footer ? (
         <View style={[styles.footer, {paddingBottom: bottomInset + SPACING.md}]}>{footer}</View>
       ) : null}

@@ -1,15 +1,20 @@
-import type {ReactElement} from 'react';
-import {AccessibilityInfo} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createContext, useContext, useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {AccessibilityInfo, View} from 'react-native';
+import Animated, {FadeOut} from 'react-native-reanimated';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 
-import {createThemedStyles, RADII, SPACING} from 'src/theme';
+import {useIsScreenFocused} from 'src/hooks/useIsScreenFocused';
+import {createThemedStyles, MOTION, RADII, SPACING} from 'src/theme';
 
 import {Icon} from './Icon';
-import {Row} from './Stack';
 import {Text} from './Text';
 
 type ToastKind = 'success' | 'error';
+
+const VISIBILITY_TIME_MS = 3000;
+
+/** Sets the distance from the top of the window to the edge above which toasts appear. */
+const ToastEdgeContext = createContext<((edgeY: number) => void) | null>(null);
 
 /** Confirms an action briefly. A failure that the user must act on belongs in a Notice. */
 export function showToast(message: string, kind: ToastKind = 'success'): void {
@@ -20,29 +25,69 @@ export function showToast(message: string, kind: ToastKind = 'success'): void {
 function ToastContent({kind, message}: {kind: ToastKind; message?: string}): ReactElement {
   const styles = useStyles();
   return (
-    <Row gap="sm" style={styles.toast}>
+    <Animated.View exiting={FadeOut.duration(MOTION.fastMs)} style={styles.toast}>
       {kind === 'success' ? <Icon name="check-circle" color="ok" /> : <Icon name="error" color="fault" />}
       <Text variant="bodySmall" weight="medium" style={styles.message}>
         {message}
       </Text>
-    </Row>
+    </Animated.View>
   );
 }
 
+/** The library only moves a hidden toast out of view, where a screen reader would still find its text. */
 const TOAST_CONFIG: ToastConfig = {
-  success: ({text1}) => <ToastContent kind="success" message={text1} />,
-  error: ({text1}) => <ToastContent kind="error" message={text1} />,
+  success: ({text1, isVisible}) => isVisible && <ToastContent kind="success" message={text1} />,
+  error: ({text1, isVisible}) => isVisible && <ToastContent kind="error" message={text1} />,
 };
 
-/** Mounted once, after the navigator. */
-export function ToastHost(): ReactElement {
+/** Mounted once, around the navigator, so that a toast outlasts the screen that showed it. */
+export function ToastProvider({children}: {children: ReactNode}): ReactElement {
+  const styles = useStyles();
+  const [edgeY, setEdgeY] = useState<number | null>(null);
   return (
-    <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACING.xs} visibilityTime={3000} />
+    <ToastEdgeContext value={setEdgeY}>
+      {children}
+      <View testID="toast-viewport" style={[styles.viewport, {height: edgeY ?? '100%'}]}>
+        <Toast
+          config={TOAST_CONFIG}
+          position="bottom"
+          bottomOffset={SPACING.md}
+          avoidKeyboard={false}
+          visibilityTime={VISIBILITY_TIME_MS}
+        />
+      </View>
+    </ToastEdgeContext>
+  );
+}
+
+/**
+ * Wraps the content of a Screen. While that is focused, toasts appear `bottomInset` above the content's lower
+ * edge, and so above the footer, the tabs and the keyboard.
+ */
+export function ToastArea({bottomInset, children}: {bottomInset: number; children: ReactNode}): ReactElement {
+  const styles = useStyles();
+  const setEdgeY = useContext(ToastEdgeContext);
+  const isFocused = useIsScreenFocused();
+  const [bottomY, setBottomY] = useState<number | null>(null);
+  useEffect(() => {
+    if (isFocused && bottomY !== null) {
+      setEdgeY?.(bottomY - bottomInset);
+    }
+  }, [isFocused, bottomY, bottomInset, setEdgeY]);
+  return (
+    <View style={styles.area} onLayout={({nativeEvent: {layout}}) => setBottomY(layout.y + layout.height)}>
+      {children}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({colors}) => ({
+  area: {flex: 1},
+  viewport: {position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'box-none'},
   toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
     marginHorizontal: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
@@ -50,7 +95,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.raised,
-    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.2)',
+    boxShadow: '0 2px 10px rgba(0, 0, 0, 0.2)',
   },
   message: {flexShrink: 1},
 }));

@@ -1,0 +1,126 @@
+import type {Route} from 'playwright-core';
+
+import {DEMO_MANAGER} from 'dev/demo/testLogins';
+
+import {fillField, openAsset, openSite, openTab, pressButton, waitUntilLoaded} from '../navigation';
+import type {Scenario, ScenarioContext} from '../scenario';
+
+const COMMAND_URL_PATTERN = /runCommand/;
+const EXPECTED_CONSOLE_PATTERN = /status of 403|net::ERR_FAILED/;
+
+/** Captures an edited form offline, and the prompt on leaving it. The form stays open. */
+async function captureUnsavedStates(
+  {page, capture, setOnline}: ScenarioContext,
+  screenName: string,
+): Promise<void> {
+  await setOnline(false);
+  await capture(`${screenName}--offline`);
+  await setOnline(true);
+  await pressButton(page, 'Back');
+  await capture(`${screenName}--discard`);
+  await pressButton(page, 'Keep editing');
+}
+
+/** Captures a form while its command is pending, after a network failure, and after the server denies it. */
+async function captureSaveStates(
+  {page, capture}: ScenarioContext,
+  screenName: string,
+  buttonName: string,
+): Promise<void> {
+  const pendingRoute = new Promise<Route>(resolve => page.route(COMMAND_URL_PATTERN, resolve, {times: 1}));
+  await pressButton(page, buttonName);
+  const route = await pendingRoute;
+  await capture(`${screenName}--saving`);
+  await route.abort();
+  await page.getByText('can’t be reached right now').waitFor();
+  await capture(`${screenName}--save-failed`);
+
+  await page.route(
+    COMMAND_URL_PATTERN,
+    deniedRoute => deniedRoute.fulfill({status: 403, json: {error: {status: 'PERMISSION_DENIED'}}}),
+    {times: 1},
+  );
+  await pressButton(page, buttonName);
+  await page.getByText('read-only access').waitFor();
+  await capture(`${screenName}--read-only`);
+}
+
+export const scenarios: Scenario[] = [
+  {
+    name: 'form-states-site',
+    login: DEMO_MANAGER,
+    expectedConsolePattern: EXPECTED_CONSOLE_PATTERN,
+    async run(context) {
+      const {page, capture} = context;
+      await openSite(page, 'Ashcombe');
+      await pressButton(page, 'Edit site');
+      await fillField(page, 'Name', 'Ashcombe Academy');
+      await captureSaveStates(context, 'site-edit', 'Save site');
+      await pressButton(page, 'Save site');
+      await page.getByText('Site saved').waitFor();
+      await capture('site--toast');
+
+      await openAsset(page, 'Main hall roof');
+      await pressButton(page, 'Edit asset');
+      await fillField(page, 'Name', 'Assembly hall roof');
+      await captureUnsavedStates(context, 'asset-edit');
+      await captureSaveStates(context, 'asset-edit', 'Save asset');
+      await pressButton(page, 'Save asset');
+      await page.getByText('Asset saved').waitFor();
+      await capture('asset-live--toast');
+
+      await openTab(page, 'Alerts');
+      await pressButton(page, 'Alert rules');
+      await pressButton(page, 'Add rule');
+      await fillField(page, 'Limit', '60');
+      await waitUntilLoaded(page, 'It would have raised');
+      await captureSaveStates(context, 'alert-rule-edit', 'Save rule');
+      await pressButton(page, 'Save rule');
+      await pressButton(page, '.*above 60');
+      await fillField(page, 'Limit', '65');
+      await captureUnsavedStates(context, 'alert-rule-edit');
+      await pressButton(page, 'Delete rule');
+      await capture('alert-rule-edit--delete');
+    },
+  },
+  {
+    name: 'form-states-settings',
+    login: DEMO_MANAGER,
+    expectedConsolePattern: EXPECTED_CONSOLE_PATTERN,
+    async run(context) {
+      const {page, capture, setOnline} = context;
+      await openTab(page, 'Settings');
+      await setOnline(false);
+      await capture('settings--offline');
+      await setOnline(true);
+
+      await page.getByText('Severities, e-mail').click();
+      await page.getByRole('switch', {name: 'Quiet hours'}).click();
+      await captureUnsavedStates(context, 'notifications');
+      await pressButton(page, 'Save preferences');
+      await page.getByText('Preferences saved').waitFor();
+
+      await pressButton(page, 'Change password');
+      await pressButton(page, 'Save password');
+      await capture('password--errors');
+      await pressButton(page, 'Back');
+
+      await pressButton(page, 'Members');
+      await pressButton(page, 'Invite someone');
+      await fillField(page, 'E-mail', 'amara.okafor@example.test');
+      await captureUnsavedStates(context, 'invite-member');
+      await captureSaveStates(context, 'invite-member', 'Send invitation');
+      await pressButton(page, 'Send invitation');
+      await page.getByText('Invitation sent to').waitFor();
+      await capture('members--toast');
+      await pressButton(page, 'Back');
+
+      await openTab(page, 'Reports');
+      await pressButton(page, 'Monthly reports');
+      await pressButton(page, 'Ashcombe');
+      await page.getByLabel('E-mail address').fill('funder@example.test');
+      await captureUnsavedStates(context, 'monthly-report');
+      await captureSaveStates(context, 'monthly-report', 'Save recipients');
+    },
+  },
+];
