@@ -1,55 +1,14 @@
-import type {Route} from 'playwright-core';
-
 import {DEMO_MANAGER} from 'dev/demo/testLogins';
 
 import {fillField, openAsset, openSite, openTab, pressButton, waitUntilLoaded} from '../navigation';
-import type {Scenario, ScenarioContext} from '../scenario';
-
-const COMMAND_URL_PATTERN = /runCommand/;
-const EXPECTED_CONSOLE_PATTERN = /status of 403|net::ERR_FAILED/;
-
-/** Captures an edited form offline, and the prompt on leaving it. The form stays open. */
-async function captureUnsavedStates(
-  {page, capture, setOnline}: ScenarioContext,
-  screenName: string,
-): Promise<void> {
-  await setOnline(false);
-  await capture(`${screenName}--offline`);
-  await setOnline(true);
-  await pressButton(page, 'Back');
-  await capture(`${screenName}--discard`);
-  await pressButton(page, 'Keep editing');
-}
-
-/** Captures a form while its command is pending, after a network failure, and after the server denies it. */
-async function captureSaveStates(
-  {page, capture}: ScenarioContext,
-  screenName: string,
-  buttonName: string,
-): Promise<void> {
-  const pendingRoute = new Promise<Route>(resolve => page.route(COMMAND_URL_PATTERN, resolve, {times: 1}));
-  await pressButton(page, buttonName);
-  const route = await pendingRoute;
-  await capture(`${screenName}--saving`);
-  await route.abort();
-  await page.getByText('can’t be reached right now').waitFor();
-  await capture(`${screenName}--save-failed`);
-
-  await page.route(
-    COMMAND_URL_PATTERN,
-    deniedRoute => deniedRoute.fulfill({status: 403, json: {error: {status: 'PERMISSION_DENIED'}}}),
-    {times: 1},
-  );
-  await pressButton(page, buttonName);
-  await page.getByText('read-only access').waitFor();
-  await capture(`${screenName}--read-only`);
-}
+import type {Scenario} from '../scenario';
+import {captureSaveStates, captureUnsavedStates, SAVE_CONSOLE_PATTERN} from '../states';
 
 export const scenarios: Scenario[] = [
   {
     name: 'form-states-site',
     login: DEMO_MANAGER,
-    expectedConsolePattern: EXPECTED_CONSOLE_PATTERN,
+    expectedConsolePattern: SAVE_CONSOLE_PATTERN,
     async run(context) {
       const {page, capture} = context;
       await openSite(page, 'Ashcombe');
@@ -86,7 +45,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'form-states-settings',
     login: DEMO_MANAGER,
-    expectedConsolePattern: EXPECTED_CONSOLE_PATTERN,
+    expectedConsolePattern: SAVE_CONSOLE_PATTERN,
     async run(context) {
       const {page, capture, setOnline} = context;
       await openTab(page, 'Settings');

@@ -1,41 +1,14 @@
 import {DEMO_MANAGER} from 'dev/demo/testLogins';
-import {MINUTE_MS} from 'domain/time';
 
-import {advanceClockOnly} from '../clock';
 import {openSite, openTab, pressButton, waitUntilLoaded} from '../navigation';
-import type {Scenario, ScenarioContext} from '../scenario';
-
-/** Leaves every Firestore request unanswered, so that each new listener and query keeps loading. */
-async function stallFirestore({page}: ScenarioContext): Promise<void> {
-  await page.route(/Firestore/, () => {});
-}
-
-/** Captures the skeleton of the current screen, and its error state after the connection timeout. */
-async function captureLoadStates(context: ScenarioContext, screenName: string): Promise<void> {
-  const {page, capture} = context;
-  await capture(`${screenName}--loading`);
-  await advanceClockOnly(context, MINUTE_MS);
-  await page
-    .getByText(/Try again|Can’t reach Fieldwatt/)
-    .filter({visible: true})
-    .first()
-    .waitFor();
-  await capture(`${screenName}--error`);
-}
-
-/** Also captures the screen offline with nothing cached. */
-async function captureUncachedStates(context: ScenarioContext, screenName: string): Promise<void> {
-  await captureLoadStates(context, screenName);
-  await context.setOnline(false);
-  await context.capture(`${screenName}--offline-uncached`);
-  await context.setOnline(true);
-}
+import type {Scenario} from '../scenario';
+import {captureLoadStates, captureUncachedStates, LOAD_CONSOLE_PATTERN, stallFirestore} from '../states';
 
 export const scenarios: Scenario[] = [
   {
     name: 'load-states-tabs',
     login: DEMO_MANAGER,
-    expectedConsolePattern: /Could not reach Cloud Firestore/,
+    expectedConsolePattern: LOAD_CONSOLE_PATTERN,
     async run(context) {
       const {page, runOnPhone, restartApp} = context;
       await waitUntilLoaded(page, 'Generating now');
@@ -58,7 +31,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'load-states-asset',
     login: DEMO_MANAGER,
-    expectedConsolePattern: /Could not reach Cloud Firestore/,
+    expectedConsolePattern: LOAD_CONSOLE_PATTERN,
     async run(context) {
       const {page} = context;
       await openSite(page, 'Ashcombe');
@@ -84,7 +57,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'load-states-settings',
     login: DEMO_MANAGER,
-    expectedConsolePattern: /Could not reach Cloud Firestore/,
+    expectedConsolePattern: LOAD_CONSOLE_PATTERN,
     async run(context) {
       const {page} = context;
       await waitUntilLoaded(page, 'Generating now');
