@@ -7,9 +7,9 @@ import {FIXED_START_TIME} from 'dev/clockState';
 import {startSmtpInbox} from 'dev/control/smtpInbox';
 import {getFunctionsUrl} from 'dev/endpoints';
 import {createDevContext} from 'dev/functions/createDevContext';
+import {runDueTasksAndJobs} from 'dev/functions/jobEvents';
 import {PushLog} from 'dev/functions/pushLog';
 import {OperationCounter} from 'dev/operationCounter';
-import {processDueTasks} from 'functions/src/processDueTasks';
 
 import {registerCleanup} from './cleanup';
 import {clearEmulatorData, getTestEnvironment} from './emulators';
@@ -59,7 +59,7 @@ export async function createTestServer({startTime = FIXED_START_TIME} = {}) {
     clock,
     inbox,
     pushLog,
-    runDueTasks: () => processDueTasks(context),
+    runDueTasks: () => runDueTasksAndJobs(context),
     countOperations: action => counter.countOperations(action),
   };
 }

@@ -7,9 +7,9 @@ import {createBaselineApp} from 'dev/benchmark/baseline';
 import {readDevEnvironment} from 'dev/environment';
 import type {ServerContext} from 'functions/src/context';
 import {createFunctions} from 'functions/src/createFunctions';
-import {processDueTasks} from 'functions/src/processDueTasks';
 
 import {connectDevServices} from './devServices';
+import {runDueTasksAndJobs} from './jobEvents';
 
 /** Read at load, so that the health route tells which build of the bundle is running. */
 const builtAt = statSync(__filename).mtimeMs;
@@ -24,7 +24,7 @@ const dev = onRequest({timeoutSeconds: 540}, async (request, response) => {
   if (request.path === '/health') {
     response.json({builtAt});
   } else if (request.method === 'POST' && request.path === '/due-tasks') {
-    await processDueTasks(getContext()).then(
+    await runDueTasksAndJobs(getContext()).then(
       () => response.sendStatus(204),
       error => response.status(500).type('text').send(inspect(error)),
     );

@@ -7,10 +7,10 @@ import express, {type RequestHandler} from 'express';
 import {LOOPBACK_HOST} from 'dev/endpoints';
 import {readDevEnvironment} from 'dev/environment';
 import {connectDevServices} from 'dev/functions/devServices';
+import {runDueTasksAndJobs} from 'dev/functions/jobEvents';
 import type {ServerContext} from 'functions/src/context';
 import {createFunctions} from 'functions/src/createFunctions';
 import {runJobById} from 'functions/src/jobs/runJob';
-import {processDueTasks} from 'functions/src/processDueTasks';
 import {handleVisitWrite} from 'functions/src/visits/reviewVisits';
 
 import type {InstanceStatistics} from './functionInstance';
@@ -100,7 +100,7 @@ const app = express()
   )
   .post(
     '/events/schedule',
-    handleEvent(() => processDueTasks(context)),
+    handleEvent(() => runDueTasksAndJobs(context)),
   )
   .post('/events/statistics', handleEvent(getStatistics))
   .post(

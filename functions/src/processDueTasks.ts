@@ -1,6 +1,6 @@
 import {startDueCalibrations} from './calibration/startDueCalibrations';
 import type {ServerContext} from './context';
-import {runDueJobs} from './jobs/runJob';
+import {requeueDueJobs} from './jobs/requeueDueJobs';
 import {startDueUpdates} from './publicPages/subscriptions/weeklyUpdates';
 import {startDueReports} from './reports/startDueReports';
 import {sampleDuePortfolios} from './rollups/portfolio';
@@ -13,6 +13,8 @@ import {reviewDueVisits} from './visits/reviewVisits';
 const DUE_TASKS: ((context: ServerContext) => Promise<void>)[] = [
   reviewDueVisits,
   refreshSilentSites,
+  // Before the tasks that enqueue many jobs, whose own events are still pending.
+  requeueDueJobs,
   runDueRollups,
   sampleDuePortfolios,
   refreshStaleSites,
@@ -20,7 +22,6 @@ const DUE_TASKS: ((context: ServerContext) => Promise<void>)[] = [
   startDueCalibrations,
   startDueReports,
   startDueUpdates,
-  runDueJobs,
 ];
 
 /** The scheduled function's work. A failed task does not stop the others. */

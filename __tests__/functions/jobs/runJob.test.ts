@@ -1,10 +1,13 @@
 import {registerCleanup} from '__tests__/support/cleanup';
 import {createTestServer} from '__tests__/support/testServer';
+import {runNewJobs} from 'dev/functions/jobEvents';
 import {waitUntil} from 'dev/waitUntil';
 import {HOUR_MS, MINUTE_MS} from 'domain/time';
 import {jobDefinitions} from 'functions/src/jobs/definitions';
 import {enqueueJob, getJobCollection, JOB_LEASE_MS} from 'functions/src/jobs/job';
-import {runDueJobs, runJobById} from 'functions/src/jobs/runJob';
+import {EVENT_TIMEOUT_MS, requeueDueJobs} from 'functions/src/jobs/requeueDueJobs';
+import {runJobById} from 'functions/src/jobs/runJob';
+import {processDueTasks} from 'functions/src/processDueTasks';
 
 const PAYLOAD = {reportId: 'report-1'};
 
@@ -25,11 +28,13 @@ async function setUpJobs({delayMs = 0, jobCount = 1} = {}) {
   await batch.commit();
   return {
     context,
+    clock,
     ...definition,
     listJobIds: async () => (await getJobCollection(context.firestore).get()).docs.map(({id}) => id),
-    runJobsAfter(durationMs: number) {
+    async runJobsAfter(durationMs: number) {
       clock.advance(durationMs);
-      return runDueJobs(context);
+      await requeueDueJobs(context);
+      await runNewJobs(context);
     },
   };
 }
@@ -72,12 +77,44 @@ it('does not let the trigger start a delayed job', async () => {
 });
 
 it('runs a job once when the trigger and the schedule race', async () => {
-  const {context, run, listJobIds} = await setUpJobs();
+  const {context, run, runJobsAfter, listJobIds} = await setUpJobs();
   const [jobId] = await listJobIds();
 
-  await Promise.all([runJobById(context, jobId), runJobById(context, jobId), runDueJobs(context)]);
+  await Promise.all([
+    runJobById(context, jobId),
+    runJobById(context, jobId),
+    runJobsAfter(0),
+    runJobsAfter(0),
+  ]);
 
   expect(run).toHaveBeenCalledTimes(1);
+});
+
+it('leaves a retry to the trigger of a new document', async () => {
+  const {context, clock, run, listJobIds} = await setUpJobs();
+  const [jobId] = await listJobIds();
+  run.mockRejectedValueOnce('Unavailable');
+  await runJobById(context, jobId);
+  clock.advance(MINUTE_MS);
+
+  await processDueTasks(context);
+
+  expect(run).toHaveBeenCalledTimes(1);
+  expect(await listJobIds()).toEqual([expect.not.stringMatching(jobId)]);
+});
+
+it.each([
+  {waitMs: EVENT_TIMEOUT_MS - 1, isRequeued: false},
+  {waitMs: EVENT_TIMEOUT_MS, isRequeued: true},
+])('requeues a job whose event is $waitMs ms late: $isRequeued', async ({waitMs, isRequeued}) => {
+  const {context, clock, listJobIds} = await setUpJobs();
+  await requeueDueJobs(context);
+  const [jobId] = await listJobIds();
+  clock.advance(waitMs);
+
+  await requeueDueJobs(context);
+
+  expect((await listJobIds()).map(id => id !== jobId)).toEqual([isRequeued]);
 });
 
 it('starts a stalled job again only when its lease has expired', async () => {

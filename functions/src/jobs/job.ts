@@ -10,6 +10,8 @@ export interface Job {
   /** The job does not start before this time. While it runs, this is the end of its lease. */
   runAt: EpochMs;
   attemptCount: number;
+  /** When the scheduled function moved the job to this document. */
+  requeuedAt?: EpochMs;
 }
 
 /** Returned by a job that cannot do its work yet. It runs again at `runAt`, with all its attempts. */
@@ -31,7 +33,7 @@ interface JobWriter {
   create(ref: DocumentReference<Job>, job: Job): unknown;
 }
 
-/** Longer than the timeout of the functions that run jobs, so that two attempts never overlap. */
+/** Longer than the timeout of the function that runs jobs, so that two attempts never overlap. */
 export const JOB_LEASE_MS = 10 * MINUTE_MS;
 
 /** For work that must be done although nobody waits for it. With the backoff, it outlasts an outage of two days. */

@@ -9,9 +9,6 @@ import {jobDefinitions} from './definitions';
 import {getJobCollection, JOB_LEASE_MS, type Job, type Postponement} from './job';
 
 const MAX_RETRY_DELAY_MS = HOUR_MS;
-const DUE_JOB_PAGE_SIZE = 20;
-/** No further page of jobs starts after this much of a run. */
-const DUE_JOB_TIME_LIMIT_MS = 45_000;
 
 function getRetryDelayMs(attemptCount: number): number {
   return Math.min(MAX_RETRY_DELAY_MS, MINUTE_MS * 2 ** (attemptCount - 1));
@@ -53,7 +50,9 @@ async function executeAttempt(
   await definition.handleFailure?.(context, job.payload);
 }
 
-async function runJobIfDue(context: ServerContext, snapshot: DocumentSnapshot<Job>): Promise<void> {
+/** Runs one attempt, if the job exists and is due. */
+export async function runJobById(context: ServerContext, jobId: string): Promise<void> {
+  const snapshot = await getJobCollection(context.firestore).doc(jobId).get();
   const job = snapshot.data();
   if (job === undefined || job.runAt > context.clock.now()) {
     return;
@@ -68,24 +67,5 @@ async function runJobIfDue(context: ServerContext, snapshot: DocumentSnapshot<Jo
   } catch (error) {
     logger.warn(`Attempt ${attemptCount} of job ${snapshot.id} (${job.type}) failed`, error);
     await snapshot.ref.update({runAt: context.clock.now() + getRetryDelayMs(attemptCount)});
-  }
-}
-
-export async function runJobById(context: ServerContext, jobId: string): Promise<void> {
-  await runJobIfDue(context, await getJobCollection(context.firestore).doc(jobId).get());
-}
-
-/** Runs the jobs that the trigger did not finish: delayed ones, retries, and those whose lease expired. */
-export async function runDueJobs(context: ServerContext): Promise<void> {
-  const deadline = performance.now() + DUE_JOB_TIME_LIMIT_MS;
-  while (performance.now() < deadline) {
-    const dueJobs = await getJobCollection(context.firestore)
-      .where('runAt', '<=', context.clock.now())
-      .limit(DUE_JOB_PAGE_SIZE)
-      .get();
-    if (dueJobs.empty) {
-      return;
-    }
-    await Promise.all(dueJobs.docs.map(snapshot => runJobIfDue(context, snapshot)));
   }
 }
