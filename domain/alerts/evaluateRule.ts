@@ -84,7 +84,9 @@ function evaluateOutageRule(
   const since =
     state.idlePeriod && ts - state.idlePeriod.lastSampleAt <= gapLimitMs ? state.idlePeriod.since : ts;
   const isMet = !sample.isCurtailed && isOutputDue(model, sample, ts - since) ? true : null;
-  return applyCondition({...state, idlePeriod: {since, lastSampleAt: ts}}, {ts, isMet}, timing);
+  // For solar the sun decides, so the state stays unchanged through the night.
+  const idlePeriod = model.asset.type === 'solar' ? null : {since, lastSampleAt: ts};
+  return applyCondition({...state, idlePeriod}, {ts, isMet}, timing);
 }
 
 function checkThreshold(

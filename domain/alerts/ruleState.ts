@@ -52,6 +52,11 @@ export function applyCondition(
   };
 }
 
+/** In such a state, `lastEvaluatedAt` and `clearSince` decide nothing about a newer sample. */
+export function isRuleAtRest({isActive, metSince, idlePeriod}: RuleState): boolean {
+  return !isActive && metSince === null && idlePeriod === null;
+}
+
 /** The state after a manual resolve: the condition must hold for the whole duration again. */
 export function restartRuleState(state: RuleState): RuleState {
   return {...INITIAL_RULE_STATE, lastEvaluatedAt: state.lastEvaluatedAt};

@@ -30,6 +30,19 @@ it('names a component with its machine', async () => {
   expect(await site.listAlerts()).toMatchObject([{assetName: 'Turbine 3 › Gearbox'}]);
 });
 
+it.each([
+  {name: 'normal output', startHour: 0, values: {power_kw: 8, expected_power_kw: 8}},
+  {name: 'a solar night', startHour: 12, values: {power_kw: 0, expected_power_kw: 0}},
+])('leaves the stored progress unchanged during $name', async ({startHour, values}) => {
+  const site = await createSiteWithRule();
+  site.advanceMin(startHour * 60);
+  const {rules, fault} = (await site.getAsset('roof')).monitoring;
+
+  await site.sendFor(10, {roof: {...values, temp_c: 40, fault_code: 0}});
+
+  expect((await site.getAsset('roof')).monitoring).toMatchObject({rules, fault});
+});
+
 describe('a threshold rule', () => {
   it('opens nothing before its duration has passed', async () => {
     const site = await createSiteWithRule();

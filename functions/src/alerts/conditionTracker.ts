@@ -2,7 +2,7 @@ import {getAlertKey, type AlertEvidence, type UnresolvedAlert} from 'domain/aler
 import type {RuleSample} from 'domain/alerts/evaluateRule';
 import {addEnergyKwh, createLossReader, type LossStep} from 'domain/alerts/lostEnergy';
 import type {ConditionProgress} from 'domain/alerts/rule';
-import type {RuleState} from 'domain/alerts/ruleState';
+import {isRuleAtRest, type RuleState} from 'domain/alerts/ruleState';
 import {canSupersede} from 'domain/alerts/supersession';
 import type {EpochMs} from 'domain/time';
 import {
@@ -39,13 +39,13 @@ export class ConditionTracker {
   constructor(
     private readonly change: AssetChange,
     readonly condition: Condition,
-    progress: ConditionProgress,
+    private readonly storedProgress: ConditionProgress,
     lossSteps: readonly LossStep[],
   ) {
     this.key = getAlertKey({...condition.alert, assetId: change.asset.id});
     this.readLossKwh = createLossReader(lossSteps);
-    this.state = progress.state;
-    this.lostEnergyKwh = progress.lostEnergyKwh;
+    this.state = storedProgress.state;
+    this.lostEnergyKwh = storedProgress.lostEnergyKwh;
   }
 
   /** Returns the alert that `sample` opens, if any. */
@@ -93,6 +93,10 @@ export class ConditionTracker {
 
   /** Adds the remaining loss to the unresolved alert, and returns the progress to store. */
   finishRequest(): ConditionProgress {
+    // A healthy request then leaves the stored progress unchanged, and need not write it.
+    if (isRuleAtRest(this.state) && isRuleAtRest(this.storedProgress.state)) {
+      return this.storedProgress;
+    }
     const {asset} = this.change;
     const alert = this.findAlert();
     if (alert === undefined) {
