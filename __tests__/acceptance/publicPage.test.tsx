@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {resetAppServer} from '__tests__/support/appServer';
 import {runCommand} from '__tests__/support/commands';
@@ -90,7 +90,7 @@ it('copies the link of a published page, and counts its subscribers', async () =
 
   const pageUrl = `${server.context.functionsUrl}/pages/${(await readPage()).slug}`;
   expect(app.device.sharing.state.getState().clipboardText).toBe(pageUrl);
-  expect(screen.getByText('0 subscribers')).toBeOnTheScreen();
+  expect(screen.getByText('No subscribers yet')).toBeOnTheScreen();
 });
 
 it('offers a viewer no public page settings', async () => {
@@ -99,4 +99,16 @@ it('offers a viewer no public page settings', async () => {
   await screen.findByRole('button', {name: /^Main roof/});
 
   expect(screen.queryByText('Public page')).toBeNull();
+});
+
+it('covers the preview with a skeleton until the page has loaded', async () => {
+  await openSite();
+  await pressButton(/^Public page/);
+  await toggleSwitch('Publish this site');
+  await pressButton('Preview');
+  await screen.findByLabelText('Loading');
+
+  fireEvent(screen.getByTestId('web-page'), 'load');
+
+  expect(screen.queryByLabelText('Loading')).toBeNull();
 });

@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 
 import {waitUntil} from 'dev/waitUntil';
 import {getAssetCollection} from 'functions/src/collections';
@@ -56,6 +57,56 @@ it('asks what a file leaves open, previews it, and lists the rejected line after
   await pressButton('Import');
   await screen.findByText('Import complete');
   expect(screen.getByText('Line 5')).toBeTruthy();
+});
+
+describe('on the review of a file', () => {
+  /** Returns a function that presses Android's Back button. */
+  async function openReview() {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const {device} = await openSite('manager');
+    device.documentPicker.setNextFile('history.csv', 'Date,Yield (kWh)\n01/03/2026,12\n02/03/2026,8');
+    await pressButton(/Import a file/);
+    await pressButton('Choose a CSV file');
+    await screen.findByRole('button', {name: 'Date format'});
+    const [, handleBackPress] = addEventListener.mock.lastCall;
+    addEventListener.mockRestore();
+    return () => act(async () => handleBackPress());
+  }
+
+  it('returns to the file chooser on Android’s Back', async () => {
+    const pressHardwareBack = await openReview();
+
+    await pressHardwareBack();
+
+    expect(await screen.findByRole('button', {name: 'Choose a CSV file'})).toBeOnTheScreen();
+  });
+
+  it('asks before Android’s Back discards an answer', async () => {
+    const pressHardwareBack = await openReview();
+    await pressButton('Date format');
+    await chooseOption('Day first');
+
+    await pressHardwareBack();
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  it('says why Import is disabled while a question is open', async () => {
+    await openReview();
+
+    expect(screen.getByText('Confirm the details above first')).toBeOnTheScreen();
+  });
+
+  it('returns to the site after the import', async () => {
+    await openReview();
+    await pressButton('Date format');
+    await chooseOption('Day first');
+    await pressButton('Import');
+
+    await pressButton('Done');
+
+    expect(await screen.findByRole('button', {name: /Export as CSV/})).toBeOnTheScreen();
+  });
 });
 
 it('lets a viewer share daily totals, but not import', async () => {

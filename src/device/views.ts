@@ -24,6 +24,10 @@ export interface ViewerProps {
   onError: () => void;
 }
 
+export interface WebPageProps extends ViewerProps {
+  onLoad: () => void;
+}
+
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   /** `YYYY-MM-DD` or `HH:mm`, in no particular zone. */
@@ -40,7 +44,7 @@ export interface DeviceViews {
   QrScanner: ComponentType<QrScannerProps>;
   VideoPlayer: ComponentType<ViewerProps>;
   PdfViewer: ComponentType<ViewerProps>;
-  WebPage: ComponentType<ViewerProps>;
+  WebPage: ComponentType<WebPageProps>;
   /** Shown for as long as it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -10,14 +10,14 @@ import {useFieldRoleList} from './useNotebook';
 import {usePaging} from './usePaging';
 import {useAssetVisits} from './useVisits';
 
-const PAGE_SIZE = 20;
+export const HISTORY_PAGE_SIZE = 20;
 
 /** The asset's snapshots, visits and alerts, newest first. Viewers get no snapshots. */
 export function useAssetHistory(
   assetId: string,
   filter: HistoryFilter,
 ): LiveData<HistoryItem[]> & {loadMore(): void} {
-  const {maxCount, loadNextPage} = usePaging(assetId, PAGE_SIZE);
+  const {maxCount, loadNextPage} = usePaging(assetId, HISTORY_PAGE_SIZE);
   const visits = useAssetVisits(assetId, maxCount);
   const alerts = useAssetAlerts(assetId, maxCount);
   const snapshots = useFieldRoleList<Snapshot>(

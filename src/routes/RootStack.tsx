@@ -13,6 +13,7 @@ import {DeleteReadingsScreen} from 'src/components/screens/DeleteReadings';
 import {EmailCodeScreen} from 'src/components/screens/EmailCode';
 import {ExportReadingsScreen} from 'src/components/screens/ExportReadings';
 import {ImportFileScreen} from 'src/components/screens/ImportFile';
+import {ImportReviewScreen} from 'src/components/screens/ImportReview';
 import {ImportStatusScreen} from 'src/components/screens/ImportStatus';
 import {InviteMemberScreen} from 'src/components/screens/InviteMember';
 import {LogEntryEditScreen} from 'src/components/screens/LogEntryEdit';
@@ -68,6 +69,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="AlertRuleEdit" component={AlertRuleEditScreen} />
       <Stack.Screen name="NotificationPreferences" component={NotificationPreferencesScreen} />
       <Stack.Screen name="ImportFile" component={ImportFileScreen} />
+      <Stack.Screen name="ImportReview" component={ImportReviewScreen} />
       <Stack.Screen name="ImportStatus" component={ImportStatusScreen} />
       <Stack.Screen name="ExportReadings" component={ExportReadingsScreen} />
       <Stack.Screen name="DeleteReadings" component={DeleteReadingsScreen} />

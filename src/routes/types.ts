@@ -53,6 +53,7 @@ export type RootStackParamList = {
   AlertRuleEdit: {assetId: string; ruleId?: string};
   NotificationPreferences: undefined;
   ImportFile: HistoryParams;
+  ImportReview: {siteId: string; assetId: string; importId: string; fileName: string};
   ImportStatus: {siteId: string; importId: string};
   ExportReadings: HistoryParams;
   DeleteReadings: HistoryParams & {dates?: DateRange};

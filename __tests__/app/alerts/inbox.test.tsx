@@ -1,9 +1,9 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {FlashList} from '@shopify/flash-list';
+import {screen} from '@testing-library/react-native';
 
 import {createRoofSite} from '__tests__/support/alertFlow';
 import {buildTestAlert} from '__tests__/support/alerts';
 import {chooseOption, fillField, pressButton, pressTab} from '__tests__/support/interactions';
+import {scrollToListEnd, waitForListItems} from '__tests__/support/lists';
 import {renderApp} from '__tests__/support/renderApp';
 import {MINUTE_MS} from 'domain/time';
 import {getAlertCollection} from 'functions/src/alerts/collections';
@@ -112,12 +112,11 @@ it('reads one page of closed alerts, and the next at the end of the list', async
   await renderApp(site, {user: site.viewer});
   await pressTab('Alerts');
   await chooseOption('Closed');
-  const getList = () => screen.UNSAFE_getAllByType(FlashList).at(-1);
-  await waitFor(() => expect(getList().props.data).toHaveLength(PAGE_SIZE));
+  await waitForListItems(PAGE_SIZE);
 
-  fireEvent(getList(), 'endReached');
+  scrollToListEnd();
 
-  await waitFor(() => expect(getList().props.data).toHaveLength(closedAlerts.length));
+  expect(await waitForListItems(closedAlerts.length)).toMatchObject(closedAlerts);
 });
 
 it('offers a manager a longer timeout for a logger that reports hourly', async () => {

@@ -116,3 +116,16 @@ it('shows a firmware change from Asset Edit in History', async () => {
   await screen.findByText('Firmware changed');
   expect(screen.getAllByText(/^\d\.\d$/).map(({props}) => props.children)).toEqual(['1.2', '2.0']);
 });
+
+it('previews a note once it has formatting', async () => {
+  const {openApp} = await setUpNotebookSite();
+  await openApp('engineer');
+  await openNotebook();
+  await pressButton('Add wiring');
+  await fillField('Wiring', 'Way 4');
+  expect(screen.queryByText('How it will look')).toBeNull();
+
+  await fillField('Wiring', 'Board 2, **way 4**');
+
+  expect(await screen.findByText('way 4')).toBeOnTheScreen();
+});

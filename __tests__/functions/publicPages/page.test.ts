@@ -55,6 +55,30 @@ describe('live values', () => {
 
     expect((await site.fetchView()).freshness).toBe('standby');
   });
+
+  describe('with an asset that is read by hand', () => {
+    async function fetchViewAfterSilence() {
+      const site = await createPublishedSite({assets: {barn: {isReadManually: true}, roof: {}}});
+      await site.run('saveMeterReading', {
+        assetId: 'barn',
+        ts: site.clock.now(),
+        values: {energy_kwh: 120, import_energy_kwh: null, export_energy_kwh: null},
+      });
+      await site.send({roof: {power_kw: 3.1}});
+      site.advanceMin(120);
+      return site.fetchView();
+    }
+
+    it('labels the asset as read by hand', async () => {
+      expect((await fetchViewAfterSilence()).assets.items[0].activity).toBe('Read by hand');
+    });
+
+    it('is out of date once the other assets are silent', async () => {
+      const {freshness, live} = await fetchViewAfterSilence();
+
+      expect([freshness, findValue(live, 'generation')]).toEqual(['stale', null]);
+    });
+  });
 });
 
 describe('history', () => {

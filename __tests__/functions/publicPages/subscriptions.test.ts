@@ -150,6 +150,15 @@ describe('weekly update', () => {
     expect((await getSubscriberCollection(site.context.firestore, site.address).get()).size).toBe(0);
   });
 
+  it('links to the page after unsubscribing', async () => {
+    const site = await createPublishedSite();
+    const unsubscribeUrl = (await site.requestSubscription(EMAIL)).replace(/confirm$/, 'unsubscribe');
+
+    const response = await fetch(unsubscribeUrl, {method: 'POST'});
+
+    expect(await response.text()).toContain(`href="${site.pageUrl}"`);
+  });
+
   it('fans out over jobs, and sends nothing twice when they are repeated', async () => {
     const site = await createPublishedSite();
     const {context, address} = site;

@@ -83,6 +83,15 @@ it('embeds Noto Sans for Greek and Cyrillic names beside Poppins', async () => {
   expect(bytes.toString('latin1')).toMatch(/Poppins-Regular[^]*NotoSans|NotoSans[^]*Poppins-Regular/);
 });
 
+it.each([
+  ['Arabic', 'محطة'],
+  ['Hebrew', 'תחנה'],
+  ['Thai', 'โรงเรียน'],
+])('embeds Noto Sans %s for a name in that script', async (script, name) => {
+  const {bytes} = await generateReport(await createMonitoredSite({roof: {}}, {site: {name}}));
+  expect(bytes.toString('latin1')).toContain(`NotoSans${script}-SemiBold`);
+});
+
 it('gives a meter’s opening and closing readings, and prices the import', async () => {
   const site = await createMonitoredSite(
     {grid: {type: 'meter', meterRole: 'grid', capacityKw: 50}},

@@ -2,7 +2,7 @@ import {useEffect, useEffectEvent, useState, type CSSProperties, type ReactEleme
 import {ScrollView} from 'react-native';
 
 import {Skeleton} from 'src/components/common';
-import type {ViewerProps} from 'src/device/views';
+import type {ViewerProps, WebPageProps} from 'src/device/views';
 import {SPACING, useTheme} from 'src/theme';
 
 import {sendRequest} from './fileStore';
@@ -24,15 +24,20 @@ export function VideoPlayer({uri, onError}: ViewerProps): ReactElement {
   );
 }
 
-export function WebPage({uri, onError}: ViewerProps): ReactElement {
+export function WebPage({uri, onLoad, onError}: WebPageProps): ReactElement {
   const colorScheme = useTheme().mode;
+  const reportError = useEffectEvent(onError);
+  // An iframe has no error event.
+  useEffect(() => {
+    fetch(uri, {method: 'HEAD', mode: 'no-cors'}).catch(() => reportError());
+  }, [uri]);
   return (
     <iframe
       data-testid="web-page"
       title="Web page"
       src={uri}
       style={{...FILL_PARENT, colorScheme}}
-      onError={onError}
+      onLoad={onLoad}
     />
   );
 }

@@ -7,7 +7,7 @@ import {waitUntil} from 'dev/waitUntil';
 import {MINUTE_MS, SECOND_MS} from 'domain/time';
 
 import {advanceClockOnly} from '../clock';
-import {openSite, pressButton, scrollToHeading, waitUntilLoaded} from '../navigation';
+import {openSite, openTab, pressButton, scrollToHeading, waitUntilLoaded} from '../navigation';
 import type {Scenario, ScenarioContext} from '../scenario';
 
 const [SITE] = DEMO_SITES;
@@ -43,6 +43,10 @@ export const scenarios: Scenario[] = [
       const store = getDiskMediaStore(services.context);
       await startVisit(context);
       await capture('logbook--empty');
+      await pressButton(page, 'Add entry');
+      await pressButton(page, 'Save entry');
+      await capture('log-entry--invalid');
+      await pressButton(page, 'Back');
       await writeEntry(page, 'No DC voltage on strings 3 and 4.');
       await saveEntry(page, 'Synced');
       await advanceClockOnly(context, 4 * MINUTE_MS);
@@ -57,6 +61,9 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Record video');
       await page.getByText('seconds long').waitFor();
       await capture('log-entry--refused');
+      await pressButton(page, 'Back');
+      await capture('log-entry--discard');
+      await pressButton(page, 'Keep editing');
       await saveEntry(page, 'Waiting for signal');
       await capture('logbook--offline');
       await pressButton(page, 'Video, 3 of 3');
@@ -116,12 +123,46 @@ export const scenarios: Scenario[] = [
       await openSite(page, SITE.name);
       await pressButton(page, 'Visit, Demo Engineer, 12 Jun');
       await waitUntilLoaded(page, 'Thermal scan');
-      await page.locator('img').first().waitFor({state: 'attached'});
+      await page.locator('img').nth(1).waitFor({state: 'attached'});
       await scrollToHeading(page, 'Logbook');
       await capture('logbook--past-visit');
       await pressButton(page, 'Photo, 1 of 2');
       await page.getByRole('img', {name: 'Photo'}).first().waitFor();
       await capture('media-viewer--photo');
+    },
+  },
+  {
+    name: 'logbook-media-failures',
+    login: DEMO_MANAGER,
+    expectedConsolePattern: /status of 503/,
+    async run({page, capture, services, setOnline}) {
+      getDiskMediaStore(services.context).setFaults({delayMs: 4 * SECOND_MS, isFailing: true});
+      await openSite(page, SITE.name);
+      await pressButton(page, 'Visit, Demo Engineer, 12 Jun');
+      await pressButton(page, 'Photo, 1 of 2');
+      await capture('media-viewer--loading');
+      await page.getByText('This photo didn’t load').waitFor();
+      await capture('media-viewer--error');
+      await setOnline(false);
+      await capture('media-viewer--offline');
+    },
+  },
+  {
+    name: 'logbook-draft',
+    login: DEMO_ENGINEER,
+    async run(context) {
+      const {page, capture, restartApp} = context;
+      await startVisit(context);
+      await writeEntry(page, 'No DC voltage on strings 3 and 4.');
+      await restartApp();
+      await pressButton(page, 'Visit in progress');
+      await waitUntilLoaded(page, 'You started an entry');
+      await capture('logbook--draft');
+      await pressButton(page, 'Back');
+      await openTab(page, 'Settings');
+      await pressButton(page, 'Unsent work');
+      await page.getByRole('heading', {name: 'Everything is sent'}).waitFor();
+      await capture('unsent-work--empty');
     },
   },
 ];

@@ -1,17 +1,28 @@
 import {runManagerCommand} from 'dev/demo/runCommand';
-import {DEMO_MANAGER, DEMO_ORGANISATION} from 'dev/demo/testLogins';
+import {DEMO_MANAGER, DEMO_ORGANISATION, DEMO_VIEWER} from 'dev/demo/testLogins';
 import {DEFAULT_ASSET_SETTINGS} from 'domain/assets/schemas';
 import {MINUTE_MS} from 'domain/time';
 
 import {openSite, pressButton, scrollToHeading, waitUntilLoaded} from '../navigation';
 import type {Scenario} from '../scenario';
+import {
+  captureLoadStates,
+  captureSaveStates,
+  captureUnsavedStates,
+  LOAD_CONSOLE_PATTERN,
+  SAVE_CONSOLE_PATTERN,
+  stallFirestore,
+} from '../states';
+
+const FORM_CONSOLE_PATTERN = new RegExp(`status of 400|${SAVE_CONSOLE_PATTERN.source}`);
 
 export const scenarios: Scenario[] = [
   {
     name: 'channels',
     login: DEMO_MANAGER,
-    expectedConsolePattern: /status of 400/,
-    async run({page, capture, setOnline}) {
+    expectedConsolePattern: FORM_CONSOLE_PATTERN,
+    async run(context) {
+      const {page, capture, setOnline} = context;
       await openSite(page, 'Ashcombe School');
       await pressButton(page, '.*Data sources');
       await waitUntilLoaded(page, 'Recently rejected');
@@ -45,15 +56,21 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Use this channel');
       await page.getByText('isn’t possible').waitFor();
       await capture('channel--wrong-unit');
+      await page.getByRole('radio', {name: 'W', exact: true}).click();
+      await captureSaveStates(context, 'channel', 'Use this channel');
+      await captureUnsavedStates(context, 'channel');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Discard');
       await setOnline(false);
-      await capture('channel--offline');
+      await capture('channels--offline');
     },
   },
   {
     name: 'manual-meter',
     login: DEMO_MANAGER,
-    expectedConsolePattern: /status of 400/,
-    async run({page, capture}) {
+    expectedConsolePattern: FORM_CONSOLE_PATTERN,
+    async run(context) {
+      const {page, capture} = context;
       await openSite(page, 'Ashcombe School');
       await scrollToHeading(page, 'Assets');
       await capture('site--manual-meter');
@@ -77,6 +94,9 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Save reading');
       await page.getByText('below the reading before it').waitFor();
       await capture('meter-reading--error');
+      await page.getByRole('textbox', {name: 'Reading', exact: true}).fill('4389');
+      await captureUnsavedStates(context, 'meter-reading');
+      await captureSaveStates(context, 'meter-reading', 'Save reading');
       await pressButton(page, 'Back');
       await pressButton(page, 'Discard');
 
@@ -118,6 +138,27 @@ export const scenarios: Scenario[] = [
       await waitUntilLoaded(page, 'New meter fitted');
       await scrollToHeading(page, 'Meter readings');
       await capture('asset-live--manual-replaced');
+    },
+  },
+  {
+    name: 'manual-meter-viewer',
+    login: DEMO_VIEWER,
+    async run({page, capture}) {
+      await openSite(page, 'Ashcombe School');
+      await pressButton(page, 'Bike shed panels,');
+      await waitUntilLoaded(page, 'Meter readings');
+      await capture('asset-live--manual-read-only');
+    },
+  },
+  {
+    name: 'manual-meter-load-states',
+    login: DEMO_MANAGER,
+    expectedConsolePattern: LOAD_CONSOLE_PATTERN,
+    async run(context) {
+      await openSite(context.page, 'Ashcombe School');
+      await stallFirestore(context);
+      await pressButton(context.page, 'Bike shed panels,');
+      await captureLoadStates(context, 'asset-live-manual');
     },
   },
 ];

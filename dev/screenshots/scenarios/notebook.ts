@@ -3,6 +3,7 @@ import {DEMO_ENGINEER, DEMO_VIEWER} from 'dev/demo/testLogins';
 
 import {openAsset, openSite, openTab, pressButton, scrollToHeading, waitUntilLoaded} from '../navigation';
 import type {Scenario} from '../scenario';
+import {captureUncachedStates, LOAD_CONSOLE_PATTERN, stallFirestore} from '../states';
 
 const [SITE] = DEMO_SITES;
 
@@ -25,6 +26,18 @@ export const scenarios: Scenario[] = [
       await waitUntilLoaded(page, 'Only engineers');
       await capture('note-edit--access');
       await pressButton(page, 'Back');
+      await pressButton(page, 'Add note');
+      await pressButton(page, 'Save');
+      await capture('note-edit--invalid');
+      await page.getByLabel('Note', {exact: true}).fill('Spare fuses are in the plant room.');
+      await pressButton(page, 'Back');
+      await capture('note-edit--discard');
+      await pressButton(page, 'Discard');
+      await pressButton(page, 'Edit quirk');
+      await pressButton(page, 'Delete quirk');
+      await capture('note-edit--delete');
+      await pressButton(page, 'Cancel');
+      await pressButton(page, 'Back');
 
       await openTab(page, 'History', 'Firmware changed');
       await capture('history--default');
@@ -41,6 +54,8 @@ export const scenarios: Scenario[] = [
       await waitUntilLoaded(page, 'Waiting for signal');
       await pressButton(page, 'Show access details');
       await capture('notebook--offline');
+      await openTab(page, 'History');
+      await capture('history--offline');
     },
   },
   {
@@ -63,6 +78,22 @@ export const scenarios: Scenario[] = [
       await openAsset(page, 'Heat pump');
       await openTab(page, 'Notebook', 'Wiring');
       await capture('notebook--read-only');
+      await openTab(page, 'History', 'Cleared leaves');
+      await capture('history--read-only');
+    },
+  },
+  {
+    name: 'notebook-load-states',
+    // The notebooks of an engineer or a manager are prefetched.
+    login: DEMO_VIEWER,
+    expectedConsolePattern: LOAD_CONSOLE_PATTERN,
+    async run(context) {
+      const {page} = context;
+      await openSite(page, SITE.name);
+      await openAsset(page, 'Heat pump');
+      await stallFirestore(context);
+      await openTab(page, 'Notebook');
+      await captureUncachedStates(context, 'notebook');
     },
   },
 ];

@@ -10,6 +10,7 @@ import {getReportRef} from 'functions/src/reports/collections';
 
 import {openAsset, openSite, pressButton, waitUntilLoaded} from '../navigation';
 import type {Scenario} from '../scenario';
+import {captureSaveStates, SAVE_CONSOLE_PATTERN} from '../states';
 
 const orgId = DEMO_ORGANISATION.id;
 
@@ -41,13 +42,18 @@ export const scenarios: Scenario[] = [
   {
     name: 'reports-manager',
     login: DEMO_MANAGER,
-    async run({page, capture, services, setOnline}) {
+    expectedConsolePattern: SAVE_CONSOLE_PATTERN,
+    async run(context) {
+      const {page, capture, services, setOnline} = context;
       const reportId = await createDemoReport(services, null);
       await getReportRef(services.context.firestore, {orgId, reportId}).update({isOutdated: true});
       await storeReport(services, 'tabernas', 'Tabernas Solar Park', {stage: 'reading', progressRatio: 0.46});
       await storeReport(services, 'otter-weir', 'Otter Weir', {state: 'failed'});
       await openReportsTab(page, 'Out of date');
       await capture('reports--default');
+      await pressButton(page, 'Show reports of');
+      await capture('reports--filter');
+      await pressButton(page, 'Close');
 
       await pressButton(page, 'Report, Tabernas');
       await waitUntilLoaded(page, 'Making your report');
@@ -72,6 +78,7 @@ export const scenarios: Scenario[] = [
       await waitUntilLoaded(page, 'Needs a connection');
       await capture('report-create--offline');
       await setOnline(true);
+      await captureSaveStates(context, 'report-create', 'Generate report');
       await pressButton(page, 'Back');
 
       await pressButton(page, 'Monthly reports');
@@ -87,6 +94,7 @@ export const scenarios: Scenario[] = [
   {
     name: 'reports-viewer',
     login: DEMO_VIEWER,
+    expectedConsolePattern: /status of 503/,
     async run({page, capture, services, setOnline}) {
       const mediaStore = getDiskMediaStore(services.context);
       await createDemoReport(services, 'brent-moor');

@@ -1,9 +1,9 @@
 import {DEMO_WALK} from 'dev/demo/seedVisits';
 import {DEMO_SITES} from 'dev/demo/sites';
-import {DEMO_ENGINEER, DEMO_MANAGER, DEMO_ORGANISATION, EMPTY_MANAGER} from 'dev/demo/testLogins';
+import {DEMO_ENGINEER, DEMO_ORGANISATION} from 'dev/demo/testLogins';
 import {waitUntil} from 'dev/waitUntil';
 import {DEFAULT_GEOFENCE_RADIUS_M} from 'domain/sites/types';
-import {MINUTE_MS} from 'domain/time';
+import {MINUTE_MS, SECOND_MS} from 'domain/time';
 import {getSiteCollection} from 'functions/src/collections';
 import {offsetPosition} from 'src/device/mapViewport';
 import type {PermissionName, PermissionStatus} from 'src/device/permissions';
@@ -13,6 +13,7 @@ import {openSite, pressButton, scrollToHeading, waitUntilLoaded} from '../naviga
 import type {Scenario, ScenarioContext} from '../scenario';
 
 const [SITE, OTHER_SITE] = DEMO_SITES;
+const CLOCK_STEP_MS = 50 * SECOND_MS;
 
 /** `east` and `north` are in geofence radii from the site's centre. */
 function moveTo({runOnPhone}: ScenarioContext, [east, north]: number[], accuracyM = 8): Promise<void> {
@@ -47,11 +48,18 @@ async function showQrCode({page, runOnPhone, services}: ScenarioContext, siteId:
   await runOnPhone(({device}, text) => device.camera.showQrCode(text), site.get('qrCode') as string);
 }
 
-async function waitUntilSent({page, runOnPhone}: ScenarioContext): Promise<void> {
-  await page.getByRole('timer').waitFor();
+async function waitUntilSent({runOnPhone}: ScenarioContext): Promise<void> {
   await waitUntil(() =>
     runOnPhone(({device}) => !device.storage.getAllKeys().some(key => key.includes('/items/'))),
   );
+}
+
+/** Advances in steps below the queue's attempt timeout, so that no request in flight counts as failed. */
+async function advanceVisit(context: ScenarioContext, durationMs: number): Promise<void> {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += CLOCK_STEP_MS) {
+    await waitUntilSent(context);
+    await advanceClockOnly(context, Math.min(CLOCK_STEP_MS, durationMs - elapsedMs));
+  }
 }
 
 async function checkInByProximity({page}: ScenarioContext, duration = '2 h'): Promise<void> {
@@ -111,12 +119,12 @@ export const scenarios: Scenario[] = [
       await showQrCode(context, OTHER_SITE.id);
       await capture('visit-start--wrong-code');
       await showQrCode(context, SITE.id);
-      await waitUntilSent(context);
+      await page.getByRole('timer').waitFor();
       for (const position of DEMO_WALK.slice(1)) {
-        await advanceClockOnly(context, 7.05 * MINUTE_MS);
+        await advanceVisit(context, 7.05 * MINUTE_MS);
         await moveTo(context, position);
       }
-      await advanceClockOnly(context, 0.3 * MINUTE_MS);
+      await advanceVisit(context, 0.3 * MINUTE_MS);
       await capture('visit-active--default');
 
       await pressButton(page, 'Back');
@@ -124,6 +132,10 @@ export const scenarios: Scenario[] = [
       await page.getByRole('tab', {name: 'Visits'}).click();
       await waitUntilLoaded(page, 'Earlier');
       await capture('visits--active');
+      await pressButton(page, 'Start a visit');
+      await pressButton(page, OTHER_SITE.name);
+      await capture('visit-start--already-active');
+      await pressButton(page, 'Back');
       await page.getByRole('button', {name: /^Visit in progress/}).click();
       await pressButton(page, 'Check out');
       await capture('visit-active--check-out');
@@ -136,6 +148,9 @@ export const scenarios: Scenario[] = [
       await capture('visit-summary--assets');
       await pressButton(page, 'Done');
       await capture('visit-summary--default');
+      await pressButton(page, 'Back');
+      await capture('visit-summary--discard');
+      await pressButton(page, 'Keep editing');
       await pressButton(page, 'Save summary');
       await scrollToHeading(page, 'Visit history');
       await capture('site--visit-history');
@@ -148,17 +163,16 @@ export const scenarios: Scenario[] = [
       const {page, capture, setOnline} = context;
       await openSite(page, SITE.name);
       await checkInByProximity(context, '30 min');
-      await waitUntilSent(context);
-      await advanceClockOnly(context, 3 * MINUTE_MS);
+      await advanceVisit(context, 3 * MINUTE_MS);
       await setReporting(context, false);
-      await advanceClockOnly(context, 11 * MINUTE_MS);
+      await advanceVisit(context, 11 * MINUTE_MS);
       await capture('visit-active--tracking-lost');
       await setReporting(context, true);
       await setOnline(false);
       await advanceClockOnly(context, 20 * MINUTE_MS);
       await capture('visit-active--late-offline');
       await setOnline(true);
-      await advanceClockOnly(context, 27 * MINUTE_MS);
+      await advanceVisit(context, 27 * MINUTE_MS);
       await page.getByText('Checked out as overdue').waitFor();
       await capture('visit-summary--overdue');
 
@@ -206,8 +220,7 @@ export const scenarios: Scenario[] = [
       await capture('visit-start--from-alert');
       await pressButton(page, 'Back');
       await checkInByProximity(context);
-      await waitUntilSent(context);
-      await advanceClockOnly(context, 8 * MINUTE_MS);
+      await advanceVisit(context, 8 * MINUTE_MS);
       await pressButton(page, 'Check out');
       await pressButton(page, 'Check out now');
       await page.getByLabel('Work done').fill('Replaced the blown fuse on string 3.');
@@ -217,43 +230,6 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Visit, Demo Engineer, Today');
       await waitUntilLoaded(page, 'Response time');
       await capture('visit-detail--linked-alert');
-    },
-  },
-  {
-    name: 'visit-history',
-    login: DEMO_MANAGER,
-    async run({page, capture, runOnPhone}) {
-      await page.getByRole('tab', {name: 'Visits'}).click();
-      await waitUntilLoaded(page, 'Yearly inverter service');
-      await capture('visits--default');
-      await pressButton(page, 'Start a visit');
-      await capture('visits--choose-site');
-      await pressButton(page, 'Close');
-      await page.getByText('Yearly inverter service').click();
-      await page.getByTestId('site-map').waitFor();
-      await capture('visit-detail--default');
-      await pressButton(page, 'Back');
-
-      await page.getByRole('tab', {name: 'Portfolio'}).click();
-      await openSite(page, SITE.name);
-      await pressButton(page, 'See all');
-      await capture('site-visits--default');
-      await pressButton(page, 'Back');
-      await page.getByRole('button', {name: /Check-in code/}).click();
-      await pressButton(page, 'Share for printing');
-      await waitUntil(() => runOnPhone(({device}) => device.sharing.state.getState().sharedFiles.length > 0));
-      await capture('site-qr-code--default');
-      await pressButton(page, 'Replace code');
-      await capture('site-qr-code--replace');
-    },
-  },
-  {
-    name: 'visits-empty',
-    login: EMPTY_MANAGER,
-    async run({page, capture}) {
-      await page.getByRole('tab', {name: 'Visits'}).click();
-      await page.getByText('No visits yet').waitFor();
-      await capture('visits--empty');
     },
   },
 ];

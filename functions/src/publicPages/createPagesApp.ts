@@ -23,12 +23,14 @@ import type {PageView} from './view/types';
 
 const NOT_FOUND_MESSAGE: Message = {
   status: 404,
+  icon: 'missing',
   title: 'There’s no page here',
   text: 'The link may be incomplete, or the page is no longer public.',
 };
 
 const UNAVAILABLE_MESSAGE: Message = {
   status: 503,
+  icon: 'error',
   title: 'This page is unavailable',
   text: 'Something went wrong on our side. Please try again in a moment.',
 };
@@ -50,14 +52,16 @@ async function handleSubscription(
     }
     return {
       status: error instanceof CommandError ? 429 : 400,
+      icon: 'mail',
       title: 'Get the weekly update',
       text: 'You aren’t subscribed yet.',
       form: {pageUrl, email: typedEmail, errorMessage: error.message},
     };
   }
   return {
+    icon: 'mail',
     title: 'Check your inbox',
-    text: 'If this address is new to us, a link is on its way. Open it to confirm. If you’ve asked before, use the link from then.',
+    text: 'Open the link in our e-mail to confirm. If you’ve asked before, use the e-mail you got then.',
     link: {label: 'Back to the page', url: pageUrl},
   };
 }

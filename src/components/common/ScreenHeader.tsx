@@ -13,21 +13,13 @@ export interface ScreenHeaderProps {
   subtitle?: ReactNode;
   /** The first screen of a tab: a large title under the subtitle, and no back button. */
   isRoot?: boolean;
-  /** Replaces going back in the navigator. */
-  onBack?: () => void;
   /** IconButtons. */
   actions?: ReactNode;
 }
 
-export function ScreenHeader({
-  title,
-  subtitle,
-  isRoot = false,
-  onBack,
-  actions,
-}: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({title, subtitle, isRoot = false, actions}: ScreenHeaderProps): ReactElement {
   const navigation = useContext(NavigationContext);
-  const goBack = onBack ?? navigation?.goBack;
+  const goBack = navigation?.goBack;
   const subtitleElement =
     typeof subtitle === 'string' ? (
       <Text variant="caption" color="secondary" numberOfLines={1}>

@@ -1,8 +1,10 @@
 import type {Site} from 'domain/sites/types';
 import type {Option} from 'src/components/common';
 
+import {getSiteAppearance} from './siteAppearance';
+
 export function listSiteOptions(sites: readonly Site[]): Option<string>[] {
   return sites
-    .map(({id, name}) => ({value: id, label: name, icon: 'place' as const}))
+    .map(({id, name, summary}) => ({value: id, label: name, ...getSiteAppearance(summary)}))
     .sort((first, second) => first.label.localeCompare(second.label));
 }

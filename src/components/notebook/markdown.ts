@@ -29,3 +29,11 @@ export function parseBlocks(markdown: string): Block[] {
     .filter(line => line !== '')
     .map(parseLine);
 }
+
+/** True when `markdown` is shown differently from how it is typed. */
+export function hasFormatting(markdown: string): boolean {
+  return parseBlocks(markdown).some(
+    ({text, marker, isHeading}) =>
+      isHeading || marker !== null || INLINE_PATTERNS.code.test(text) || INLINE_PATTERNS.bold.test(text),
+  );
+}

@@ -21,6 +21,10 @@ function isVisitItem({scope}: QueueItem<Operation>, visitId: string): boolean {
   return `${scope}/`.startsWith(`${getVisitScope(visitId)}/`);
 }
 
+function isProgressItem(item: QueueItem<Operation>, visitId: string): boolean {
+  return item.operation.kind === 'visitProgress' && isVisitItem(item, visitId);
+}
+
 /** Puts a visit's changes into the queue. All depend on the check-in, and only summaries on each other. */
 export class VisitOutbox {
   constructor(private readonly queue: SyncQueue<Operation>) {}
@@ -47,12 +51,18 @@ export class VisitOutbox {
     this.queue.enqueue({id, orgId, scope: `${getVisitScope(visitId)}/command/${id}`, operation});
   }
 
-  /** Adds at least one item, and returns the visit's new `lastQueued`. */
+  /**
+   * Adds at least one item, and returns the visit's new `lastQueued`. It also retries the earlier progress
+   * that failed transiently, because a weak signal can recover without a connectivity event.
+   */
   addProgress(
     {visit, lastQueued}: LocalVisit,
     route: readonly LocationFix[],
     now: EpochMs,
   ): LocalVisit['lastQueued'] {
+    this.queue.retryFailedItems(
+      item => isProgressItem(item, visit.id) && item.lastFailure?.isTransient === true,
+    );
     let index = lastQueued.pointCount;
     do {
       this.addChange(visit, {kind: 'visitProgress', points: route.slice(index, index + MAX_POINTS_PER_ITEM)});
@@ -66,9 +76,7 @@ export class VisitOutbox {
     return (
       visit.lastFixAt > lastQueued.lastFixAt &&
       now - lastQueued.ts >= PROGRESS_INTERVAL_MS &&
-      !this.queue.items.some(
-        item => item.operation.kind === 'visitProgress' && isVisitItem(item, visit.id) && !hasFailed(item),
-      )
+      !this.queue.items.some(item => isProgressItem(item, visit.id) && !hasFailed(item))
     );
   }
 }

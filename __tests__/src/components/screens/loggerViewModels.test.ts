@@ -63,6 +63,14 @@ it('shows no rise across a meter replacement', () => {
   );
 });
 
+it('titles a reading of one register with its value', () => {
+  const readings = [{ts: 0, valuesKwh: {energy_kwh: 4384.1}, isNewMeter: false}];
+
+  expect(buildMeterRows(readings, 'generation', UTC_OFFSETS)).toMatchObject([
+    {title: '4,384.1 kWh', lines: ['1 Jan 1970, 00:00']},
+  ]);
+});
+
 it('reads a time at the site on the day that its clocks change', () => {
   const utcOffsets = [...UTC_OFFSETS, {from: Date.parse('2026-03-29T01:00Z'), offsetMin: 60}];
 

@@ -11,6 +11,7 @@ import {MINUTE_MS} from 'domain/time';
 import {offsetPosition} from 'src/device/mapViewport';
 import {SyncQueue} from 'src/sync/syncQueue';
 import {VisitTracker} from 'src/sync/visits/visitTracker';
+import {AppError} from 'src/utils/appError';
 
 const site = buildTestSite();
 const flushPromises = () => new Promise(resolve => setImmediate(resolve));
@@ -31,11 +32,18 @@ async function checkIn({isOnline = true, overrides = {}} = {}) {
   const phone = {
     ...device,
     sentOperations,
+    /** While set, every attempt is rejected with it. */
+    sendError: null,
     queue: undefined,
     tracker: undefined as VisitTracker,
     stopApp: () => {},
     async startApp(userId = 'sam') {
-      phone.queue = new SyncQueue(device, userId, async ({operation}) => void sentOperations.push(operation));
+      phone.queue = new SyncQueue(device, userId, async ({operation}) => {
+        if (phone.sendError) {
+          throw phone.sendError;
+        }
+        sentOperations.push(operation);
+      });
       phone.tracker = new VisitTracker(device, userId, phone.queue);
       const stops = [phone.queue.start(), phone.tracker.start()];
       phone.stopApp = () => stops.forEach(stop => stop());
@@ -90,6 +98,31 @@ it('queues one update for an hour offline, and later sends every point once', as
   const route = phone.tracker.store.getState().routes[phone.getVisit().id];
   expect(route.length).toBeGreaterThanOrEqual(60);
   expect(phone.sentOperations.flatMap(({points = []}) => points)).toEqual(route);
+});
+
+it('sends the route that failed under a weak signal once the server answers again', async () => {
+  const phone = await checkIn();
+  phone.sendError = new AppError('unavailable');
+  await phone.advanceMin(20);
+
+  phone.sendError = null;
+  await phone.advanceMin(4);
+
+  expect(phone.queue.items).toEqual([]);
+  expect(new Set(phone.sentOperations.flatMap(({points = []}) => points))).toEqual(
+    new Set(phone.tracker.store.getState().routes[phone.getVisit().id]),
+  );
+});
+
+it('leaves progress that the server refused to the user', async () => {
+  const phone = await checkIn();
+  phone.sendError = new AppError('permission-denied');
+  await phone.advanceMin(5);
+
+  phone.sendError = null;
+  await phone.advanceMin(4);
+
+  expect(phone.queue.items).toMatchObject([{lastFailure: {isTransient: false}}]);
 });
 
 it('notifies and reports once when fixes stop for 10 min', async () => {

@@ -8,7 +8,10 @@ h3 { font-size: 15px; }
 ul { padding: 0; list-style: none; }
 a, summary { color: var(--accent-text); }
 small { font-size: max(12px, .5em); font-weight: 400; letter-spacing: 0; color: var(--secondary); }
-summary { width: fit-content; padding: 12px 0; font-size: 13px; font-weight: 600; cursor: pointer; }
+summary { display: flex; align-items: center; gap: 10px; width: fit-content; padding: 12px 0; font-size: 13px; font-weight: 600; cursor: pointer; }
+summary::-webkit-details-marker { display: none; }
+summary::after { content: ''; width: 7px; height: 7px; border: solid; border-width: 0 2px 2px 0; translate: 0 -2px; rotate: 45deg; }
+[open] > summary::after { translate: 0 2px; rotate: 225deg; }
 :focus-visible { outline: 2px solid var(--accent-text); outline-offset: 2px; }
 .page { max-width: 1080px; margin: auto; padding: clamp(20px, 5vw, 56px) clamp(16px, 4vw, 32px) 32px; }
 header { display: flex; align-items: end; justify-content: space-between; gap: 24px; margin-bottom: clamp(16px, 3vw, 28px); }
@@ -116,7 +119,7 @@ const FORM_STYLES = `
 #subscribe { display: grid; align-items: center; gap: 16px 48px; margin-top: clamp(28px, 5vw, 48px); }
 #subscribe div p, .message .card > p { color: var(--secondary); }
 .subscription { display: grid; gap: 8px; text-align: left; }
-.subscription label { font-size: 13px; }
+.subscription label { font-size: 13px; color: var(--secondary); }
 .subscription input { width: 100%; height: 52px; padding: 0 20px; border: 1px solid var(--input-border); border-radius: 26px; background: var(--muted); color: inherit; font: inherit; font-size: 16px; }
 .subscription input[aria-invalid=true] { border-color: var(--fault-text); }
 footer { display: flex; flex-wrap: wrap; align-items: start; justify-content: space-between; gap: 0 32px; margin-top: 20px; }
@@ -124,11 +127,11 @@ footer details { flex: 1 1 280px; }
 code { display: block; margin-bottom: 8px; padding: 12px; border-radius: 12px; background: var(--card); color: var(--primary); font-size: 12px; user-select: all; }
 .credit { display: flex; align-items: center; gap: 10px; min-height: 44px; }
 .logo { flex: none; width: 26px; height: 26px; }
-.message { display: grid; place-items: center; min-height: 100vh; padding: 16px; }
+.message { display: flex; flex-direction: column; align-items: center; justify-content: center; gap: 12px; min-height: 100vh; padding: 16px; }
 .message .card { display: grid; gap: 16px; width: 100%; max-width: 440px; padding: 36px 24px 24px; border-radius: 28px; text-align: center; }
-.message .logo { width: 56px; height: 56px; margin: auto; }
-.message h1 { font-size: 24px; }
-.message .button { width: 100%; }
+.message-icon { width: 72px; height: 72px; margin: auto; padding: 19px; border-radius: 50%; background: var(--tint); fill: none; stroke: var(--text); stroke-width: 2; stroke-linecap: round; stroke-linejoin: round; }
+.message h1 { margin-bottom: -8px; font-size: 22px; }
+.message .button { width: 100%; margin-top: 8px; }
 `;
 
 const RESPONSIVE_STYLES = `

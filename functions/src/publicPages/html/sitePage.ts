@@ -23,6 +23,7 @@ const FRESHNESS_LABELS: Record<Freshness, string> = {
   live: 'Live',
   standby: 'Resting overnight',
   stale: 'Out of date',
+  manual: 'Read by hand',
   waiting: 'No readings yet',
 };
 

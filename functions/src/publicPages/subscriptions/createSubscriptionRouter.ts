@@ -10,11 +10,13 @@ import {confirmSubscriber, deleteSubscriber, findSubscriber} from './subscribers
 
 const EXPIRED_MESSAGE: Message = {
   status: 404,
+  icon: 'expired',
   title: 'This link has expired',
   text: 'To get the weekly update, subscribe again on the site’s page.',
 };
 
 const UNSUBSCRIBED_MESSAGE: Message = {
+  icon: 'success',
   title: 'You’re unsubscribed',
   text: 'You won’t get any more updates, and your address has been deleted.',
 };
@@ -41,6 +43,7 @@ async function handleConfirmation(
   }
   if (!isSubmitted && !subscriber.confirmed) {
     return {
+      icon: 'mail',
       title: 'Get the weekly update?',
       text: `You’ll get one short e-mail from ${page.siteName} every Monday, and can stop it at any time.`,
       submitLabel: 'Confirm subscription',
@@ -48,6 +51,7 @@ async function handleConfirmation(
   }
   await confirmSubscriber(context, subscriber);
   return {
+    icon: 'success',
     title: 'You’re subscribed',
     text: `Look out for the update from ${page.siteName} on Monday morning.`,
     link: {label: 'See it live', url: page.url},
@@ -64,16 +68,17 @@ async function handleUnsubscription(
   if (subscriber === null) {
     return UNSUBSCRIBED_MESSAGE;
   }
+  const page = await readSubscribedPage(context, subscriber);
   if (!isSubmitted) {
-    const page = await readSubscribedPage(context, subscriber);
     return {
+      icon: 'mail',
       title: 'Stop the weekly update?',
       text: `You’ll get no more e-mails from ${page?.siteName ?? 'this site'}.`,
       submitLabel: 'Unsubscribe',
     };
   }
   await deleteSubscriber(context, subscriber);
-  return UNSUBSCRIBED_MESSAGE;
+  return page ? {...UNSUBSCRIBED_MESSAGE, link: {label: 'See it live', url: page.url}} : UNSUBSCRIBED_MESSAGE;
 }
 
 /** Mail scanners follow links, so GET only shows a button and POST makes the change. */

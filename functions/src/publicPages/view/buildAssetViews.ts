@@ -50,6 +50,7 @@ const FRESHNESS_ACTIVITIES: Record<Freshness, string> = {
   live: 'Online',
   standby: 'Resting overnight',
   stale: 'Not reporting',
+  manual: 'Read by hand',
   waiting: 'No readings yet',
 };
 
@@ -85,6 +86,9 @@ function isCurrent({data, now}: ViewInput, asset: Asset, ts: EpochMs): boolean {
 export function getFreshness(input: ViewInput, asset: Asset): Freshness {
   if (asset.lastSeenAt === null) {
     return 'waiting';
+  }
+  if (asset.isReadManually) {
+    return 'manual';
   }
   if (isCurrent(input, asset, asset.lastSeenAt)) {
     return 'live';

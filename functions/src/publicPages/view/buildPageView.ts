@@ -15,7 +15,7 @@ import type {Figure, Freshness, PageView, Period, PeriodKind, ViewInput} from '.
 /** Keeps a page under 100 kB whatever the number of assets and the length of their names. */
 const ASSET_PAGE_SIZE = 48;
 /** A site has the first of these that any of its assets has. */
-const FRESHNESS_ORDER: Freshness[] = ['live', 'standby', 'stale', 'waiting'];
+const FRESHNESS_ORDER: Freshness[] = ['live', 'standby', 'stale', 'manual', 'waiting'];
 
 interface ViewSelection {
   period: Period | null;

@@ -43,8 +43,8 @@ export interface Figure {
   unit: Unit;
 }
 
-/** `standby` is a generator that switches off at night; `waiting` precedes the first reading. */
-export type Freshness = 'live' | 'standby' | 'stale' | 'waiting';
+/** `standby` is a generator that switches off at night; `manual` is read by hand; `waiting` precedes the first reading. */
+export type Freshness = 'live' | 'standby' | 'stale' | 'manual' | 'waiting';
 
 export interface AssetView {
   name: string;

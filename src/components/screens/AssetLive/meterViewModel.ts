@@ -16,9 +16,11 @@ export interface RegisterViewModel {
 
 export interface MeterRow {
   ts: EpochMs;
-  title: string;
+  time: string;
   isNewMeter: boolean;
   registers: RegisterViewModel[];
+  /** The reading itself, or its time when it has several registers. */
+  title: string;
   lines: string[];
 }
 
@@ -34,6 +36,25 @@ function describeRise(
   return previousKwh !== undefined && isSameMeter && valueKwh >= previousKwh
     ? `+${formatEnergy(valueKwh - previousKwh)}`
     : null;
+}
+
+function describeReading(
+  time: string,
+  registers: RegisterViewModel[],
+  hasEnergyRegister: boolean,
+): Pick<MeterRow, 'title' | 'lines'> {
+  const appendRise = (text: string, rise: string | null): string =>
+    rise === null ? text : `${text} · ${rise}`;
+  if (hasEnergyRegister && registers.length === 1) {
+    const [{quantity, rise}] = registers;
+    return {title: `${quantity.value} ${quantity.unit}`, lines: [appendRise(time, rise)]};
+  }
+  return {
+    title: time,
+    lines: registers.map(({label, quantity, rise}) =>
+      appendRise(`${label} ${quantity.value} ${quantity.unit}`, rise),
+    ),
+  };
 }
 
 export function buildMeterRows(
@@ -52,19 +73,7 @@ export function buildMeterRows(
             rise: describeRise(readings.slice(index), metric, valueKwh),
           };
     });
-    return {
-      ts,
-      title: formatDateTime(utcOffsets, ts),
-      isNewMeter,
-      registers,
-      lines: registers.map(({label, quantity, rise}) =>
-        [
-          'energy_kwh' in valuesKwh && registers.length === 1 ? quantity.value : `${label} ${quantity.value}`,
-          rise,
-        ]
-          .filter(Boolean)
-          .join(' · '),
-      ),
-    };
+    const time = formatDateTime(utcOffsets, ts);
+    return {ts, time, isNewMeter, registers, ...describeReading(time, registers, 'energy_kwh' in valuesKwh)};
   });
 }

@@ -40,7 +40,6 @@ export function ChannelsScreen({route}: RootScreenProps<'Channels'>): ReactEleme
                   tone="neutral"
                   title="No such channel"
                   message="A channel is listed about a minute after its logger first sends it."
-                  isCompact
                 />
               }
             />

@@ -100,7 +100,7 @@ function DeletionForm({
       <DateRangeFields control={form.control} today={getLocalDate(site.utcOffsets, clock.now())} />
       <Notice
         tone="neutral"
-        message="Whole days are deleted, in the site’s time. A running total that has readings before and after them still spreads its rise over those days."
+        message="Whole days are deleted, in the site’s time. If the asset’s meter has readings before and after, the energy in between still counts."
       />
       {deletion && asset && (
         <ConfirmSheet

@@ -50,7 +50,13 @@ export function ImportStatusScreen({navigation, route}: RootScreenProps<'ImportS
         state === 'failed' ? (
           <Button label="Import again" onPress={() => navigation.popTo('ImportFile', target)} />
         ) : (
-          state === 'done' && <Button label="Done" onPress={() => navigation.goBack()} />
+          state && (
+            <Button
+              label={state === 'done' ? 'Done' : 'Close'}
+              variant={state === 'done' ? 'primary' : 'secondary'}
+              onPress={() => navigation.goBack()}
+            />
+          )
         )
       }>
       <DataBoundary

@@ -7,9 +7,9 @@ import type {IsoDate} from 'domain/time';
 import type {DotStatus} from 'src/components/common';
 import {describeDirection} from 'src/components/monitoring/assetState';
 import {calculatePerformancePct} from 'src/components/monitoring/performance';
-import {ASSET_APPEARANCE, type Appearance} from 'src/theme/appearance';
+import {getSiteAppearance} from 'src/components/monitoring/siteAppearance';
+import type {Appearance} from 'src/theme/appearance';
 
-const EMPTY_SITE_APPEARANCE: Appearance = {icon: 'place', tone: 'neutral'};
 /** Below this, a site that has a problem shows its performance in amber. */
 const LOW_PERFORMANCE_PCT = 90;
 
@@ -67,16 +67,12 @@ function selectMainFlow(
 
 /** `today` is the site's local date. */
 export function buildSiteCard({name, summary}: Site, today: IsoDate): SiteCardViewModel {
-  const mainType =
-    summary.assetTypes.find(isGeneratorType) ??
-    summary.assetTypes.find(type => type !== 'meter') ??
-    summary.assetTypes.at(0);
   const {status, statusLabel} = describeStatus(summary);
   const {powerKw, context} = selectMainFlow(summary, today);
   const power = toPowerQuantity(powerKw);
   const performancePct = calculatePerformancePct(summary.power.performance);
   return {
-    ...(mainType ? ASSET_APPEARANCE[mainType] : EMPTY_SITE_APPEARANCE),
+    ...getSiteAppearance(summary),
     status,
     statusLabel,
     power,

@@ -8,6 +8,7 @@ import {useOfflineReason} from 'src/hooks/useOfflineReason';
 import {useReport} from 'src/hooks/useReports';
 import type {RootScreenProps} from 'src/routes/types';
 
+import {PageSkeleton} from './components/PageSkeleton';
 import {ReadyReport} from './components/ReadyReport';
 import {ReportProgress} from './components/ReportProgress';
 
@@ -68,7 +69,10 @@ export function ReportScreen({navigation, route}: RootScreenProps<'Report'>): Re
   } as const;
   return (
     <Screen {...header}>
-      <DataBoundary source={source} missing={{message: 'This report has been deleted.'}}>
+      <DataBoundary
+        source={source}
+        skeleton={<PageSkeleton />}
+        missing={{message: 'This report has been deleted.'}}>
         {data =>
           data.state === 'failed' ? (
             <EmptyState

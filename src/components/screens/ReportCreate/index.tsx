@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
 import type {CommandInput} from 'domain/commands';
 import {REPORT_KIND_LABELS} from 'domain/reports/labels';
@@ -10,12 +11,12 @@ import {
   Card,
   Chip,
   DateTimeField,
+  FieldFrame,
   FormFooter,
   FormLoader,
   ListRow,
   Row,
   Screen,
-  SectionLabel,
   SelectField,
 } from 'src/components/common';
 import {REPORT_APPEARANCE} from 'src/components/reports/reportLabels';
@@ -25,6 +26,7 @@ import {usePhoneUtcOffsets} from 'src/hooks/usePhoneUtcOffsets';
 import {useSettingsForm} from 'src/hooks/useSettingsForm';
 import {useSites} from 'src/hooks/useSites';
 import type {RootScreenProps} from 'src/routes/types';
+import {SPACING} from 'src/theme';
 
 import {getPresetPeriod, listSubjectOptions, PRESET_LABELS, REPORT_CONTENTS} from './viewModel';
 
@@ -80,10 +82,11 @@ function ReportForm({
       title={TITLE}
       footer={<FormFooter control={form.control} label="Generate report" onSubmit={submitForm} />}>
       <SelectField control={form.control} name="siteId" label="Site" options={listSubjectOptions(sites)} />
-      <SectionLabel>Period</SectionLabel>
-      <Row gap="sm" wraps>
-        {PERIOD_PRESETS.map(renderPreset)}
-      </Row>
+      <FieldFrame label="Period">
+        <Row gap="none" wraps style={styles.presets}>
+          {PERIOD_PRESETS.map(renderPreset)}
+        </Row>
+      </FieldFrame>
       <DateTimeField {...dateProps} name="periodStart" label="First day" />
       <DateTimeField {...dateProps} name="periodEnd" label="Last day" hint="Any days, up to a year." />
       <Card padding="rows">
@@ -104,3 +107,6 @@ export function ReportCreateScreen(props: RootScreenProps<'ReportCreate'>): Reac
     </FormLoader>
   );
 }
+
+// A chip's touch target already separates the rows.
+const styles = StyleSheet.create({presets: {columnGap: SPACING.sm}});

@@ -36,6 +36,9 @@ export function ReportsScreen(): ReactElement {
 
   const createReport = (): void => navigation.navigate('ReportCreate', {siteId});
   const openMonthlyReport = (id: string): void => navigation.navigate('MonthlyReport', {siteId: id});
+  const emptyAction = canCreate
+    ? {label: 'Make a report now', onPress: createReport}
+    : {label: 'Add a site first', onPress: () => navigation.navigate('SiteEdit', {})};
   const onlySiteId = siteId ?? (siteOptions.length === 1 ? siteOptions[0].value : undefined);
   const monthlyCard = canCreate ? (
     <Card padding="rows">
@@ -72,9 +75,7 @@ export function ReportsScreen(): ReactElement {
                 icon="description"
                 title={siteId ? 'No reports for this site yet' : 'No reports yet'}
                 message="Each site’s report arrives here two days after the month ends, with its energy, revenue and availability."
-                action={
-                  canCreate ? {label: 'Make a report now', icon: 'add', onPress: createReport} : undefined
-                }
+                action={isManager ? {...emptyAction, icon: 'add'} : undefined}
               />
             </>
           ) : (

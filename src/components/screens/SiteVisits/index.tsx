@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {DataBoundary, Screen} from 'src/components/common';
+import {DataBoundary, Screen, SkeletonList} from 'src/components/common';
 import {VisitList} from 'src/components/visits/VisitList';
 import {useSite} from 'src/hooks/useSites';
 import {usePagedVisits} from 'src/hooks/useVisits';
@@ -11,7 +11,7 @@ export function SiteVisitsScreen({route}: RootScreenProps<'SiteVisits'>): ReactE
   const source = usePagedVisits({siteId});
   return (
     <Screen title="Visit history" subtitle={useSite(siteId).data?.name} isScrollable={false}>
-      <DataBoundary source={source}>
+      <DataBoundary source={source} skeleton={<SkeletonList hasBadge />}>
         {visits => <VisitList visits={visits} onEndReached={source.loadMore} />}
       </DataBoundary>
     </Screen>

@@ -11,13 +11,20 @@ import type {IconName, Tone} from 'src/theme';
 export interface AssetChoice {
   id: string;
   name: string;
+  icon?: IconName;
+  tone?: Tone;
 }
 
 /** Deleted assets of the visit stay. */
 export function listAssetChoices(siteAssets: readonly Asset[], visit: Visit): AssetChoice[] {
-  const choices = listAssetOptions(siteAssets).map(({value, label}) => ({id: value, name: label}));
+  const choices = listAssetOptions(siteAssets).map(({value, label, icon, tone}) => ({
+    id: value,
+    name: label,
+    icon,
+    tone,
+  }));
   const missingChoices = visit.assetIds
-    .map((id, index) => ({id, name: visit.assetNames[index]}))
+    .map((id, index) => ({id, name: visit.assetNames[index], icon: 'delete-outline' as const}))
     .filter(({id}) => !choices.some(choice => choice.id === id));
   return [...choices, ...missingChoices].sort((first, second) => first.name.localeCompare(second.name));
 }

@@ -4,7 +4,7 @@ import Pdf from 'react-native-pdf';
 import Video from 'react-native-video';
 import {WebView} from 'react-native-webview';
 
-import type {ViewerProps} from 'src/device/views';
+import type {ViewerProps, WebPageProps} from 'src/device/views';
 
 export function VideoPlayer({uri, onError}: ViewerProps): ReactElement {
   return (
@@ -24,8 +24,8 @@ export function PdfViewer({uri, onError}: ViewerProps): ReactElement {
   return <Pdf source={{uri}} style={styles.viewer} trustAllCerts={false} fitPolicy={0} onError={onError} />;
 }
 
-export function WebPage({uri, onError}: ViewerProps): ReactElement {
-  return <WebView source={{uri}} style={styles.viewer} incognito startInLoadingState onError={onError} />;
+export function WebPage({uri, onLoad, onError}: WebPageProps): ReactElement {
+  return <WebView source={{uri}} style={styles.viewer} incognito onLoad={onLoad} onError={onError} />;
 }
 
 const styles = StyleSheet.create({

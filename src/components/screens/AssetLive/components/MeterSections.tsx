@@ -35,7 +35,7 @@ function LatestReadingCard({row, tone}: {row: MeterRow; tone: Tone}): ReactEleme
     <Card>
       <Row justify="space-between" wraps>
         <Text variant="overline" color="secondary">
-          {row.title}
+          {row.time}
         </Text>
         <Badge label="Read by hand" tone="neutral" />
       </Row>
@@ -69,11 +69,11 @@ function ReadingRow({row}: {row: MeterRow}): ReactElement {
       trailing={
         useHasFieldRole() && (
           <DeleteAction
-            label={`Delete the reading of ${row.title}`}
+            label={`Delete the reading of ${row.time}`}
             isCompact
             title="Delete this reading?"
             removedItems={[
-              `The reading of ${row.title}`,
+              `The reading of ${row.time}`,
               ...(row.isNewMeter ? ['The record of the meter’s replacement'] : []),
             ]}
             keptItems={['The other readings. Energy is worked out again from them.']}

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactElement} from 'react';
 
 import {FREE_SECTIONS, type Note, type NoteSection} from 'domain/notebooks/types';
-import {Card, Divider, SectionLabel, Text} from 'src/components/common';
+import {Card, Divider, IconContainer, Row, SectionLabel, Stack, Text} from 'src/components/common';
 import {NoteCard} from 'src/components/notebook/NoteCard';
-import {SECTION_PROMPTS} from 'src/components/notebook/sections';
+import {SECTION_APPEARANCE, SECTION_PROMPTS} from 'src/components/notebook/sections';
 import {useAssetScope} from 'src/components/screens/AssetDetail/AssetTabScreen';
 import {useHasFieldRole} from 'src/hooks/useHasFieldRole';
 import {useNotebookBuilder} from 'src/hooks/useNotebook';
@@ -65,9 +65,14 @@ export function NotebookContent({siteNotes}: {siteNotes: Note[]}): ReactElement 
             ))}
             {notes.length === 0 && (
               <Card>
-                <Text variant="bodySmall" color="secondary">
-                  {canEdit ? `${SECTION_PROMPTS[section]} goes here.` : 'None recorded.'}
-                </Text>
+                <Row>
+                  <IconContainer icon={SECTION_APPEARANCE[section].icon} tone="neutral" />
+                  <Stack isFlexible>
+                    <Text variant="bodySmall" color="secondary">
+                      {canEdit ? `${SECTION_PROMPTS[section]} goes here.` : 'None recorded.'}
+                    </Text>
+                  </Stack>
+                </Row>
               </Card>
             )}
           </Fragment>

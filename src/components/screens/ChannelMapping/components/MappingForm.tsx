@@ -169,7 +169,7 @@ export function MappingForm({site, assets, channels, channel}: MappingFormProps)
         <DeleteAction
           label="Stop using this channel"
           title="Stop using this channel?"
-          removedItems={['Its new values no longer reach the asset.']}
+          removedItems={['New readings from this channel']}
           keptItems={['Every reading already stored']}
           confirmLabel="Stop using it"
           onDelete={removeMapping}

@@ -1,16 +1,17 @@
 import {useState, type ReactElement} from 'react';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 
-import {EmptyState, ErrorState} from 'src/components/common';
+import {EmptyState, ErrorState, Skeleton} from 'src/components/common';
 import {useDevice} from 'src/device';
 import {useAttachmentUri} from 'src/hooks/useLogbook';
 import type {Attachment} from 'src/sync/logbook/overlayLogbook';
-import {createThemedStyles, RADII, THEMES, useTheme} from 'src/theme';
+import {createThemedStyles, RADII, THEMES} from 'src/theme';
 
 import {ZoomablePhoto} from './ZoomablePhoto';
 
+const SKELETON_HEIGHT = 260;
+
 function AttachmentContent({attachment}: {attachment: Attachment}): ReactElement {
-  const {text} = useTheme();
   const styles = useStyles();
   const {VideoPlayer} = useDevice().views;
   const {data: uri, isError, refetch} = useAttachmentUri(attachment);
@@ -27,7 +28,11 @@ function AttachmentContent({attachment}: {attachment: Attachment}): ReactElement
     );
   }
   if (uri === undefined) {
-    return <ActivityIndicator aria-label="Loading" size="large" color={text.secondary} />;
+    return (
+      <View accessible aria-label="Loading" aria-busy>
+        <Skeleton height={SKELETON_HEIGHT} radius="small" />
+      </View>
+    );
   }
   if (uri === null) {
     return uploaded ? (

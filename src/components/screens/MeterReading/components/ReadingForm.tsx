@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 
 import type {Asset} from 'domain/assets/types';
@@ -6,6 +6,7 @@ import {getFlowKind, indexAssets} from 'domain/energy/flowTree';
 import {listRegisters} from 'domain/meters/meterReadings';
 import type {Site} from 'domain/sites/types';
 import {
+  Button,
   DateTimeField,
   FormFooter,
   Notice,
@@ -69,6 +70,13 @@ export function ReadingForm({site, siteAssets, asset, title, isReplacement}: Rea
     navigation.goBack();
   }
 
+  function openReplacement(): void {
+    allowLeaving();
+    navigation.dispatch(
+      StackActions.replace('MeterReading', {siteId: site.id, assetId: asset.id, isReplacement: true}),
+    );
+  }
+
   function renderRegisters(
     group: 'values' | 'finalValues',
     labelSuffix: string,
@@ -124,6 +132,15 @@ export function ReadingForm({site, siteAssets, asset, title, isReplacement}: Rea
         <Text variant="caption" color="tertiary">
           {siteTimeNote}
         </Text>
+      )}
+      {!isReplacement && asset.lastSeenAt !== null && (
+        <Button
+          label="It’s a new meter"
+          icon="swap-horiz"
+          variant="text"
+          isCompact
+          onPress={openReplacement}
+        />
       )}
       {discardPrompt}
     </Screen>

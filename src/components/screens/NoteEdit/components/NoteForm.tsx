@@ -17,6 +17,8 @@ import {useQueue} from 'src/hooks/useQueue';
 import {buildNotebookEntry} from 'src/sync/notebooks/operations';
 import {createId} from 'src/utils/ids';
 
+import {NotePreview} from './NotePreview';
+
 const LINE_PROPS = {autoCapitalize: 'none', autoCorrect: false, returnKeyType: 'done'} as const;
 const MARKDOWN_PROPS = {
   multiline: true,
@@ -93,6 +95,7 @@ export function NoteForm({site, asset, siteNotes, section, noteId}: NoteFormProp
             : 'Everyone in your organisation can see this. Put keys and codes under Access.'
         }
       />
+      {!isAssetField(section) && <NotePreview control={control} />}
       {noteId !== undefined && (
         <Button
           label={`Delete ${label.toLowerCase()}`}

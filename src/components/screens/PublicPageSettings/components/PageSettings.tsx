@@ -41,7 +41,11 @@ export function PageSettings({site, page}: {site: Site; page: PublicPage | null}
           <ListRow
             icon="mail-outline"
             tone="info"
-            title={formatCount(page.subscriberCount, 'subscriber')}
+            title={
+              page.subscriberCount === 0
+                ? 'No subscribers yet'
+                : formatCount(page.subscriberCount, 'subscriber')
+            }
             subtitle={
               page.enabled
                 ? 'Visitors can sign up for an e-mail every Monday'

@@ -10,14 +10,13 @@ import {
   Row,
   Screen,
   showToast,
-  Skeleton,
   type ScreenHeaderProps,
 } from 'src/components/common';
 import {useDevice} from 'src/device';
 import {useReportFile, type ReportFile} from 'src/hooks/useReportFile';
 import {createThemedStyles, RADII, SPACING} from 'src/theme';
 
-const PAGE_SKELETON_HEIGHT = 480;
+import {PageSkeleton} from './PageSkeleton';
 
 interface ReadyReportProps {
   report: Report;
@@ -67,7 +66,7 @@ export function ReadyReport({report, fileKey, header, notices}: ReadyReportProps
   return (
     <Screen {...header} isScrollable={false} footer={source.data && <FileActions file={source.data} />}>
       {notices}
-      <DataBoundary source={source} skeleton={<Skeleton height={PAGE_SKELETON_HEIGHT} radius="small" />}>
+      <DataBoundary source={source} skeleton={<PageSkeleton />}>
         {({uri}) =>
           isUnreadable ? (
             <ErrorState

@@ -50,11 +50,11 @@ export function AssetsField({choices, value, errorMessage, onChange}: AssetsFiel
         }
         footer={<Button label="Done" onPress={() => setIsOpen(false)} />}>
         <Stack gap="none">
-          {matches.slice(0, MAX_RENDERED_COUNT).map(({id, name}) => (
+          {matches.slice(0, MAX_RENDERED_COUNT).map(({id, name, icon, tone}) => (
             <OptionRow
               key={id}
               role="checkbox"
-              option={{label: name}}
+              option={{label: name, icon, tone}}
               isSelected={value.includes(id)}
               onPress={() =>
                 onChange(value.includes(id) ? value.filter(other => other !== id) : [...value, id])

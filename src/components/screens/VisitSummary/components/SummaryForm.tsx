@@ -47,7 +47,7 @@ export function SummaryForm({visit}: {visit: Visit}): ReactElement {
       summarySavedAt: clock.now(),
     };
     tracker.saveSummary(visit, summary, shouldResolveAlert);
-    showToast(connectivity.isOnline() ? 'Summary saved.' : 'Summary saved. It’s sent when you have signal.');
+    showToast(connectivity.isOnline() ? 'Summary saved' : 'Summary saved. It’s sent when you have signal.');
     allowLeaving();
     if (isSummaryDue) {
       navigation.dispatch(StackActions.popTo('Site', {siteId: visit.siteId}));
@@ -92,8 +92,8 @@ export function SummaryForm({visit}: {visit: Visit}): ReactElement {
           onChange={setShouldResolveAlert}
         />
       )}
-      <LogbookSection visit={visit} />
       {isSummaryDue && <Button label="Skip the summary" variant="text" isCompact onPress={skipSummary} />}
+      <LogbookSection visit={visit} />
       {discardPrompt}
     </Screen>
   );

@@ -1,8 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 
-import type {Asset} from 'domain/assets/types';
-import type {Site} from 'domain/sites/types';
 import {
   Button,
   Card,
@@ -15,8 +13,13 @@ import {
   Screen,
   Text,
 } from 'src/components/common';
-import {listAssetOptions} from 'src/components/history/viewModel';
-import {useFileUpload, type UploadedFile} from 'src/hooks/useImports';
+import type {SiteAssets} from 'src/components/history/SiteAssetsLoader';
+import {
+  getInitialAssetId,
+  listAssetOptions,
+  listAssetsWithOwnReadings,
+} from 'src/components/history/viewModel';
+import {useFileUpload} from 'src/hooks/useImports';
 import {useOfflineReason} from 'src/hooks/useOfflineReason';
 import {toAppError} from 'src/networking/errors';
 
@@ -24,36 +27,28 @@ import {RecentImports} from './RecentImports';
 
 const ASSET_LABEL = 'Import into';
 
-interface ChooseStepProps {
-  site: Site;
-  assets: Asset[];
-  /** The assets that can take a file. */
-  targets: Asset[];
-  assetId: string | null;
-  onSelectAsset: (assetId: string) => void;
-  onUpload: (file: UploadedFile) => void;
-}
-
-export function ChooseStep({
+export function FileChooser({
   site,
   assets,
-  targets,
-  assetId,
-  onSelectAsset,
-  onUpload,
-}: ChooseStepProps): ReactElement {
+  initialAssetId,
+}: SiteAssets & {initialAssetId?: string}): ReactElement {
   const navigation = useNavigation();
   const offlineReason = useOfflineReason();
   const {upload, sentRatio} = useFileUpload();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [isAssetRequired, setIsAssetRequired] = useState(false);
+  const [chosenAssetId, setChosenAssetId] = useState(initialAssetId);
+  const targets = listAssetsWithOwnReadings(assets);
+  const assetId = getInitialAssetId(targets, chosenAssetId);
   const header = {title: 'Import a file', subtitle: site.name};
   const hasAssetError = isAssetRequired && assetId === null;
 
   function chooseFile(): void {
     setIsAssetRequired(true);
     if (assetId !== null) {
-      upload.mutate(undefined, {onSuccess: file => file && onUpload(file)});
+      upload.mutate(undefined, {
+        onSuccess: file => file && navigation.navigate('ImportReview', {siteId: site.id, assetId, ...file}),
+      });
     }
   }
 
@@ -117,7 +112,7 @@ export function ChooseStep({
         title={ASSET_LABEL}
         options={listAssetOptions(targets, assets)}
         value={assetId ?? ''}
-        onSelect={onSelectAsset}
+        onSelect={setChosenAssetId}
         onClose={() => setIsSheetVisible(false)}
       />
     </Screen>

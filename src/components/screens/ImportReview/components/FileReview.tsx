@@ -32,19 +32,19 @@ const SKELETON = (
   </>
 );
 
-interface ReviewStepProps {
+interface FileReviewProps {
+  title: string;
   file: UploadedFile;
   asset: Asset;
   assets: Asset[];
-  onBack: () => void;
 }
 
-export function ReviewStep({
+export function FileReview({
+  title,
   file: {importId, fileName},
   asset,
   assets,
-  onBack,
-}: ReviewStepProps): ReactElement {
+}: FileReviewProps): ReactElement {
   const navigation = useNavigation();
   const offlineReason = useOfflineReason();
   // Only what the user chose: the rest is detected again after each choice.
@@ -52,7 +52,7 @@ export function ReviewStep({
   const review = useImportReview({importId, assetId: asset.id, settings: choices});
   const startCommand = useCommand('startImport');
   const {discardPrompt, allowLeaving} = useDiscardPrompt(choices !== DETECTED_SETTINGS);
-  const header = {title: 'Check the file', subtitle: `${fileName} · ${asset.name}`, onBack};
+  const header = {title, subtitle: `${fileName} · ${asset.name}`};
   const error = review.error && toAppError(review.error);
 
   function startImport(settings: ImportSettings): void {
@@ -61,15 +61,22 @@ export function ReviewStep({
       {
         onSuccess() {
           allowLeaving();
-          navigation.dispatch(StackActions.replace('ImportStatus', {siteId: asset.siteId, importId}));
+          // The status replaces both the file chooser and this screen.
+          navigation.dispatch(StackActions.pop(2));
+          navigation.navigate('ImportStatus', {siteId: asset.siteId, importId});
         },
       },
     );
   }
 
+  function chooseAnotherFile(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
   if (error?.kind === 'refused') {
     return (
-      <Screen {...header} footer={<Button label="Choose another file" onPress={onBack} />}>
+      <Screen {...header} footer={<Button label="Choose another file" onPress={chooseAnotherFile} />}>
         <EmptyState
           icon="error-outline"
           tone="fault"
@@ -91,8 +98,9 @@ export function ReviewStep({
             <Button
               label="Import"
               isBusy={startCommand.isPending || (isPlaceholderData && offlineReason === null)}
-              isDisabled={data.preview === null}
-              disabledReason={offlineReason}
+              disabledReason={
+                offlineReason ?? (data.preview === null ? 'Confirm the details above first' : null)
+              }
               onPress={() => startImport(data.settings)}
             />
           </>
