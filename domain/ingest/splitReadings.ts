@@ -15,7 +15,7 @@ export function splitReadings(readings: readonly Reading[]): Reading[][] {
   const readingsByDayNumber = groupBy(readings, ({ts}) => Math.floor(ts / DAY_MS));
   const slices: {days: Reading[][]; assetDayCount: number}[] = [];
   for (const [, day] of [...readingsByDayNumber].sort(([a], [b]) => a - b)) {
-    const assetCount = new Set(day.map(({sourceId}) => sourceId)).size;
+    const assetCount = groupBy(day, ({sourceId}) => sourceId).size;
     const slice = slices.at(-1);
     if (
       slice !== undefined &&

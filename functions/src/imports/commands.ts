@@ -69,16 +69,20 @@ export const importCommandHandlers: CommandHandlers<typeof importCommands> = {
   async startImport(context, {importId, assetId, fileName, settings}) {
     const {firestore, orgId, member} = context;
     const importRef = getImportCollection(firestore, orgId).doc(importId);
+    const upload = readOwnUpload(context, importId, assetId);
     // A repeat after a lost reply may come when the file has been removed.
-    if ((await importRef.get()).exists) {
+    const [importSnapshot] = await Promise.all([importRef.get(), upload.catch(() => null)]);
+    if (importSnapshot.exists) {
       return null;
     }
-    const {bytes, target} = await readOwnUpload(context, importId, assetId);
+    const {bytes, target} = await upload;
 
     const fileHash = createHash('sha256').update(bytes).digest('hex');
     return context.runOnce(async transaction => {
-      const {siteId, sourceId} = await readAsset(context, transaction, assetId);
-      await assertIdle(context, transaction, assetId);
+      const [{siteId, sourceId}] = await Promise.all([
+        readAsset(context, transaction, assetId),
+        assertIdle(context, transaction, assetId),
+      ]);
       // Without a data source ID, an asset's readings would be taken for a sum of components.
       if (sourceId === '') {
         transaction.update(getAssetCollection(firestore, orgId).doc(assetId), {sourceId: assetId});

@@ -77,8 +77,10 @@ async function storeFile(
     throw new CommandError('failed-precondition', questions[0].message);
   }
   if (fileImport.storedUntil === null) {
-    await importRef.update({settings, summary: summariseImport(file, upload.target).summary});
-    await removeReplacedSamples(context, {...fileImport, settings}, upload, columns);
+    await Promise.all([
+      importRef.update({settings, summary: summariseImport(file, upload.target).summary}),
+      removeReplacedSamples(context, {...fileImport, settings}, upload, columns),
+    ]);
   }
   const {orgId, siteId, sourceId} = upload.target.asset;
   let start = fileImport.storedUntil ?? 0;

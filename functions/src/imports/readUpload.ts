@@ -7,7 +7,7 @@ import type {FileImport} from 'domain/imports/types';
 import type {EpochMs} from 'domain/time';
 import {getAssetCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
-import {readRollupSite} from 'functions/src/rollups/readRollupInput';
+import {readRollupSite, type RollupSite} from 'functions/src/rollups/readRollupInput';
 
 import type {ImportTarget} from './detectColumns';
 
@@ -16,16 +16,27 @@ export interface Upload {
   target: ImportTarget & {asset: Asset};
 }
 
+/** `siteId` saves a read where the caller knows it. */
+type UploadAddress = Pick<FileImport, 'id' | 'orgId' | 'userId' | 'assetId'> & {siteId?: string};
+
+async function readAssetSite(context: ServerContext, address: UploadAddress): Promise<RollupSite | null> {
+  const {orgId, assetId} = address;
+  const assetRef = getAssetCollection(context.firestore, orgId).doc(assetId);
+  const siteId = address.siteId ?? (await assetRef.get()).data()?.siteId;
+  return siteId === undefined ? null : readRollupSite(context, {orgId, siteId});
+}
+
 /** Returns an uploaded file and the asset that it is for, or refuses. `now` decides which rows lie in the future. */
 export async function readUpload(
   context: ServerContext,
-  address: Pick<FileImport, 'id' | 'orgId' | 'userId' | 'assetId'>,
+  address: UploadAddress,
   now: EpochMs,
 ): Promise<Upload> {
-  const asset = (
-    await getAssetCollection(context.firestore, address.orgId).doc(address.assetId).get()
-  ).data();
-  const stored = asset && (await readRollupSite(context, asset));
+  const [stored, bytes] = await Promise.all([
+    readAssetSite(context, address),
+    context.mediaStore.read(buildImportKey(address)),
+  ]);
+  const asset = stored?.assets.find(({id}) => id === address.assetId);
   if (!asset || !stored) {
     throw new CommandError('not-found', 'This asset has been deleted.');
   }
@@ -36,7 +47,6 @@ export async function readUpload(
       `${asset.name} adds up its components. Import the file into one of them, or give it a data source ID.`,
     );
   }
-  const bytes = await context.mediaStore.read(buildImportKey(address));
   if (bytes === null) {
     throw new CommandError('not-found', 'The uploaded file has expired. Choose it again.');
   }

@@ -53,7 +53,7 @@ export function readColumnSamples(
   {cells, rowIndexes: groupRowIndexes}: ValueColumn,
   unit: Unit,
 ): ColumnSamples {
-  const rowIndexes = groupRowIndexes ?? [...lines.keys()];
+  const rowIndexes = groupRowIndexes ?? lines.map((_, index) => index);
   const instants = resolveInstants(rowTimes, rowIndexes, utcOffsets, timeBasis);
   const values = new Float64Array(cells.length);
   const acceptedIndexes: number[] = [];

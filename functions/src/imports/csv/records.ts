@@ -16,8 +16,6 @@ const MAX_CELL_COUNT = 1000;
 const MAX_LINE_COUNT = 2_000_000;
 /** The first byte of the byte-order mark of UTF-16, which no UTF-8 text has. */
 const UTF16_FIRST_BYTE = 0xff;
-const LINE_PATTERN = /[^\r\n]*(?:\r\n?|\n|$)/g;
-const LONG_LINE_PATTERN = new RegExp(`(?:^|[\\r\\n])[^\\r\\n]{${MAX_CELL_COUNT}}`);
 
 export function assertLineCount(bytes: Buffer): void {
   for (const lineBreak of Buffer.from('\n\r')) {
@@ -75,21 +73,35 @@ function parseRecords(
   }
 }
 
-/** Returns the text of a UTF-8 file that has no quotation mark and no line near a limit, or else null. */
+/** Tells whether a line is long enough to meet the limit on its cells or its bytes. */
+function hasLongLine(text: string): boolean {
+  for (let start = 0; start + MAX_CELL_COUNT <= text.length;) {
+    const lastLineEnd = text.lastIndexOf('\n', start + MAX_CELL_COUNT - 1);
+    if (lastLineEnd < start) {
+      return true;
+    }
+    start = lastLineEnd + 1;
+  }
+  return false;
+}
+
+/** Returns the text, with every line break as `\n`, of a UTF-8 file with no quotation mark and no long line. */
 function decodePlainText(bytes: Buffer): string | null {
   if (bytes[0] === UTF16_FIRST_BYTE || bytes.includes('"')) {
     return null;
   }
-  const text = bytes.toString();
-  return LONG_LINE_PATTERN.test(text) ? null : text;
+  const text = bytes.toString().replace(/\r\n?/g, '\n');
+  return hasLongLine(text) ? null : text;
 }
 
 function splitRecords(text: string, delimiter: string, fromLine: number, visitRecord: RecordVisitor): void {
-  let line = 0;
-  for (const [lineText] of text.matchAll(LINE_PATTERN)) {
-    if (++line >= fromLine) {
-      visitRecord({line, cells: lineText.split(delimiter)});
+  for (let start = 0, line = 1; start < text.length; line++) {
+    const lineEnd = text.indexOf('\n', start);
+    const end = lineEnd < 0 ? text.length : lineEnd;
+    if (line >= fromLine) {
+      visitRecord({line, cells: text.slice(start, end).split(delimiter)});
     }
+    start = end + 1;
   }
 }
 
