@@ -3,12 +3,24 @@
  * only near the end of the tail, so the difference between the whole days' energy and the tail's is constant.
  */
 import type {Asset} from 'domain/assets/types';
-import {countLargestSeries, MIN_TAIL_SAMPLE_COUNT, splitTail, toTailDay} from 'domain/readings/dayTail';
+import {
+  concatSamples,
+  countLargestSeries,
+  MIN_TAIL_SAMPLE_COUNT,
+  splitTail,
+  toTailDay,
+} from 'domain/readings/dayTail';
 import {MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
 import {ENERGY_METRICS, getCounterKind, MAX_SAMPLES_PER_DAY} from 'domain/readings/mergeSamples';
 import type {Series} from 'domain/readings/metrics';
 import {unpackSeries} from 'domain/readings/packing';
-import {unpackMetric, unpackMetrics, type DayTail, type ReadingDay} from 'domain/readings/readingDay';
+import {
+  unpackMetric,
+  unpackMetrics,
+  type DayTail,
+  type PackedSamples,
+  type ReadingDay,
+} from 'domain/readings/readingDay';
 import {countTimesBefore, sliceSeriesByIndex, toSamples} from 'domain/readings/series';
 import {getUtcDayStart, type EpochMs} from 'domain/time';
 
@@ -17,8 +29,8 @@ import {isPlausibleRise, MAX_GLITCH_MS} from './counter';
 import {getTodayRange, integrateToday, type EnergyIntegrals} from './energyToday';
 import {MAX_ENERGY_INTERVAL_MS} from './sampleSteps';
 
-/** A longer tail is cut again, from a computation on whole days. */
-const MAX_TAIL_SAMPLE_COUNT = 120;
+/** A longer tail is cut again. */
+export const MAX_TAIL_SAMPLE_COUNT = 120;
 /** A day with a tail takes this many samples of a metric in one request, and stays within its limit. */
 export const MAX_APPENDED_SAMPLE_COUNT = MAX_SAMPLES_PER_DAY / 4;
 const MAX_SPLIT_SAMPLE_COUNT = MAX_SAMPLES_PER_DAY / 2;
@@ -144,8 +156,22 @@ export function integrateFromTail(
   tailDay: ReadingDay,
   now: EpochMs,
 ): EnergyIntegrals | null {
-  return countLargestSeries(tailDay) <= MAX_TAIL_SAMPLE_COUNT &&
-    describeBasis(source, tailDay, start, now) === energyOffset.basis
+  return describeBasis(source, tailDay, start, now) === energyOffset.basis
     ? addIntegrals(energyOffset, integrateToday(source, [tailDay], now), 1)
     : null;
+}
+
+/**
+ * Returns the stored form of a day whose tail has grown too long. Only the tail's samples are unpacked:
+ * `integrals` are what `integrateFromTail` gave for `tailDay`, so the earlier counters are known to rise.
+ */
+export function cutTail(
+  source: TailSource,
+  {head, tailDay}: {head: PackedSamples; tailDay: ReadingDay},
+  integrals: EnergyIntegrals,
+  now: EpochMs,
+): ReadingDay {
+  const hasRoom = countLargestSeries(head) + countLargestSeries(tailDay) <= MAX_SPLIT_SAMPLE_COUNT;
+  const newest = hasRoom ? createTail(source, tailDay, {days: [tailDay], integrals}, now) : tailDay;
+  return {...newest, ...concatSamples(head, newest)};
 }

@@ -74,12 +74,11 @@ export function packSeries({times, values}: Series, dayStart: EpochMs): Uint8Arr
 export function unpackSeries(bytes: Uint8Array, dayStart: EpochMs): Series {
   const view = createView(bytes);
   const count = countPackedSamples(bytes);
-  const values = readValues(view, count);
-  const times = values.map(
-    (_, index) =>
-      dayStart + view.getUint32(count * VALUE_SIZE + index * SECOND_SIZE, IS_LITTLE_ENDIAN) * SECOND_MS,
-  );
-  return {times, values};
+  const times: EpochMs[] = [];
+  for (let offset = count * VALUE_SIZE; offset < bytes.byteLength; offset += SECOND_SIZE) {
+    times.push(dayStart + view.getUint32(offset, IS_LITTLE_ENDIAN) * SECOND_MS);
+  }
+  return {times, values: readValues(view, count)};
 }
 
 export function countPackedSamples(bytes: Uint8Array): number {

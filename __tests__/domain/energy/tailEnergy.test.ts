@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {integrateToday} from 'domain/energy/energyToday';
-import {createTail, integrateFromTail} from 'domain/energy/tailEnergy';
+import {createTail, cutTail, integrateFromTail} from 'domain/energy/tailEnergy';
 import {joinTail, toTailDay} from 'domain/readings/dayTail';
 import {mergeExpectedSamples, mergeReadingDay} from 'domain/readings/readingDay';
 import {getUtcDayStart, MINUTE_MS} from 'domain/time';
@@ -9,6 +9,9 @@ import {getUtcDayStart, MINUTE_MS} from 'domain/time';
 const DATE = '2026-06-16';
 const OWNER = {orgId: 'org', siteId: 'site', assetId: 'roof'};
 const ORIGIN = {source: 'weather', modelVersion: '1/nameplate', isCurtailed: false};
+
+/** A tail is cut after this many requests, much sooner than in ingest. */
+const CUT_INTERVAL = 7;
 
 const arbitraryStep = fc.record({
   intervalMin: fc.oneof({weight: 60, arbitrary: fc.constantFrom(0.5, 1, 5, 5, 14)}, fc.constantFrom(20, 90)),
@@ -46,7 +49,7 @@ function replayRequests(requests, counterKind, offsetMin) {
     utcOffsets: [{from: 0, offsetMin}],
   };
   let wholeDay, storedDay;
-  return requests.map(({ts: now, samples, expected}) => {
+  return requests.map(({ts: now, samples, expected}, index) => {
     const merge = day =>
       mergeExpectedSamples(
         mergeReadingDay(day, {owner: OWNER, date: DATE, samples, counterKind, now}).day,
@@ -57,9 +60,13 @@ function replayRequests(requests, counterKind, offsetMin) {
     const tail = storedDay?.tail;
     const tailDay = tail && merge(toTailDay(storedDay, tail));
     const tailIntegrals = tail ? integrateFromTail(source, tail, tailDay, now) : null;
-    storedDay = tailIntegrals
-      ? {...storedDay, tail: {...tail, series: tailDay.series, expected: tailDay.expected}}
-      : createTail(source, wholeDay, {days: [wholeDay], integrals}, now);
+    if (!tailIntegrals) {
+      storedDay = createTail(source, wholeDay, {days: [wholeDay], integrals}, now);
+    } else if (index % CUT_INTERVAL === 0) {
+      storedDay = cutTail(source, {head: storedDay, tailDay}, tailIntegrals, now);
+    } else {
+      storedDay = {...storedDay, tail: {...tail, series: tailDay.series, expected: tailDay.expected}};
+    }
     return {integrals, tailIntegrals, wholeDay, storedDay};
   });
 }

@@ -1,5 +1,6 @@
 import {buildAssetInput, createMonitoredSite} from '__tests__/support/monitoredSite';
 import {listReadings, readTotalsByDate} from '__tests__/support/rollups';
+import {getReadingDayCollection} from 'functions/src/readings/collections';
 import {refreshSiteRollups} from 'functions/src/rollups/runRollups';
 
 const TODAY = '2026-06-16';
@@ -56,6 +57,38 @@ describe('a steady logger', () => {
 
     expect((await site.getStoredSeries('roof')).times).toEqual([...times, ...readings.map(({ts}) => ts)]);
     expect(await getRollupDifferenceKwh(site)).toBeCloseTo(0, 9);
+  });
+
+  it('reads only the day of today when its tail is cut again', async () => {
+    const site = await createSteadySite();
+    const steady = await site.countOperations(() => sendNextMinute(site));
+    const range = {start: '2026-06-16T11:03Z', end: '2026-06-16T14:02Z', stepMin: 1};
+    site.advanceMin(180);
+    const readings = ['power_kw', 'expected_power_kw'].flatMap(metric =>
+      listReadings('roof', metric, range, 2),
+    );
+    const cut = await site.countOperations(() => site.ingest(readings));
+
+    expect(cut.readCount).toBe(steady.readCount + 1);
+  });
+
+  it('reads its tail again after a rollup, and commits once', async () => {
+    const site = await createSteadySite();
+    const steady = await site.countOperations(() => sendNextMinute(site));
+    await refreshSiteRollups(site.context, site.address);
+    const afterRollup = await site.countOperations(() => sendNextMinute(site));
+
+    expect(afterRollup).toMatchObject({readCount: steady.readCount + 1, writeCount: steady.writeCount});
+  });
+
+  it('keeps a change to its day that the cached tail lacks', async () => {
+    const site = await createSteadySite();
+    const days = getReadingDayCollection(site.context.firestore, {...site.address, assetId: 'roof'});
+    await days.doc(TODAY).update({tail: null});
+    const {times} = await site.getStoredSeries('roof');
+    await sendNextMinute(site);
+
+    expect((await site.getStoredSeries('roof')).times).toEqual([...times, site.clock.now()]);
   });
 
   it("takes in a late correction of the local day's first hour, which is in yesterday's document", async () => {

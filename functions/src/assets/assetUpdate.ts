@@ -86,23 +86,19 @@ export function hasChanges({asset, storedAsset}: AssetUpdate): boolean {
   return !isDeepStrictEqual(asset, storedAsset);
 }
 
-export function writeAssetChange(
+function getLiveState(asset: Asset): AssetLiveState {
+  const {status, lastSeenAt, latestSamples, expected, energyToday, unresolvedAlerts, monitoring} = asset;
+  return {status, lastSeenAt, latestSamples, expected, energyToday, unresolvedAlerts, monitoring};
+}
+
+function writeFieldsAndAlerts(
   context: ServerContext,
   writer: DocumentWriter,
   {asset, openedAlerts, resolvedAlerts}: AssetChange,
-  precondition: Precondition = {exists: true},
+  fields: Partial<AssetLiveState>,
+  precondition: Precondition,
 ): void {
-  const {status, lastSeenAt, latestSamples, expected, energyToday, unresolvedAlerts, monitoring} = asset;
-  const liveState: AssetLiveState = {
-    status,
-    lastSeenAt,
-    latestSamples,
-    expected,
-    energyToday,
-    unresolvedAlerts,
-    monitoring,
-  };
-  writer.update(getAssetCollection(context.firestore, asset.orgId).doc(asset.id), liveState, precondition);
+  writer.update(getAssetCollection(context.firestore, asset.orgId).doc(asset.id), fields, precondition);
   for (const alert of openedAlerts) {
     openAlert(context, writer, alert);
   }
@@ -111,7 +107,20 @@ export function writeAssetChange(
   }
 }
 
-/** The commit of `writer` fails if the asset was changed or deleted after it was read. */
+export function writeAssetChange(context: ServerContext, writer: DocumentWriter, change: AssetChange): void {
+  writeFieldsAndAlerts(context, writer, change, getLiveState(change.asset), {exists: true});
+}
+
+/**
+ * Writes only the changed fields, because a commit's time grows with its number of values. The commit of
+ * `writer` fails if the asset was changed or deleted after it was read.
+ */
 export function writeAssetUpdate(context: ServerContext, writer: DocumentWriter, update: AssetUpdate): void {
-  writeAssetChange(context, writer, update, {lastUpdateTime: update.updateTime});
+  const {asset, storedAsset, updateTime} = update;
+  const changedEntries = Object.entries(getLiveState(asset)).filter(
+    ([field, value]) => !isDeepStrictEqual(value, storedAsset[field as keyof AssetLiveState]),
+  );
+  // An update needs at least one field.
+  const fields = {lastSeenAt: asset.lastSeenAt, ...Object.fromEntries(changedEntries)};
+  writeFieldsAndAlerts(context, writer, update, fields, {lastUpdateTime: updateTime});
 }

@@ -10,6 +10,7 @@ import {
   mergeExpectedSamples,
   mergeReadingDay,
   type DayTail,
+  type PackedSamples,
   type ReadingDay,
 } from 'domain/readings/readingDay';
 import {groupByUtcDate} from 'domain/readings/series';
@@ -40,6 +41,8 @@ const UNSTORED_DAY = {updateTime: null, storedTail: null, isTailOnly: false};
 
 /** The day documents of one asset that a request has in hand: whole days, or only today's tail. */
 export type AssetDays = Map<IsoDate, LoadedDay>;
+
+export type TailsByAssetId = ReadonlyMap<string, LoadedDay>;
 
 export interface DayRequest {
   asset: Asset;
@@ -91,25 +94,54 @@ export async function readWholeDays(firestore: Firestore, requests: readonly Day
   });
 }
 
-/** Reads each asset's tail of `date` in one round trip. The result has null for an asset without one. */
+/** Reads the samples before each asset's tail of `date`, in one round trip. A deleted day has none. */
+export async function readHeads(
+  firestore: Firestore,
+  assets: readonly Asset[],
+  date: IsoDate,
+): Promise<PackedSamples[]> {
+  const refs = assets.map(asset => getStoredDayRef(firestore, asset, date));
+  const snapshots = await readSnapshots(firestore, refs, ['series', 'expected']);
+  return snapshots.map(
+    snapshot => (snapshot.data() as PackedSamples | undefined) ?? {series: {}, expected: null},
+  );
+}
+
+function toLoadedTail(
+  day: Omit<ReadingDay, keyof PackedSamples>,
+  tail: DayTail,
+  updateTime: Timestamp,
+): LoadedDay {
+  return {day: toTailDay(day, tail), updateTime, isChanged: false, storedTail: tail, isTailOnly: true};
+}
+
+/** Returns what `readTails` would read after the commit of `days` at `commitTime`, if that wrote a tail. */
+export function findCommittedTail(days: AssetDays, commitTime: Timestamp): LoadedDay | undefined {
+  return [...days.values()].flatMap(({day, isChanged, isTailOnly, storedTail}) => {
+    const {series, expected} = day;
+    const tail = isTailOnly && storedTail ? {...storedTail, series, expected} : day.tail;
+    return isChanged && tail ? toLoadedTail(day, tail, commitTime) : [];
+  })[0];
+}
+
+/** Reads each asset's tail of `date` in one round trip. An asset without one is absent from the result. */
 export async function readTails(
   firestore: Firestore,
   assets: readonly Asset[],
   date: IsoDate,
-): Promise<(LoadedDay | null)[]> {
+): Promise<TailsByAssetId> {
   const refs = assets.map(asset => getStoredDayRef(firestore, asset, date));
-  return (await readSnapshots(firestore, refs, [...TAIL_FIELDS])).map((snapshot, index) => {
-    const {updateTime} = snapshot;
-    const fields = snapshot.data() as Pick<ReadingDay, (typeof TAIL_FIELDS)[number]> | undefined;
-    if (updateTime === undefined || !fields?.tail) {
-      return null;
+  const snapshots = await readSnapshots(firestore, refs, [...TAIL_FIELDS]);
+  const tails = new Map<string, LoadedDay>();
+  assets.forEach((asset, index) => {
+    const {updateTime} = snapshots[index];
+    const fields = snapshots[index].data() as Pick<ReadingDay, (typeof TAIL_FIELDS)[number]> | undefined;
+    if (updateTime !== undefined && fields?.tail) {
+      const day = {...fields, ...getAssetOwner(asset), id: date, isDerived: false};
+      tails.set(asset.id, toLoadedTail(day, fields.tail, updateTime));
     }
-    const day = toTailDay(
-      {...fields, ...getAssetOwner(assets[index]), id: date, isDerived: false},
-      fields.tail,
-    );
-    return {day, updateTime, isChanged: false, storedTail: fields.tail, isTailOnly: true};
   });
+  return tails;
 }
 
 /** Ascending by date. */

@@ -13,10 +13,13 @@ import {DAY_MS, floorTime, SECOND_MS, type EpochMs} from 'domain/time';
 import {createAssetChange, createAssetUpdate, hasChanges} from 'functions/src/assets/assetUpdate';
 import {getAssetCollection, getSiteCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
+import {getRollupStateRef} from 'functions/src/rollups/rollupState';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 import type {SiteState} from 'functions/src/sites/siteState';
 
+import {findCommittedTail, type LoadedDay, type TailsByAssetId} from './assetDays';
 import type {CachedAsset} from './siteCache';
+import type {StoredSlice} from './storeSlice';
 
 /**
  * Returns the cached assets that the request's first commit is certain to write, because it extends their
@@ -47,7 +50,7 @@ export async function readCachedSiteState(
   {firestore, clock, siteCache}: ServerContext,
   address: SiteAddress,
   parsedReadings: readonly ParsedReading[],
-): Promise<SiteState | null> {
+): Promise<{state: SiteState; tails: TailsByAssetId} | null> {
   const cached = siteCache.take(address);
   const guardedAssets = cached ? listGuardedAssets(cached.writtenAssets, parsedReadings, clock.now()) : [];
   // On a miss the other assets are read twice, so they must be few.
@@ -58,10 +61,12 @@ export async function readCachedSiteState(
   const assets = getAssetCollection(firestore, address.orgId);
   const refs: DocumentReference[] = [
     getSiteCollection(firestore, address.orgId).doc(address.siteId),
+    getRollupStateRef(firestore, address),
     ...cached.assetIds.filter(id => !guardedIds.has(id)).map(id => assets.doc(id)),
   ];
-  const [siteSnapshot, ...assetSnapshots] = (await firestore.getAll(...refs)) as [
+  const [siteSnapshot, rollupSnapshot, ...assetSnapshots] = (await firestore.getAll(...refs)) as [
     DocumentSnapshot<Site>,
+    DocumentSnapshot,
     ...QueryDocumentSnapshot<Asset>[],
   ];
   const site = siteSnapshot.data();
@@ -80,22 +85,32 @@ export async function readCachedSiteState(
     })),
     ...assetSnapshots.map(createAssetUpdate),
   ];
-  return {site, siteSnapshot, updates: updates.sort((a, b) => (a.asset.id < b.asset.id ? -1 : 1))};
+  // A rollup writes the days too. Reading them again costs less than a commit that is certain to fail.
+  const rolledUpAt = rollupSnapshot.updateTime;
+  const tails = new Map<string, LoadedDay>();
+  for (const {asset, updateTime, tail} of guardedAssets) {
+    if (tail !== undefined && (rolledUpAt === undefined || rolledUpAt < updateTime)) {
+      tails.set(asset.id, tail);
+    }
+  }
+  return {
+    state: {site, siteSnapshot, updates: updates.sort((a, b) => (a.asset.id < b.asset.id ? -1 : 1))},
+    tails,
+  };
 }
 
-/** `commitTime` is that of the one commit that wrote every change in `state`. */
+/** `slice` is the one that made the changes in `state`. */
 export function cacheSiteState(
   {siteCache}: ServerContext,
   {site, updates}: SiteState,
-  commitTime: Timestamp,
+  {commitTimesByAssetId, daysByAssetId}: StoredSlice,
   siteUpdateTime: Timestamp,
 ): void {
-  siteCache.put(
-    {orgId: site.orgId, siteId: site.id},
-    {
-      siteUpdateTime,
-      assetIds: updates.map(({asset}) => asset.id),
-      writtenAssets: updates.filter(hasChanges).map(({asset}) => ({asset, updateTime: commitTime})),
-    },
-  );
+  const writtenAssets = updates.filter(hasChanges).flatMap(({asset}) => {
+    const updateTime = commitTimesByAssetId.get(asset.id);
+    const days = daysByAssetId.get(asset.id);
+    return updateTime ? {asset, updateTime, tail: days && findCommittedTail(days, updateTime)} : [];
+  });
+  const assetIds = updates.map(({asset}) => asset.id);
+  siteCache.put({orgId: site.orgId, siteId: site.id}, {siteUpdateTime, assetIds, writtenAssets});
 }

@@ -1,5 +1,3 @@
-import type {Timestamp} from 'firebase-admin/firestore';
-
 import {splitReadings} from 'domain/ingest/splitReadings';
 import type {IngestResult, ParsedReading, RejectedReading} from 'domain/ingest/types';
 import {validateReadings} from 'domain/ingest/validateReadings';
@@ -12,7 +10,7 @@ import {readSiteState, type SiteState} from 'functions/src/sites/siteState';
 
 import {cacheSiteState, readCachedSiteState} from './cachedSiteState';
 import {HttpError} from './httpError';
-import {storeSlice} from './storeSlice';
+import {storeSlice, type StoredSlice} from './storeSlice';
 
 const OVERFLOW_REASON = `The limit is ${MAX_SAMPLES_PER_DAY} readings of one metric for an asset and day.`;
 
@@ -42,7 +40,7 @@ export async function ingestReadings(
   {isImport, initialState}: IngestOptions,
 ): Promise<IngestResult> {
   const cachedState = initialState ? null : await readCachedSiteState(context, address, parsedReadings);
-  let state = initialState ?? cachedState ?? (await requireSiteState(context, address));
+  let state = initialState ?? cachedState?.state ?? (await requireSiteState(context, address));
   const assets = state.updates.map(({asset}) => asset);
   const {acceptedReadings, rejectedReadings} = validateReadings(parsedReadings, assets, context.clock.now());
   if (cachedState !== null && rejectedReadings.length > 0) {
@@ -52,19 +50,19 @@ export async function ingestReadings(
 
   const overflowReadings = new Set<unknown>();
   let isStateUsed = false;
-  let lastCommitTime: Timestamp | null = null;
+  let lastSlice: StoredSlice | undefined;
   for (const slice of splitReadings(acceptedReadings)) {
-    const {overflowSamples, commitTime} = await retryOnConflict(async () => {
+    lastSlice = await retryOnConflict(async () => {
+      const cachedTails = isStateUsed ? undefined : cachedState?.tails;
       state = isStateUsed ? await requireSiteState(context, address) : state;
       isStateUsed = true;
-      return storeSlice(context, state, slice, isImport);
+      return storeSlice(context, state, slice, {isImport, cachedTails});
     });
-    overflowSamples.forEach(reading => overflowReadings.add(reading));
-    lastCommitTime = commitTime;
+    lastSlice.overflowSamples.forEach(reading => overflowReadings.add(reading));
   }
   const siteUpdateTime = acceptedReadings.length > 0 ? await updateSummaryAfterIngest(context, state) : null;
-  if (lastCommitTime !== null && siteUpdateTime !== null && rejectedReadings.length === 0) {
-    cacheSiteState(context, state, lastCommitTime, siteUpdateTime);
+  if (lastSlice !== undefined && siteUpdateTime !== null && rejectedReadings.length === 0) {
+    cacheSiteState(context, state, lastSlice, siteUpdateTime);
   }
 
   const overflowRejections: RejectedReading[] = (overflowReadings.size > 0 ? parsedReadings : []).flatMap(

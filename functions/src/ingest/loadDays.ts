@@ -9,7 +9,7 @@ import {unpackMetric} from 'domain/readings/readingDay';
 import {countTimesBefore} from 'domain/readings/series';
 import {DAY_MS, floorTime, getUtcDate, SECOND_MS, type EpochMs, type IsoDate} from 'domain/time';
 
-import {readTails, readWholeDays, type AssetDays, type LoadedDay} from './assetDays';
+import {readTails, readWholeDays, type AssetDays, type LoadedDay, type TailsByAssetId} from './assetDays';
 import {LOOKBACK_SAMPLE_COUNT, type EvaluationWindow} from './recentSeries';
 
 /** What the evaluation reads of an asset, whether or not the request has readings of it. */
@@ -57,28 +57,33 @@ function hasLookback(
   );
 }
 
-/** Reads today's tail where that is enough, as it is for a steady logger, and whole days elsewhere. */
+interface LoadOptions {
+  window: EvaluationWindow | null;
+  now: EpochMs;
+  /** Only of assets whose series the request extends, so that its commit fails if one is out of date. */
+  cachedTails?: TailsByAssetId;
+}
+
+/** Takes today's tail where that is enough, as it is for a steady logger, and reads whole days elsewhere. */
 export async function loadDays(
   firestore: Firestore,
   needs: readonly DayNeed[],
-  window: EvaluationWindow | null,
-  now: EpochMs,
+  {window, now, cachedTails}: LoadOptions,
 ): Promise<Map<string, AssetDays>> {
   const requests = needs.map(need => ({...need, days: new Map<IsoDate, LoadedDay>()}));
   if (window !== null) {
     const date = getUtcDate(now);
     const extensions = requests.filter(request => isExtension(request, window, now));
-    const tails = await readTails(
-      firestore,
-      extensions.map(({asset}) => asset),
-      date,
-    );
-    extensions.forEach((request, index) => {
-      const tail = tails[index];
-      if (tail !== null && hasLookback(request, tail, window.firstTs)) {
+    const uncachedAssets = extensions
+      .map(({asset}) => asset)
+      .filter(({id}) => cachedTails?.get(id)?.day.id !== date);
+    const storedTails = await readTails(firestore, uncachedAssets, date);
+    for (const request of extensions) {
+      const tail = storedTails.get(request.asset.id) ?? cachedTails?.get(request.asset.id);
+      if (tail?.day.id === date && hasLookback(request, tail, window.firstTs)) {
         request.days.set(date, tail);
       }
-    });
+    }
   }
   await readWholeDays(
     firestore,

@@ -2,12 +2,18 @@ import type {Firestore} from 'firebase-admin/firestore';
 
 import type {Asset} from 'domain/assets/types';
 import type {FlowSource} from 'domain/energy/assetFlows';
-import {integrateToday, listLiveEnergyDates, toEnergyToday} from 'domain/energy/energyToday';
-import {createTail, integrateFromTail} from 'domain/energy/tailEnergy';
+import {
+  integrateToday,
+  listLiveEnergyDates,
+  toEnergyToday,
+  type EnergyIntegrals,
+} from 'domain/energy/energyToday';
+import {createTail, cutTail, integrateFromTail, MAX_TAIL_SAMPLE_COUNT} from 'domain/energy/tailEnergy';
+import {countLargestSeries} from 'domain/readings/dayTail';
 import {getUtcDate, type EpochMs} from 'domain/time';
 import {readLiveEnergyDays} from 'functions/src/readings/liveEnergy';
 
-import {listDays, readWholeDays, type AssetDays} from './assetDays';
+import {listDays, readHeads, readWholeDays, type AssetDays, type LoadedDay} from './assetDays';
 
 /** An asset with its new `latestSamples`, and its days with the request's readings merged. */
 export interface EnergyTarget extends FlowSource {
@@ -15,17 +21,40 @@ export interface EnergyTarget extends FlowSource {
   days: AssetDays;
 }
 
-/** Returns false when the tail does not suffice. */
-function updateFromTail(target: EnergyTarget, now: EpochMs): boolean {
+/** An asset whose energy today follows from its tail. */
+interface TailResult {
+  target: EnergyTarget;
+  today: LoadedDay;
+  integrals: EnergyIntegrals;
+}
+
+/** Returns null when the tail does not suffice. */
+function integrateTail(target: EnergyTarget, now: EpochMs): TailResult | null {
   const today = target.days.get(getUtcDate(now));
-  const integrals =
-    today?.isTailOnly && today.storedTail
-      ? integrateFromTail(target, today.storedTail, today.day, now)
-      : null;
-  if (integrals !== null) {
-    target.asset.energyToday = toEnergyToday(integrals, target.utcOffsets, now);
+  if (!today?.isTailOnly || today.storedTail === null) {
+    return null;
   }
-  return integrals !== null;
+  const integrals = integrateFromTail(target, today.storedTail, today.day, now);
+  return integrals && {target, today, integrals};
+}
+
+/** Each day keeps the update time of its tail, so that a head that has changed since fails the commit. */
+async function cutLongTails(
+  firestore: Firestore,
+  results: readonly TailResult[],
+  now: EpochMs,
+): Promise<void> {
+  const date = getUtcDate(now);
+  const longResults = results.filter(({today}) => countLargestSeries(today.day) > MAX_TAIL_SAMPLE_COUNT);
+  const heads = await readHeads(
+    firestore,
+    longResults.map(({target}) => target.asset),
+    date,
+  );
+  longResults.forEach(({target, today, integrals}, index) => {
+    const day = cutTail(target, {head: heads[index], tailDay: today.day}, integrals, now);
+    target.days.set(date, {...today, day, isTailOnly: false});
+  });
 }
 
 async function updateFromWholeDays(firestore: Firestore, target: EnergyTarget, now: EpochMs): Promise<void> {
@@ -52,7 +81,18 @@ export async function updateEnergyToday(
   targets: readonly EnergyTarget[],
   now: EpochMs,
 ): Promise<void> {
-  const remainingTargets = targets.filter(target => !updateFromTail(target, now));
+  const tailResults: TailResult[] = [];
+  const remainingTargets: EnergyTarget[] = [];
+  for (const target of targets) {
+    const result = integrateTail(target, now);
+    if (result === null) {
+      remainingTargets.push(target);
+    } else {
+      target.asset.energyToday = toEnergyToday(result.integrals, target.utcOffsets, now);
+      tailResults.push(result);
+    }
+  }
+  await cutLongTails(firestore, tailResults, now);
   await readWholeDays(
     firestore,
     remainingTargets
