@@ -1,10 +1,11 @@
 import type {ExpectedPower} from 'domain/assets/types';
+import type {CounterPrecision} from 'domain/energy/counterPower';
 import {isPerformanceSource} from 'domain/models/expectedPower';
 import {hasOutput} from 'domain/models/peers';
 import {calculateSunPosition, isFullDaylight} from 'domain/models/solar/sunPosition';
 import type {PowerModel} from 'domain/models/types';
 import type {Sample} from 'domain/readings/metrics';
-import {MINUTE_MS} from 'domain/time';
+import {HOUR_MS, MINUTE_MS} from 'domain/time';
 
 import {applyCondition, type RuleState} from './ruleState';
 import type {AlertRuleSettings} from './types';
@@ -17,6 +18,9 @@ const MIN_OUTAGE_CAPACITY_FACTOR = 0.15;
 const UNUSUAL_IDLE_RATIO = 1.5;
 const MIN_UNUSUAL_IDLE_MIN = 24 * 60;
 const DEFAULT_LONGEST_IDLE_MIN = 48 * 60;
+/** A counter's standstill is an outage only if the expectation is this multiple of its uncertainty. */
+const MIN_OUTAGE_UNCERTAINTY_RATIO = 3;
+const DAYLIGHT_STEP_MS = 30 * MINUTE_MS;
 
 export type EvaluatedRule = Pick<AlertRuleSettings, 'operator' | 'threshold' | 'durationMin'>;
 
@@ -24,6 +28,8 @@ export type EvaluatedRule = Pick<AlertRuleSettings, 'operator' | 'threshold' | '
 export interface RuleSample extends Sample {
   expected: ExpectedPower | null;
   isCurtailed: boolean;
+  /** Only for a mean power that is derived from a counter. */
+  precision?: CounterPrecision;
 }
 
 export interface RuleContext {
@@ -48,21 +54,43 @@ export function calculateDeviationPct(
   return ((expected.expectedPowerKw - actualKw) * 100) / expected.expectedPowerKw;
 }
 
-/** Tells whether an asset that has had no output for `idleMs` should be producing. */
-function isOutputDue(
-  {asset, site, calibration}: PowerModel,
-  {ts, expected}: RuleSample,
+/** Tells whether a solar counter has stood still for so much full daylight that dull weather cannot explain it. */
+function isStandstillConclusive(
+  {asset, site}: PowerModel,
+  {ts, precision}: RuleSample,
   idleMs: number,
 ): boolean {
+  if (precision === undefined) {
+    return true;
+  }
+  let daylightMs = 0;
+  for (let ageMs = 0; ageMs < idleMs; ageMs += DAYLIGHT_STEP_MS) {
+    daylightMs += isFullDaylight(calculateSunPosition(site, ts - ageMs))
+      ? Math.min(DAYLIGHT_STEP_MS, idleMs - ageMs)
+      : 0;
+    const maxPowerKw = (precision.resolutionKwh * HOUR_MS) / daylightMs;
+    if (!hasOutput({powerKw: maxPowerKw, capacityKw: asset.capacityKw})) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Tells whether an asset that has had no output for `idleMs` should be producing. */
+function isOutputDue(model: PowerModel, sample: RuleSample, idleMs: number): boolean {
+  const {asset, site, calibration} = model;
+  const {ts, expected, precision} = sample;
   if (expected !== null && isPerformanceSource(expected.source)) {
-    const isOutputExpected = expected.expectedPowerKw >= asset.capacityKw * MIN_OUTAGE_CAPACITY_FACTOR;
+    const isOutputExpected =
+      expected.expectedPowerKw >= asset.capacityKw * MIN_OUTAGE_CAPACITY_FACTOR &&
+      expected.expectedPowerKw >= (precision?.uncertaintyKw ?? 0) * MIN_OUTAGE_UNCERTAINTY_RATIO;
     // Idle peers prove nothing, because they can fail together.
     if (isOutputExpected || expected.source !== 'peers') {
       return isOutputExpected;
     }
   }
   if (asset.type === 'solar') {
-    return isFullDaylight(calculateSunPosition(site, ts));
+    return isFullDaylight(calculateSunPosition(site, ts)) && isStandstillConclusive(model, sample, idleMs);
   }
   const longestIdleMin = calibration?.longestIdleMin ?? DEFAULT_LONGEST_IDLE_MIN;
   return idleMs >= Math.max(MIN_UNUSUAL_IDLE_MIN, longestIdleMin * UNUSUAL_IDLE_RATIO) * MINUTE_MS;
@@ -84,20 +112,26 @@ function evaluateOutageRule(
   const since =
     state.idlePeriod && ts - state.idlePeriod.lastSampleAt <= gapLimitMs ? state.idlePeriod.since : ts;
   const isMet = !sample.isCurtailed && isOutputDue(model, sample, ts - since) ? true : null;
-  // For solar the sun decides, so the state stays unchanged through the night.
-  const idlePeriod = model.asset.type === 'solar' ? null : {since, lastSampleAt: ts};
+  // For measured solar power the sun alone decides, so the state stays unchanged through the night.
+  const idlePeriod =
+    model.asset.type === 'solar' && sample.precision === undefined ? null : {since, lastSampleAt: ts};
   return applyCondition({...state, idlePeriod}, {ts, isMet}, timing);
 }
 
 function checkThreshold(
   {rule, model}: RuleContext,
-  {value, expected, isCurtailed}: RuleSample,
+  {value, expected, isCurtailed, precision}: RuleSample,
 ): boolean | null {
   if (rule.operator !== 'deviation_pct') {
     return rule.operator === 'gt' ? value > rule.threshold : value < rule.threshold;
   }
-  const deviationPct = isCurtailed ? null : calculateDeviationPct(value, expected, model.asset.capacityKw);
-  return deviationPct === null ? null : deviationPct > rule.threshold;
+  const isShortfall = (actualKw: number): boolean | null => {
+    const deviationPct = calculateDeviationPct(actualKw, expected, model.asset.capacityKw);
+    return deviationPct === null ? null : deviationPct > rule.threshold;
+  };
+  const isMet = isCurtailed ? null : isShortfall(value);
+  // A shortfall that the rounding of a counter can explain is neither met nor clear.
+  return isMet && precision && !isShortfall(value + precision.uncertaintyKw) ? null : isMet;
 }
 
 /** Returns the rule's state after `sample`. A change of `isActive` opens or resolves its alert. */

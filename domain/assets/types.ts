@@ -82,12 +82,21 @@ export interface AssetEnergyToday {
   lostKwh: number | null;
 }
 
+/** The mean power in kW over the latest window of a counter, which ends at `ts`. */
+export interface CounterPower extends Sample {
+  uncertaintyKw: number;
+  /** Null until the counter has risen. */
+  resolutionKwh: number | null;
+}
+
 /** What the server derives from an asset's readings. */
 export interface AssetLiveState {
   status: AssetStatus;
   /** The time of the newest reading; null before the first. */
   lastSeenAt: EpochMs | null;
   latestSamples: Partial<Record<Metric, Sample>>;
+  /** Only on a generator that has sent an energy counter without `power_kw`. */
+  counterPower?: CounterPower;
   expected: ExpectedSample | null;
   energyToday: AssetEnergyToday | null;
   unresolvedAlerts: UnresolvedAlert[];

@@ -7,6 +7,7 @@ import {sumKnown} from 'domain/statistics';
 import {getLocalDate, MINUTE_MS, type EpochMs, type IsoDate, type UtcOffsets} from 'domain/time';
 
 import {isConsumer} from './assetFlows';
+import {isCounterOnly} from './counterPower';
 import {
   buildFlowTree,
   findCountedNodes,
@@ -20,8 +21,12 @@ import {
 import {isComparable} from './losses';
 import {calculateSiteFlows, splitPower, type DirectedValues} from './siteFlows';
 
-/** Returns the newest sample of the asset's own power: `power_kw`, or a consumer's `consumption_kw`. */
-export function getPowerSample({type, meterRole, latestSamples}: Asset): Sample | null {
+/** Returns the asset's own newest power: `power_kw`, a consumer's `consumption_kw`, or a counter's mean. */
+export function getPowerSample(asset: Asset): (Sample & {uncertaintyKw?: number}) | null {
+  const {type, meterRole, latestSamples, counterPower} = asset;
+  if (counterPower && isCounterOnly(asset)) {
+    return counterPower;
+  }
   const {power_kw: power, consumption_kw: consumption} = latestSamples;
   const isSiteConsumption =
     isGeneratorType(type) || type === 'battery' || (meterRole ?? 'consumption') !== 'consumption';

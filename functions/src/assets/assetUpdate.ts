@@ -88,7 +88,17 @@ export function hasChanges({asset, storedAsset}: AssetUpdate): boolean {
 
 function getLiveState(asset: Asset): AssetLiveState {
   const {status, lastSeenAt, latestSamples, expected, energyToday, unresolvedAlerts, monitoring} = asset;
-  return {status, lastSeenAt, latestSamples, expected, energyToday, unresolvedAlerts, monitoring};
+  const {counterPower} = asset;
+  return {
+    status,
+    lastSeenAt,
+    latestSamples,
+    expected,
+    energyToday,
+    unresolvedAlerts,
+    monitoring,
+    ...(counterPower && {counterPower}),
+  };
 }
 
 function writeFieldsAndAlerts(

@@ -2,8 +2,10 @@ import type {Firestore} from 'firebase-admin/firestore';
 
 import type {Alert} from 'domain/alerts/alert';
 import type {Asset} from 'domain/assets/types';
+import {isCounterOnly, listStoredCounterWindows} from 'domain/energy/counterPower';
 import {buildCalibrationSamples, type CalibrationSample} from 'domain/models/calibrationSamples';
 import {isCurtailmentInput, listModelSources, type SiteReadings} from 'domain/models/inputs';
+import {estimateMidpointPower} from 'domain/models/windowExpectation';
 import type {Series, SeriesByMetric} from 'domain/readings/metrics';
 import type {Site} from 'domain/sites/types';
 import {DAY_MS, floorTime, type EpochMs, type TimeRange} from 'domain/time';
@@ -35,6 +37,16 @@ function listNeededAssets(
   return assets.filter(asset => ids.has(asset.id) || isCurtailmentInput(site, asset, hasGridMeter));
 }
 
+function getPowerSeries(
+  context: {asset: Asset; site: Site; readings: SiteReadings},
+  series: SeriesByMetric,
+): Series | undefined {
+  const {asset, site} = context;
+  return isCounterOnly(asset) && series.energy_kwh
+    ? estimateMidpointPower(context, listStoredCounterWindows(asset, site.utcOffsets, series.energy_kwh))
+    : (series.power_kw ?? series.consumption_kw);
+}
+
 /** Returns the samples of each of `targets` within `range`, in the order of `targets`. */
 export async function readCalibrationSamples(
   firestore: Firestore,
@@ -60,9 +72,8 @@ export async function readCalibrationSamples(
       ({id}, index) => (seriesByAssetId[id] = {...emptySeries[id], ...storedSeries[index]}),
     );
     targets.forEach((asset, index) => {
-      const series = storedSeries[neededAssets.indexOf(asset)];
-      const power = series.power_kw ?? series.consumption_kw;
       const context = {asset, site, readings: {assets, seriesByAssetId}};
+      const power = getPowerSeries(context, storedSeries[neededAssets.indexOf(asset)]);
       slicesByTarget[index].push(power ? buildCalibrationSamples(context, power) : []);
     });
   }

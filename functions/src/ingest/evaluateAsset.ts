@@ -1,6 +1,8 @@
+import {deriveCounterSamples} from 'domain/alerts/counterSamples';
 import type {RuleSample} from 'domain/alerts/evaluateRule';
 import {listLossSteps} from 'domain/alerts/lostEnergy';
 import type {Asset} from 'domain/assets/types';
+import {isCounterOnly} from 'domain/energy/counterPower';
 import {getPowerSample} from 'domain/energy/liveFlows';
 import {toExpectedSample} from 'domain/models/expectedPower';
 import {calculateExpectedSeries} from 'domain/models/expectedSeries';
@@ -32,11 +34,19 @@ export function isEvaluated(storedAsset: Asset, metric: Metric, ts: EpochMs, now
   return ts > (storedAsset.latestSamples[metric]?.ts ?? -Infinity) && now - ts <= MAX_EVALUATED_AGE_MS;
 }
 
+/** Sets the `counterPower` of a counter-only generator, and returns its new power samples. */
+function updateCounterPower(asset: Asset, {site, siteAssets, readings, now}: SiteEvaluation): RuleSample[] {
+  const range = {start: now - MAX_EVALUATED_AGE_MS, end: now};
+  const {samples, counterPower} = deriveCounterSamples({asset, site, siteAssets}, readings, range);
+  if (counterPower !== undefined) {
+    asset.counterPower = counterPower;
+  }
+  return samples;
+}
+
 /** Sets the asset's expected power, evaluates its alert conditions, and returns the expectations to store. */
-export function evaluateAsset(
-  update: AssetUpdate,
-  {site, siteAssets, readings, firstTs, isImport, now}: SiteEvaluation,
-): ExpectedSample[] {
+export function evaluateAsset(update: AssetUpdate, evaluation: SiteEvaluation): ExpectedSample[] {
+  const {site, siteAssets, readings, firstTs, isImport, now} = evaluation;
   const {asset, storedAsset} = update;
   const listNewSamples = (metric: Metric): NewSamples => {
     const series = readings.seriesByAssetId[asset.id]?.[metric] ?? EMPTY_SERIES;
@@ -48,18 +58,21 @@ export function evaluateAsset(
 
   const powerMetric =
     getPowerSample(asset) === asset.latestSamples.consumption_kw ? 'consumption_kw' : 'power_kw';
-  const {samples, gapLimitMs} = listNewSamples(powerMetric);
+  const usesCounter = isCounterOnly(asset);
+  const {samples, gapLimitMs} = listNewSamples(usesCounter ? 'energy_kwh' : powerMetric);
   const expectations = calculateExpectedSeries(
     {asset, site, calibration: asset.calibration, readings},
     samples.map(({ts}) => ts),
   );
-  const powerSamples: RuleSample[] = samples.map(({ts, value}, index) => {
-    const {expected, isCurtailed} = expectations[index];
-    return {ts, value, expected, isCurtailed};
-  });
-  if (expectations.length > 0) {
-    const {expected, isCurtailed} = expectations[expectations.length - 1];
-    asset.expected = expected && toExpectedSample(expected, isCurtailed);
+  const powerSamples: RuleSample[] = usesCounter
+    ? updateCounterPower(asset, evaluation)
+    : samples.map(({ts, value}, index) => {
+        const {expected, isCurtailed} = expectations[index];
+        return {ts, value, expected, isCurtailed};
+      });
+  const latest = powerSamples.at(-1) ?? expectations.at(-1);
+  if (latest !== undefined) {
+    asset.expected = latest.expected && toExpectedSample(latest.expected, latest.isCurtailed);
   }
 
   if (!isImport) {
@@ -70,7 +83,7 @@ export function evaluateAsset(
         metric === powerMetric ? {samples: powerSamples, gapLimitMs} : listNewSamples(metric),
       lossSteps: listLossSteps(
         powerSamples,
-        storedAsset.latestSamples[powerMetric]?.ts ?? -Infinity,
+        (usesCounter ? storedAsset.counterPower : storedAsset.latestSamples[powerMetric])?.ts ?? -Infinity,
         gapLimitMs,
       ),
     });

@@ -1,3 +1,4 @@
+import {getWindowLookbackTime, isCounterOnly} from 'domain/energy/counterPower';
 import {listLiveEnergyDates} from 'domain/energy/energyToday';
 import {buildFlowTree, listNodes, type FlowNode} from 'domain/energy/flowTree';
 import {groupBy} from 'domain/groupBy';
@@ -59,9 +60,12 @@ export function listTargetGroups({updates}: SiteState, readings: readonly Readin
 export function findEvaluationWindow(targets: readonly Target[], now: EpochMs): EvaluationWindow | null {
   let [firstTs, lastTs] = [Infinity, -Infinity];
   for (const {update, readings} of targets) {
+    const {storedAsset} = update;
+    const usesCounter = isCounterOnly(storedAsset);
     for (const {metric, ts} of readings) {
-      if (isEvaluated(update.storedAsset, metric, ts, now)) {
-        [firstTs, lastTs] = [Math.min(firstTs, ts), Math.max(lastTs, ts)];
+      if (isEvaluated(storedAsset, metric, ts, now)) {
+        const start = usesCounter ? getWindowLookbackTime(storedAsset, ts) : ts;
+        [firstTs, lastTs] = [Math.min(firstTs, start), Math.max(lastTs, ts)];
       }
     }
   }

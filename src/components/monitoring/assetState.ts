@@ -36,11 +36,11 @@ export function getAssetState(
   const keepCurrent = <Value extends {ts: EpochMs}>(value: Value | null | undefined): Value | null =>
     value && asset.status !== 'offline' && isCurrent(value.ts, asOf, asset.offlineTimeoutMin) ? value : null;
   const flow = getFlowKind(asset, assetsById);
-  const powerKw = keepCurrent(getPowerSample(asset))?.value ?? null;
+  const {value: powerKw = null, uncertaintyKw = 0} = keepCurrent(getPowerSample(asset)) ?? {};
   const expected = keepCurrent(asset.expected);
   const deviationPct =
     flow === 'generation' && powerKw !== null
-      ? calculateDeviationPct(Math.max(0, powerKw), expected, asset.capacityKw)
+      ? calculateDeviationPct(Math.max(0, powerKw) + uncertaintyKw, expected, asset.capacityKw)
       : null;
   const isLow = deviationPct !== null && deviationPct >= MIN_NOTABLE_DEVIATION_PCT;
   const isHeldBack = isLow && Boolean(expected?.isCurtailed);
