@@ -23,7 +23,7 @@ it('acceptance 2: 15 min at 5 of 8 expected kW opens a deviation alert, and a pu
   await site.sendFor(15, {roof: {power_kw: 5, expected_power_kw: 8}});
 
   const notification = await findNotification(device, 'Producing 38% less than expected');
-  expect(notification.body).toBe('Mill Lane · Main roof. Since 12:00, site time.');
+  expect(notification.body).toBe('Main roof · Mill Lane. Since 12:00, site time.');
   expect(await site.listAlerts()).toMatchObject([{kind: 'deviation', state: 'open'}]);
   await act(async () => device.notifications.press(notification.id));
   expect(await screen.findByRole('heading', {name: notification.title})).toBeOnTheScreen();

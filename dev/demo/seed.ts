@@ -1,8 +1,12 @@
+import {waitUntil} from 'dev/waitUntil';
 import {DEFAULT_ASSET_SETTINGS} from 'domain/assets/schemas';
 import {createMember} from 'domain/members/createMember';
 import {DEFAULT_SITE_SETTINGS} from 'domain/sites/schemas';
-import {DAY_MS} from 'domain/time';
+import {DAY_MS, MINUTE_MS} from 'domain/time';
+import {calibrateAssetsJob} from 'functions/src/calibration/calibrateAssets';
+import {scheduleCalibration} from 'functions/src/calibration/schedule';
 import {getMemberCollection} from 'functions/src/collections';
+import {getJobCollection} from 'functions/src/jobs/job';
 import {createOrganisation} from 'functions/src/members/createOrganisation';
 
 import {runManagerCommand} from './runCommand';
@@ -19,6 +23,7 @@ import {DEMO_ORGANISATION, EMPTY_ORGANISATION, TEST_LOGINS} from './testLogins';
 import type {DemoAsset, DemoSite} from './types';
 
 const HISTORY_MS = 31 * DAY_MS;
+const CALIBRATION_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /** Makes members of those `logins` that belong to the organisation. */
 export async function seedOrganisation(
@@ -66,6 +71,25 @@ export async function seedSite(services: DemoServices, orgId: string, site: Demo
   await seedAssets(services, orgId, site.id, null, site.assets);
 }
 
+/** A backfill schedules a calibration for some minutes later, which a fixed clock never reaches. */
+async function calibrateSites(services: DemoServices): Promise<void> {
+  const {context} = services;
+  const batch = context.firestore.batch();
+  for (const {id: siteId} of DEMO_SITES) {
+    scheduleCalibration(context, batch, {orgId: DEMO_ORGANISATION.id, siteId}, context.clock.now());
+  }
+  await batch.commit();
+  await services.runDueTasks();
+  // The trigger may have taken a job first.
+  const jobs = getJobCollection(context.firestore).where('type', '==', calibrateAssetsJob.type);
+  await waitUntil(async () => (await jobs.get()).empty, {
+    timeoutMs: CALIBRATION_TIMEOUT_MS,
+    description: 'the calibration jobs to finish',
+  });
+  // A first fit has the history rolled up again.
+  await services.runDueTasks();
+}
+
 /** Fills empty emulators with the demo organisation, a month of its readings, and an empty organisation. */
 export async function seedDemo(services: DemoServices): Promise<void> {
   await seedOrganisation(services, DEMO_ORGANISATION);
@@ -82,5 +106,6 @@ export async function seedDemo(services: DemoServices): Promise<void> {
   await seedLoggers(services);
   await seedPublicPage(services);
   await services.runDueTasks();
+  await calibrateSites(services);
   await seedReports(services);
 }

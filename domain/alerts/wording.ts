@@ -87,9 +87,9 @@ export function describeAlert({
   }
 }
 
-/** "Mill Lane School · Main hall roof" */
+/** "Main hall roof · Mill Lane School". The asset is first, because a long line is cut at its end. */
 export function describeAlertSubject({siteName, assetName}: Pick<Alert, 'siteName' | 'assetName'>): string {
-  return `${siteName} · ${assetName ?? 'Site visit'}`;
+  return `${assetName ?? 'Site visit'} · ${siteName}`;
 }
 
 /** A sentence on when the condition began, in the time of `utcOffsets`. */

@@ -1,10 +1,11 @@
 import {getNetPower, isConsumer, unpackAssetFlows, type FlowSource} from 'domain/energy/assetFlows';
-import {holdExpectedSamples} from 'domain/energy/losses';
+import {calculateCurtailedPower, holdExpectedSamples} from 'domain/energy/losses';
 import {calculateMeans, splitRange, summariseSteps} from 'domain/energy/steps';
 import type {ExpectedSample} from 'domain/readings/packing';
 import {unpackExpectedSamples, unpackMetric, type ReadingDay} from 'domain/readings/readingDay';
 import {toSamples} from 'domain/readings/series';
 import type {RollupRow} from 'domain/rollups/rollupDocument';
+import type {Totals} from 'domain/rollups/totals';
 import {DAY_MS, getUtcDayStart, HOUR_MS, type EpochMs} from 'domain/time';
 
 /** A null is a gap in that line. */
@@ -14,7 +15,7 @@ export interface PowerPoint {
   expectedKw: number | null;
   /** The highest power behind an `actualKw` that is a mean. */
   maxKw?: number;
-  /** Absent from a mean, because rollups store no curtailment by the hour. */
+  /** For a mean: curtailment explains most of its shortfall. */
   isCurtailed?: boolean;
 }
 
@@ -53,16 +54,27 @@ export function calculateHourRows(source: FlowSource, day: ReadingDay): RollupRo
   const start = getUtcDayStart(day.id);
   const hours = splitRange({start, end: start + DAY_MS}, HOUR_MS);
   const actual = getNetPower(unpackAssetFlows(source, [day]));
-  const expected = holdExpectedSamples(unpackExpectedSamples([day]), () => true);
+  const expectedSamples = unpackExpectedSamples([day]);
+  const expected = holdExpectedSamples(expectedSamples, () => true);
+  const curtailment = summariseSteps(calculateCurtailedPower(expectedSamples, actual), hours);
   const expectedMeans = calculateMeans(expected, hours);
   return summariseSteps(actual, hours).flatMap((summary, index) => {
     const totals = {
       meanPowerKw: summary?.mean,
       maxPowerKw: summary?.max,
       meanExpectedKw: expectedMeans[index],
+      curtailedKwh: curtailment[index]?.integral,
     };
     return summary ? [{ts: hours[index].start, totals}] : [];
   });
+}
+
+function isMostlyCurtailed(
+  {curtailedKwh, meanExpectedKw = 0, meanPowerKw = 0}: Totals,
+  rowMs: number,
+): boolean {
+  const shortfallKwh = ((meanExpectedKw - meanPowerKw) * rowMs) / HOUR_MS;
+  return curtailedKwh !== undefined && curtailedKwh > 0 && curtailedKwh >= shortfallKwh / 2;
 }
 
 /** Of two rows with the same time, the later in `rows` is used. */
@@ -75,6 +87,7 @@ export function listRowPoints(rows: readonly RollupRow[], rowMs: number): PowerP
         actualKw: totals.meanPowerKw ?? null,
         expectedKw: totals.meanExpectedKw ?? null,
         maxKw: totals.maxPowerKw,
+        isCurtailed: isMostlyCurtailed(totals, rowMs),
       };
       const isBeforeGap = (sortedRows[index + 1]?.ts ?? ts) - ts > rowMs;
       return isBeforeGap ? [point, createGapPoint(ts)] : [point];

@@ -28,6 +28,18 @@ export function calculateShortfall(expected: StepFunction, actual: StepFunction)
   return combineSteps(expected, actual, (expectedKw, actualKw) => expectedKw - actualKw);
 }
 
+/** Returns the shortfall while a full battery or the export limit holds output back. */
+export function calculateCurtailedPower(
+  samples: readonly ExpectedSample[],
+  actual: StepFunction,
+): StepFunction {
+  const curtailed = holdExpectedSamples(
+    samples,
+    ({source, isCurtailed}) => isCurtailed && isPerformanceSource(source),
+  );
+  return calculateShortfall(curtailed, actual);
+}
+
 /** A period's surplus offsets its shortfall, because a model's noise in one direction is not a loss. */
 export function getLostKwh(shortfallKwh: number | undefined): number | undefined {
   return shortfallKwh === undefined ? undefined : Math.max(0, shortfallKwh);

@@ -31,6 +31,11 @@ export function formatPercent(valuePct: number | null, fractionDigits = 0): stri
   return valuePct === null ? MISSING_VALUE : `${formatNumber(valuePct, fractionDigits)}%`;
 }
 
+/** Writes the share of a period that has readings. A first few readings must not read as none. */
+export function formatCoverage(coverageRatio: number): string {
+  return coverageRatio < 0.01 ? 'under 1%' : formatPercent(coverageRatio * 100);
+}
+
 export function formatQuantity({value, unit}: Quantity): string {
   if (value === MISSING_VALUE || unit === '') {
     return value;

@@ -1,7 +1,7 @@
 import {getOfflineTime} from 'domain/assets/offline';
 import type {Asset} from 'domain/assets/types';
 import {getNetPower, type AssetFlows} from 'domain/energy/assetFlows';
-import {getLostKwh, holdExpectedSamples} from 'domain/energy/losses';
+import {calculateCurtailedPower, getLostKwh, holdExpectedSamples} from 'domain/energy/losses';
 import {holdSamples} from 'domain/energy/sampleSteps';
 import {overlaySteps, restrictSteps, type StepFunction} from 'domain/energy/steps';
 import type {Sample, Series, SeriesByMetric} from 'domain/readings/metrics';
@@ -46,6 +46,7 @@ export function listChartMeasures({series, flows, expectation}: AssetHistory): M
     {steps: flows.consumption, integral: 'consumptionKwh', knownHours: 'consumptionCoveredHours'},
     {steps: getNetPower(flows), mean: 'meanPowerKw', max: 'maxPowerKw'},
     {steps: holdExpectedSamples(expectation.expected, () => true), mean: 'meanExpectedKw'},
+    {steps: calculateCurtailedPower(expectation.expected, flows.forward), integral: 'curtailedKwh'},
     {steps: toPointSteps(series.temp_c), min: 'minTempC', mean: 'meanTempC', max: 'maxTempC'},
     {steps: toPointSteps(series.soc_pct), min: 'minSocPct', mean: 'meanSocPct', max: 'maxSocPct'},
     {

@@ -96,7 +96,7 @@ export function deriveSiteFigures(
 }
 
 export function deriveParentEnergy({children, flow}: FlowNode, period: PeriodTotals): Totals {
-  return sumFields(children, flow, ['forwardKwh', 'reverseKwh', 'consumptionKwh'], period);
+  return sumFields(children, flow, ['forwardKwh', 'reverseKwh', 'consumptionKwh', 'curtailedKwh'], period);
 }
 
 /** Returns the figures that the days of a parent without a data source hold besides energy. */

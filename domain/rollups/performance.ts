@@ -83,7 +83,8 @@ function calculateAvailability(
 }
 
 /**
- * Returns the functions whose integrals are the performance figures. `lostKwh` is signed here.
+ * Returns the functions whose integrals are the performance figures. `lostKwh` is signed here, and
+ * `curtailedKwh` is among the chart measures.
  * `peerCapacityFactor` covers only the time during which the asset was in service.
  */
 export function calculatePerformanceSteps(
@@ -95,10 +96,6 @@ export function calculatePerformanceSteps(
   const {capacityKw} = asset;
   const actual = flows.forward;
   const expected = holdExpectedSamples(expectation.expected, isComparable);
-  const curtailed = holdExpectedSamples(
-    expectation.expected,
-    ({source, isCurtailed}) => isCurtailed && isPerformanceSource(source),
-  );
   // An outage is a loss of its own, and would bury a slow fall against the reference.
   const production = mapSteps(actual, powerKw => (hasOutput({powerKw, capacityKw}) ? powerKw : null));
   const reference = holdSamples(expectation.reference);
@@ -113,7 +110,6 @@ export function calculatePerformanceSteps(
     outageLostKwh: combineSteps(expected, overlaySteps(flows.power, actual), (expectedKw, powerKw) =>
       hasOutput({powerKw, capacityKw}) ? 0 : expectedKw,
     ),
-    curtailedKwh: calculateShortfall(curtailed, actual),
     referenceKwh: restrictSteps(reference, production),
     referenceActualKwh: restrictSteps(production, reference),
     nominalKwh: restrictSteps(nominal, actual),

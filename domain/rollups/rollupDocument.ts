@@ -43,6 +43,7 @@ export const MONTH_LAYOUT: RollupLayout = {
     'consumptionKwh',
     'importKwh',
     'exportKwh',
+    'curtailedKwh',
   ],
 };
 

@@ -30,7 +30,7 @@ it('opens the alert of another organisation from a press that launches the app',
   await app.restart(() => app.device.notifications.press(id));
 
   expect(await screen.findByRole('heading', {name: FAULT_TITLE})).toBeOnTheScreen();
-  expect(screen.getByText('High Moor · Turbine')).toBeOnTheScreen();
+  expect(screen.getByText('Turbine · High Moor')).toBeOnTheScreen();
 });
 
 it('asks for the permission at the first notification, and marks that as displayed', async () => {

@@ -1,6 +1,6 @@
 import {buildTestAlert} from '__tests__/support/alerts';
 import {BUILT_IN_RULES} from 'domain/alerts/builtInRules';
-import {describeAlert, describeRule} from 'domain/alerts/wording';
+import {describeAlert, describeAlertSubject, describeRule} from 'domain/alerts/wording';
 
 const SAM = {userId: 'sam', displayName: 'Sam'};
 const RULE = {metric: 'soc_pct', operator: 'lt', threshold: 12.5, durationMin: 90, severity: 'info'};
@@ -31,4 +31,8 @@ it.each([
   },
 ])('describes a rule as "$sentence"', ({rule, sentence}) => {
   expect(describeRule(rule)).toBe(sentence);
+});
+
+it('names the asset before its site', () => {
+  expect(describeAlertSubject(buildTestAlert())).toBe('Roof · Mill Lane');
 });

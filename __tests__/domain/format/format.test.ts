@@ -1,5 +1,5 @@
 import {formatDuration, formatRecentTime, formatUtcOffset} from 'domain/format/dates';
-import {formatNumber, formatQuantity, formatSetting} from 'domain/format/numbers';
+import {formatCoverage, formatNumber, formatQuantity, formatSetting} from 'domain/format/numbers';
 import {formatEnergy, formatMoney, formatPower, toMassQuantity} from 'domain/format/units';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from 'domain/time';
 
@@ -15,6 +15,10 @@ describe('quantities', () => {
     {powerKw: 99_999.6, expected: '100 MW'},
   ])('writes $powerKw kW as "$expected"', ({powerKw, expected}) => {
     expect(formatPower(powerKw)).toBe(expected);
+  });
+
+  it('does not round the coverage of a first few readings to none', () => {
+    expect([0.002, 0.42].map(formatCoverage)).toEqual(['under 1%', '42%']);
   });
 
   it('switches to MWh and tonnes for large values', () => {

@@ -54,7 +54,7 @@ describe('recipients', () => {
 
     expect(site.listPushedRoles()).toEqual(ROLES);
     expect(site.listMails('viewer')).toMatchObject([
-      {subject: `Warning: ${OVERHEATING_TITLE} (Mill Lane · roof)`},
+      {subject: `Warning: ${OVERHEATING_TITLE} (roof · Mill Lane)`},
     ]);
   });
 

@@ -1,6 +1,9 @@
 import {createMonitoredSite} from '__tests__/support/monitoredSite';
 import {listReadings, readTotalsByDate, rollUp} from '__tests__/support/rollups';
+import {listRowPoints} from 'domain/charts/powerPoints';
+import {MONTH_LAYOUT, unpackRows} from 'domain/rollups/rollupDocument';
 import {getAssetCollection} from 'functions/src/collections';
+import {getReadingMonthCollection} from 'functions/src/readings/collections';
 
 const DATE = '2026-06-10';
 const NOON = {start: '2026-06-10T11:00Z', end: '2026-06-10T13:00Z'};
@@ -52,6 +55,24 @@ describe('expected and lost energy', () => {
     );
 
     expect(await readDay(site, 'roof')).toMatchObject({expectedKwh: 4, lostKwh: 0, curtailedKwh: 3});
+  });
+
+  it('marks the hours of curtailment for the charts', async () => {
+    const site = await createMonitoredSite({roof: {}, bank: {type: 'battery'}}, {site: {isOffGrid: true}});
+    await rollUp(
+      site,
+      sendAtNoon('roof', 'expected_power_kw', 4),
+      sendAtNoon('roof', 'power_kw', 1),
+      sendAtNoon('bank', 'soc_pct', index => (index < 12 ? 80 : 100)),
+    );
+
+    const months = await getReadingMonthCollection(site.context.firestore, {
+      ...site.address,
+      assetId: 'roof',
+    }).get();
+    const rows = unpackRows([months.docs[0].data()], MONTH_LAYOUT);
+    const points = listRowPoints(rows, MONTH_LAYOUT.rowMs).filter(({actualKw}) => actualKw !== null);
+    expect(points.map(({isCurtailed}) => isCurtailed)).toEqual([false, true]);
   });
 
   it('uses irradiance that another asset sends later', async () => {

@@ -48,7 +48,7 @@ function describeStatus(state: AssetState, utcOffsets: UtcOffsets, {now}: DataTi
   const socPct = getValue('soc_pct');
   const tempC = asset.type === 'component' ? getValue('temp_c') : null;
   const activity = isOnStandby ? 'Night standby' : describeDirection(flow, powerKw);
-  const faultCode = getValue('fault_code');
+  const faultCode = asset.status === 'fault' && getValue('fault_code');
   return [
     (asset.status !== 'ok' || activity === null) && STATUS_LABELS[asset.status],
     activity,

@@ -1,6 +1,6 @@
 import type {ChartPeriod} from 'domain/charts/powerChart';
 import {FULL_COVERAGE_RATIO} from 'domain/energy/periods';
-import {formatPercent} from 'domain/format/numbers';
+import {formatCoverage} from 'domain/format/numbers';
 import {formatEnergy} from 'domain/format/units';
 
 /** A chart covers the last 24 hours, 7 days or 30 days, and the totals beside it whole local days up to today. */
@@ -20,6 +20,6 @@ export function describeDailyRate(energyKwh: number | null, dayCount: number): s
 /** Returns null when the totals rest on readings for the whole period, or on none. */
 export function describeCoverage(coverageRatio: number | null): string | null {
   return coverageRatio && coverageRatio < FULL_COVERAGE_RATIO
-    ? `Readings cover ${formatPercent(coverageRatio * 100)} of this period. Gaps are left out.`
+    ? `Readings cover ${formatCoverage(coverageRatio)} of this period. Gaps are left out.`
     : null;
 }

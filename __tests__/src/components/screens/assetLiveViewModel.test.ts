@@ -30,6 +30,13 @@ function getPower(asset, time = CONNECTED_TIME) {
 }
 
 describe('power', () => {
+  it('points out no shortfall that the rounding of a counter explains', () => {
+    const counterPower = {ts: CONNECTED_TIME.now, value: 0.5, uncertaintyKw: 0.5, resolutionKwh: 1};
+    const asset = buildReportingAsset({energy_kwh: 900}, {counterPower, expected: buildExpected(0.9)});
+
+    expect(getState(asset)).toMatchObject({powerKw: 0.5, shortfallPct: null});
+  });
+
   it('states the shortfall and where the expectation comes from', () => {
     expect(getPower(buildReportingAsset({power_kw: 5}, {expected: buildExpected(8)}))).toMatchObject({
       badge: {label: '38% below'},
@@ -154,6 +161,7 @@ describe('asset rows', () => {
       expected: '75% below its peers',
     },
     {asset: buildReportingAsset({}, {isNightStandbyEnabled: true}), expected: 'Night standby'},
+    {asset: buildReportingAsset({fault_code: 214}), expected: 'OK'},
   ])('reads "$expected"', ({asset, expected}) => {
     expect(buildAssetRows([asset], [asset], SITE.utcOffsets, CONNECTED_TIME)[0].statusLabel).toBe(expected);
   });

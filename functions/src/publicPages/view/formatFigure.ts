@@ -1,5 +1,5 @@
 import {FULL_COVERAGE_RATIO} from 'domain/energy/periods';
-import {formatNumber, formatPercent, formatQuantity, type Quantity} from 'domain/format/numbers';
+import {formatCoverage, formatNumber, formatQuantity, type Quantity} from 'domain/format/numbers';
 import {toEnergyQuantity, toMassQuantity, toPowerQuantity} from 'domain/format/units';
 
 import type {Figure, Unit} from './types';
@@ -21,6 +21,6 @@ export function formatFigure(figure: Pick<Figure, 'value' | 'unit'>): string {
 
 export function describeCoverage(coverageRatio: number | null, periodName: string): string | null {
   return coverageRatio !== null && coverageRatio < FULL_COVERAGE_RATIO
-    ? `Readings cover ${formatPercent(coverageRatio * 100)} of this ${periodName}.`
+    ? `Readings cover ${formatCoverage(coverageRatio)} of this ${periodName}.`
     : null;
 }

@@ -38,6 +38,18 @@ function estimateGridKw(otherFlows: readonly Flow[]): number | null {
   return isKnown ? -otherFlows.reduce((sum, {inflowKw}) => sum + (inflowKw ?? 0), 0) : null;
 }
 
+function buildGridFlow({gridKw, consumptionKw}: SitePower, otherFlows: readonly Flow[]): Flow {
+  const inflowKw = gridKw ?? estimateGridKw(otherFlows);
+  const direction = describeDirection('grid', inflowKw);
+  const grid = {...ASSET_APPEARANCE.meter, key: 'grid', inflowKw};
+  // With neither a grid meter nor a consumption, nothing tells how much of the output leaves the site.
+  if (gridKw === null && consumptionKw === null && direction === 'Exporting') {
+    return {...grid, label: 'Used or exported'};
+  }
+  const label = direction === null || direction === 'Idle' ? 'Grid' : direction;
+  return {...grid, label, isEstimated: gridKw === null};
+}
+
 function listFlows({isOffGrid, summary: {assetTypes, power}}: Site): Flow[] {
   const generatorTypes = assetTypes.filter(isGeneratorType);
   const flows: Flow[] = [];
@@ -59,16 +71,7 @@ function listFlows({isOffGrid, summary: {assetTypes, power}}: Site): Flow[] {
     flows.push({key: 'consumption', icon: 'apartment', tone: 'accent', label: 'Consumption', inflowKw});
   }
   if (!isOffGrid) {
-    const inflowKw = power.gridKw ?? estimateGridKw(flows);
-    const direction = describeDirection('grid', inflowKw);
-    const label = direction === null || direction === 'Idle' ? 'Grid' : direction;
-    const grid = {
-      ...ASSET_APPEARANCE.meter,
-      key: 'grid',
-      label,
-      inflowKw,
-      isEstimated: power.gridKw === null,
-    };
+    const grid = buildGridFlow(power, flows);
     flows.splice(flows.at(0)?.key === 'generation' ? 1 : 0, 0, grid);
   }
   return flows;

@@ -33,6 +33,10 @@ describe('energy flow', () => {
     );
   });
 
+  it('does not call the output an export when nothing measures consumption', () => {
+    expect(listNodes(buildReportingSite({power: {generationKw: 5}}))).toContain('Used or exported 5.0 out');
+  });
+
   it('does not estimate the grid while the generator is offline', () => {
     expect(listNodes(buildReportingSite({power: {consumptionKw: 7}}))).toContain('Grid – none');
   });
