@@ -1,24 +1,41 @@
-import type {Firestore} from 'firebase-admin/firestore';
+import type {CollectionReference, Firestore} from 'firebase-admin/firestore';
 
 import type {DateRange} from 'domain/energy/periods';
 import type {SeriesOwner} from 'domain/readings/readingDay';
-import {unpackDayTotals, YEAR_LAYOUT} from 'domain/rollups/rollupDocument';
+import {unpackDayTotals, YEAR_LAYOUT, type RollupDocument} from 'domain/rollups/rollupDocument';
 import type {DayTotals} from 'domain/rollups/totals';
 
 import {getReadingYearCollection} from './collections';
 
-/** Returns the local days that have a value, ascending. It reads one document for each year with data. */
+/** A report's period and the one before it. Of a longer range, most years usually have no document. */
+const MAX_YEAR_COUNT_BY_ID = 3;
+
+async function readYears(
+  years: CollectionReference<RollupDocument>,
+  firstId: string,
+  lastId: string,
+): Promise<RollupDocument[]> {
+  const yearCount = Number(lastId) - Number(firstId) + 1;
+  if (yearCount < 1 || yearCount > MAX_YEAR_COUNT_BY_ID) {
+    const {docs} = await years.where('id', '>=', firstId).where('id', '<=', lastId).orderBy('id').get();
+    return docs.map(snapshot => snapshot.data());
+  }
+  const refs = Array.from({length: yearCount}, (_, index) => years.doc(String(Number(firstId) + index)));
+  return (await years.firestore.getAll(...refs)).flatMap(
+    snapshot => (snapshot.data() as RollupDocument | undefined) ?? [],
+  );
+}
+
+/** Returns the local days that have a value, ascending. It reads at most one document for each year. */
 export async function readDayTotals(
   firestore: Firestore,
   owner: SeriesOwner,
   {firstDate, lastDate}: DateRange,
 ): Promise<DayTotals[]> {
-  const {docs} = await getReadingYearCollection(firestore, owner)
-    .where('id', '>=', firstDate.slice(0, YEAR_LAYOUT.idLength))
-    .where('id', '<=', lastDate.slice(0, YEAR_LAYOUT.idLength))
-    .orderBy('id')
-    .get();
-  return unpackDayTotals(docs.map(snapshot => snapshot.data())).filter(
-    ({date}) => date >= firstDate && date <= lastDate,
+  const years = await readYears(
+    getReadingYearCollection(firestore, owner),
+    firstDate.slice(0, YEAR_LAYOUT.idLength),
+    lastDate.slice(0, YEAR_LAYOUT.idLength),
   );
+  return unpackDayTotals(years).filter(({date}) => date >= firstDate && date <= lastDate);
 }

@@ -1,16 +1,14 @@
 import {getEnergyKwh, getPerformanceRatio} from 'domain/reports/periodFigures';
 import {getReportDates} from 'domain/reports/periods';
-import {PortfolioAccumulator} from 'domain/reports/portfolioAccumulator';
 import type {SiteFigures, SummaryFigures} from 'domain/reports/siteFigures';
 import type {Report, ReportHeadline} from 'domain/reports/types';
-import {getOrganisationRef, getSiteCollection} from 'functions/src/collections';
+import {getOrganisationRef} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 
-import {mapInBatches} from './mapInBatches';
 import type {RenderedPdf} from './pdf/document';
 import {renderPortfolioReport, renderSiteReport, type ReportOrigin} from './pdf/performanceReports';
 import {renderServiceRecord} from './pdf/serviceRecord';
-import {readAssetFigures, readSiteFigures} from './readFigures';
+import {readAssetFigures, readPortfolioFigures, readSiteFigures} from './readFigures';
 import {readServiceHistory} from './readServiceHistory';
 
 export interface ReportContent {
@@ -42,15 +40,7 @@ export async function composeReport(
   const origin: ReportOrigin = {organisationName: organisation.get('name'), createdAt: clock.now()};
 
   if (siteId === null) {
-    const {docs} = await getSiteCollection(firestore, orgId).select().get();
-    const accumulator = new PortfolioAccumulator(dates);
-    const addSite = async ({id}: {id: string}): Promise<void> => {
-      const stored = await readSiteFigures(context, {orgId, siteId: id}, dates);
-      if (stored !== null) {
-        accumulator.addSite(stored.figures);
-      }
-    };
-    await mapInBatches(docs, addSite, onProgress);
+    const accumulator = await readPortfolioFigures(context, orgId, dates, onProgress);
     const [portfolio, sites] = [accumulator.calculateFigures(), accumulator.listSites()];
     return {
       headline: toHeadline(portfolio),

@@ -6,7 +6,7 @@ import {getReportFileKey, getReportRef, getReportScheduleCollection, type Report
 import {composeReport, type ReportContent} from './composeReport';
 import {mailReportJob} from './mailReport';
 import {mapInBatches} from './mapInBatches';
-import {getFingerprint, getReportBasisCollection, markOutdatedReports} from './outdatedReports';
+import {buildReportBasis, getReportBasisCollection, markReportIfOutdated} from './outdatedReports';
 
 /** The progress at which each stage begins. Reading advances with the assets, sites or visits read. */
 const STAGE_START_RATIOS: Record<ReportStage, number> = {waiting: 0, reading: 0.1, drawing: 0.7, saving: 0.9};
@@ -45,9 +45,7 @@ function saveBases(
   {sites}: ReportContent,
 ): Promise<unknown> {
   return mapInBatches(sites, ({site, period}) =>
-    getReportBasisCollection(firestore, {orgId, siteId: site.id})
-      .doc(reportId)
-      .set({...period.dates, fingerprint: getFingerprint(period.totals)}),
+    getReportBasisCollection(firestore, {orgId, siteId: site.id}).doc(reportId).set(buildReportBasis(period)),
   );
 }
 
@@ -94,8 +92,13 @@ async function generateReport(context: ServerContext, address: ReportAddress): P
     isMailPending: false,
   });
   // Readings may have been rolled up since the totals were read.
-  await mapInBatches(content.sites, ({site}) =>
-    markOutdatedReports(context, {orgId: site.orgId, siteId: site.id}, report.periodEnd),
+  await mapInBatches(content.sites, ({site, period}) =>
+    markReportIfOutdated(
+      context,
+      {orgId: site.orgId, siteId: site.id},
+      address.reportId,
+      buildReportBasis(period),
+    ),
   );
 }
 

@@ -1,5 +1,11 @@
-/** Bounds the memory and the open requests of a report on many assets or sites. */
+/** Bounds the memory and the open requests of a report on many assets or sites, and fits an `in` filter. */
 const BATCH_SIZE = 20;
+
+export function splitBatches<Item>(items: readonly Item[], batchSize = BATCH_SIZE): Item[][] {
+  return Array.from({length: Math.ceil(items.length / batchSize)}, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
 
 /** Maps `items` a batch at a time, and reports the share that is done after each batch. */
 export async function mapInBatches<Item, Result>(
@@ -8,10 +14,8 @@ export async function mapInBatches<Item, Result>(
   onProgress?: (doneRatio: number) => Promise<unknown>,
 ): Promise<Result[]> {
   const results: Result[] = [];
-  while (results.length < items.length) {
-    results.push(
-      ...(await Promise.all(items.slice(results.length, results.length + BATCH_SIZE).map(mapItem))),
-    );
+  for (const batch of splitBatches(items)) {
+    results.push(...(await Promise.all(batch.map(mapItem))));
     await onProgress?.(results.length / items.length);
   }
   return results;

@@ -1,68 +1,85 @@
 import type {Asset} from 'domain/assets/types';
 import type {DateRange} from 'domain/energy/periods';
+import {groupBy} from 'domain/groupBy';
 import {calculateAssetFigures, listReportAssets, type AssetFigures} from 'domain/reports/assetFigures';
 import {getPeriodRange, getPreviousDates} from 'domain/reports/periods';
+import {PortfolioAccumulator} from 'domain/reports/portfolioAccumulator';
 import {calculateSiteFigures, type SiteFigures} from 'domain/reports/siteFigures';
-import {DAY_MS} from 'domain/time';
-import {getAlertCollection} from 'functions/src/alerts/collections';
+import {getSiteCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import {getAssetOwner} from 'functions/src/readings/readDays';
 import {readDayTotals} from 'functions/src/readings/readTotals';
-import {readRollupSite} from 'functions/src/rollups/readRollupInput';
+import {readRollupSites, type RollupSite} from 'functions/src/rollups/readRollupInput';
 import {refreshSiteRollups} from 'functions/src/rollups/runRollups';
-import type {SiteAddress} from 'functions/src/sites/siteAddress';
-import {getVisitCollection} from 'functions/src/visits/collections';
+import type {SiteAddress, SiteGroup} from 'functions/src/sites/siteAddress';
 
-import {mapInBatches} from './mapInBatches';
+import {mapInBatches, splitBatches} from './mapInBatches';
+import {readSiteEvents} from './readSiteEvents';
 
 /** A generator's history is one document a year, and degradation takes in this many. */
 const MAX_HISTORY_YEAR_COUNT = 20;
-/** A visit this long after the period can still answer one of its alerts. */
-const VISIT_LOOKAHEAD_MS = 31 * DAY_MS;
+/** The sites whose assets one query reads, and that are in memory together. */
+const SITE_PAGE_SIZE = 100;
 
-/** Brings the site's rollups up to date first. Returns null for a deleted site. */
+/** `sites` share a time zone, and so the instants at which the period starts and ends. */
+async function readZoneFigures(
+  {firestore, clock}: ServerContext,
+  sites: readonly RollupSite[],
+  dates: DateRange,
+): Promise<SiteFigures[]> {
+  const {orgId, utcOffsets} = sites[0].site;
+  const siteIds = sites.map(({site}) => site.id);
+  const comparedDates = {...dates, firstDate: getPreviousDates(dates).firstDate};
+  const [days, events] = await Promise.all([
+    Promise.all(
+      siteIds.map(siteId => readDayTotals(firestore, {orgId, siteId, assetId: null}, comparedDates)),
+    ),
+    readSiteEvents(firestore, {orgId, siteIds}, getPeriodRange(utcOffsets, dates)),
+  ]);
+  return sites.map(({site, assets}, index) =>
+    calculateSiteFigures({site, assets, days: days[index], ...events[index]}, dates, clock.now()),
+  );
+}
+
+/** Brings the sites' rollups up to date first. `group` is as `readRollupSites` takes it. */
+async function readCurrentSites(context: ServerContext, group: SiteGroup): Promise<RollupSite[]> {
+  await mapInBatches(group.siteIds, siteId => refreshSiteRollups(context, {orgId: group.orgId, siteId}));
+  return readRollupSites(context, group);
+}
+
+/** Returns null for a deleted site. */
 export async function readSiteFigures(
   context: ServerContext,
-  address: SiteAddress,
+  {orgId, siteId}: SiteAddress,
   dates: DateRange,
 ): Promise<{figures: SiteFigures; assets: Asset[]} | null> {
-  const {firestore, clock} = context;
-  const {orgId, siteId} = address;
-  await refreshSiteRollups(context, address);
-  const stored = await readRollupSite(context, address);
-  if (stored === null) {
+  const sites = await readCurrentSites(context, {orgId, siteIds: [siteId]});
+  if (sites.length === 0) {
     return null;
   }
-  const {site, assets} = stored;
-  const {start, end} = getPeriodRange(site.utcOffsets, dates);
-  const siteAlerts = getAlertCollection(firestore, orgId).where('siteId', '==', siteId);
-  const [days, resolvedAlerts, unresolvedAlerts] = await Promise.all([
-    readDayTotals(
-      firestore,
-      {orgId, siteId, assetId: null},
-      {...dates, firstDate: getPreviousDates(dates).firstDate},
-    ),
-    siteAlerts.where('resolvedAt', '>=', start).get(),
-    siteAlerts.where('isResolved', '==', false).get(),
-  ]);
-  // An alert that is resolved between the two queries is in both.
-  const alerts = [
-    ...new Map(
-      [...unresolvedAlerts.docs, ...resolvedAlerts.docs].map(alert => [alert.id, alert.data()]),
-    ).values(),
-  ];
-  const visits = await getVisitCollection(firestore, orgId)
-    .where('siteId', '==', siteId)
-    .where(
-      'checkInAt',
-      '>=',
-      alerts.reduce((earliest, {openedAt}) => Math.min(earliest, openedAt), start),
-    )
-    .where('checkInAt', '<', end + VISIT_LOOKAHEAD_MS)
-    .orderBy('checkInAt', 'desc')
-    .get();
-  const records = {site, assets, days, alerts, visits: visits.docs.map(visit => visit.data()).reverse()};
-  return {figures: calculateSiteFigures(records, dates, clock.now()), assets};
+  const [figures] = await readZoneFigures(context, sites, dates);
+  return {figures, assets: sites[0].assets};
+}
+
+export async function readPortfolioFigures(
+  context: ServerContext,
+  orgId: string,
+  dates: DateRange,
+  onProgress: (doneRatio: number) => Promise<unknown>,
+): Promise<PortfolioAccumulator> {
+  const {docs} = await getSiteCollection(context.firestore, orgId).select().get();
+  const accumulator = new PortfolioAccumulator(dates);
+  let doneCount = 0;
+  for (const page of splitBatches(docs, SITE_PAGE_SIZE)) {
+    const sites = await readCurrentSites(context, {orgId, siteIds: page.map(({id}) => id)});
+    const zones = [...groupBy(sites, ({site}) => site.timezone).values()];
+    for (const batch of zones.flatMap(zoneSites => splitBatches(zoneSites))) {
+      (await readZoneFigures(context, batch, dates)).forEach(figures => accumulator.addSite(figures));
+      doneCount += batch.length;
+      await onProgress(doneCount / docs.length);
+    }
+  }
+  return accumulator;
 }
 
 export function readAssetFigures(

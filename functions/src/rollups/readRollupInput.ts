@@ -2,6 +2,7 @@ import type {Firestore, QueryDocumentSnapshot} from 'firebase-admin/firestore';
 
 import type {Asset} from 'domain/assets/types';
 import {listContextDates} from 'domain/energy/energyToday';
+import {groupBy} from 'domain/groupBy';
 import type {ReadingDay, SeriesOwner} from 'domain/readings/readingDay';
 import {getRollupRange} from 'domain/rollups/rollupContext';
 import type {Site} from 'domain/sites/types';
@@ -10,7 +11,7 @@ import {getAssetCollection, getSiteCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import {getReadingDayCollection} from 'functions/src/readings/collections';
 import {getAssetOwner, queryReadingDays, readCounterContext, sortDays} from 'functions/src/readings/readDays';
-import type {SiteAddress} from 'functions/src/sites/siteAddress';
+import type {SiteAddress, SiteGroup} from 'functions/src/sites/siteAddress';
 import {getTimezoneOffsets} from 'functions/src/sites/timezones';
 
 export interface RollupSite {
@@ -25,24 +26,39 @@ export interface RollupDays {
   snapshotsByOwner: Map<string | null, QueryDocumentSnapshot<ReadingDay>[]>;
 }
 
+/** `siteIds` are consecutive in ascending order, so one range holds their assets. Leaves out deleted sites. */
+export async function readRollupSites(
+  {firestore, clock}: ServerContext,
+  {orgId, siteIds}: SiteGroup,
+): Promise<RollupSite[]> {
+  const [siteSnapshots, {docs}] = await Promise.all([
+    firestore.getAll(...siteIds.map(siteId => getSiteCollection(firestore, orgId).doc(siteId))),
+    getAssetCollection(firestore, orgId)
+      .where('siteId', '>=', siteIds[0])
+      .where('siteId', '<=', siteIds[siteIds.length - 1])
+      .get(),
+  ]);
+  const snapshotsBySiteId = groupBy(docs, snapshot => snapshot.get('siteId') as string);
+  return siteSnapshots.flatMap(siteSnapshot => {
+    const site = siteSnapshot.data() as Site | undefined;
+    const assetSnapshots = snapshotsBySiteId.get(siteSnapshot.id) ?? [];
+    return site
+      ? {
+          // The site's own offsets go back only a few years, and imported history may be older.
+          site: {...site, utcOffsets: getTimezoneOffsets(site.timezone, clock.now())},
+          assets: assetSnapshots.map(snapshot => snapshot.data()),
+          assetSnapshots,
+        }
+      : [];
+  });
+}
+
 /** Returns null for a deleted site. */
 export async function readRollupSite(
-  {firestore, clock}: ServerContext,
+  context: ServerContext,
   {orgId, siteId}: SiteAddress,
 ): Promise<RollupSite | null> {
-  const [siteSnapshot, {docs: assetSnapshots}] = await Promise.all([
-    getSiteCollection(firestore, orgId).doc(siteId).get(),
-    getAssetCollection(firestore, orgId).where('siteId', '==', siteId).get(),
-  ]);
-  const site = siteSnapshot.data();
-  return site
-    ? {
-        // The site's own offsets go back only a few years, and imported history may be older.
-        site: {...site, utcOffsets: getTimezoneOffsets(site.timezone, clock.now())},
-        assets: assetSnapshots.map(snapshot => snapshot.data()),
-        assetSnapshots,
-      }
-    : null;
+  return (await readRollupSites(context, {orgId, siteIds: [siteId]}))[0] ?? null;
 }
 
 export function listOwners({site, assets}: RollupSite): SeriesOwner[] {

@@ -1,4 +1,4 @@
-import type {Query} from 'firebase-admin/firestore';
+import type {DocumentReference, Query} from 'firebase-admin/firestore';
 
 import {DAY_MS, getUtcDate, SECOND_MS} from 'domain/time';
 import {scheduleCalibration} from 'functions/src/calibration/schedule';
@@ -16,12 +16,8 @@ const CLAIM_PAGE_SIZE = 400;
 /** No further page or chunk starts after this much of a run. */
 const TIME_LIMIT_MS = 20 * SECOND_MS;
 
-/**
- * Moves the dirty marks of all the site's days, due or not, into its pending work, so that its assets are
- * rolled up together. The days are read only afterwards, and a later reading sets a new mark.
- */
-async function claimDirtyDays(context: ServerContext, address: SiteAddress): Promise<void> {
-  const {firestore, clock} = context;
+/** Returns all the site's days with a dirty mark, due or not, so that its assets are rolled up together. */
+async function listDirtyDays({firestore}: ServerContext, address: SiteAddress): Promise<DocumentReference[]> {
   const {docs} = await firestore
     .collectionGroup('readingDays')
     .where('orgId', '==', address.orgId)
@@ -29,11 +25,21 @@ async function claimDirtyDays(context: ServerContext, address: SiteAddress): Pro
     .where('rollupDueAt', '>=', 0)
     .select()
     .get();
+  return docs.map(({ref}) => ref);
+}
+
+/** Moves dirty marks into the pending work. The days are read afterwards, and a later reading sets a new mark. */
+async function claimDays(
+  context: ServerContext,
+  address: SiteAddress,
+  dirtyDays: readonly DocumentReference[],
+): Promise<void> {
+  const {firestore, clock} = context;
   // A site without marks is claimed too, which postpones the retry of its pending work.
-  for (let start = 0; start === 0 || start < docs.length; start += CLAIM_PAGE_SIZE) {
-    const days = docs.slice(start, start + CLAIM_PAGE_SIZE);
+  for (let start = 0; start === 0 || start < dirtyDays.length; start += CLAIM_PAGE_SIZE) {
+    const days = dirtyDays.slice(start, start + CLAIM_PAGE_SIZE);
     const batch = firestore.batch();
-    days.forEach(({ref}) => batch.update(ref, {rollupDueAt: null}));
+    days.forEach(ref => batch.update(ref, {rollupDueAt: null}));
     const dates = [...new Set(days.map(({id}) => id))];
     addRollupWork(firestore, batch, address, dates, clock.now() + ROLLUP_TIMEOUT_MS);
     const isBackfill = dates.some(date => date < getUtcDate(clock.now() - DAY_MS));
@@ -73,7 +79,12 @@ export const rollUpSiteJob: JobDefinition<SiteAddress> = {
 
 /** Resolves when the rollups of the site and its assets take in every reading stored before the call. */
 export async function refreshSiteRollups(context: ServerContext, address: SiteAddress): Promise<void> {
-  await retryOnConflict(() => claimDirtyDays(context, address));
+  await retryOnConflict(async () => {
+    const dirtyDays = await listDirtyDays(context, address);
+    if (dirtyDays.length > 0) {
+      await claimDays(context, address, dirtyDays);
+    }
+  });
   await rollUpPendingWork(context, address, Infinity);
 }
 
@@ -85,7 +96,11 @@ async function claimSites(context: ServerContext, dueDocuments: Query): Promise<
   while (isPageFull && performance.now() < deadline) {
     const {docs} = await dueDocuments.select('orgId', 'siteId').limit(DUE_PAGE_SIZE).get();
     const sites = removeDuplicates(docs.map(snapshot => snapshot.data() as SiteAddress));
-    await Promise.all(sites.map(site => retryOnConflict(() => claimDirtyDays(context, site))));
+    await Promise.all(
+      sites.map(site =>
+        retryOnConflict(async () => claimDays(context, site, await listDirtyDays(context, site))),
+      ),
+    );
     claimedSites.push(...sites);
     isPageFull = docs.length === DUE_PAGE_SIZE;
   }

@@ -3,3 +3,9 @@ export interface SiteAddress {
   orgId: string;
   siteId: string;
 }
+
+/** One or more sites of an organisation that are read together. */
+export interface SiteGroup {
+  orgId: string;
+  siteIds: readonly string[];
+}
