@@ -16,6 +16,8 @@ export const SAVE_CONSOLE_PATTERN = /status of 403|net::ERR_FAILED/;
 /** Leaves every Firestore request unanswered, so that each new listener and query keeps loading. */
 export async function stallFirestore({page}: ScenarioContext): Promise<void> {
   await page.route(/Firestore/, () => {});
+  // After a transport error the SDK loads this image from google.com to test the network.
+  await page.route(/cleardot\.gif/, () => {});
 }
 
 /** Captures the skeleton of the current screen, and its error state after the connection timeout. */

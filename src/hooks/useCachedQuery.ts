@@ -63,18 +63,19 @@ export function useCachedQuery<Data>({
   const placeholder = isOnline ? query.data : undefined;
   const result = loaded ?? cached ?? placeholder;
   const isPlaceholder = result !== undefined && (loaded ?? cached) === undefined;
+  // A request on a stalled connection neither resolves nor fails, so a first load counts as connecting.
+  const isConnected = isOnline && !(isFetching && (loaded ?? cached) === undefined);
 
   return useMemo(
     () => ({
       data: result?.data,
       updatedAt: result?.updatedAt,
-      // A query reports an unreachable server as its error.
-      isConnected: isOnline,
+      isConnected,
       error: error && toAppError(error),
       isLoading: isFetching,
       isPlaceholder,
       refresh,
     }),
-    [result, isOnline, error, isFetching, isPlaceholder, refresh],
+    [result, isConnected, error, isFetching, isPlaceholder, refresh],
   );
 }

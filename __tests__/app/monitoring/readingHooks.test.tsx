@@ -15,6 +15,8 @@ import {ingestReadings} from 'functions/src/ingest/ingestReadings';
 import {refreshSiteRollups} from 'functions/src/rollups/runRollups';
 import {DeviceContext} from 'src/device';
 import {useAsset} from 'src/hooks/useAssets';
+import {useCachedQuery} from 'src/hooks/useCachedQuery';
+import {useConnectionState} from 'src/hooks/useConnectionState';
 import {OrganisationContext} from 'src/hooks/useOrganisation';
 import {useAssetEnergy} from 'src/hooks/usePeriodEnergy';
 import {usePowerChart} from 'src/hooks/usePowerChart';
@@ -164,4 +166,14 @@ it("adds today's live energy to the rolled-up days", async () => {
   ]);
 
   await waitFor(() => expect(result.current.data.totals.forwardKwh).toBe(312.5));
+});
+
+it('reports a first load that gets no answer as unreachable', async () => {
+  const {device, renderWithAsset} = await setUp();
+  const query = {collection: 'dayTotals', id: 'stalled', load: () => new Promise(() => {})};
+  const {result} = renderWithAsset(() => useConnectionState(useCachedQuery(query).isConnected));
+
+  await act(async () => device.clock.advanceTo(device.clock.now() + MINUTE_MS));
+
+  expect(result.current).toBe('unreachable');
 });

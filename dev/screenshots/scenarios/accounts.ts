@@ -122,7 +122,7 @@ export const scenarios: Scenario[] = [
       await page.getByRole('button', {name: /Switch organisation/}).waitFor();
       await capture('portfolio--several-organisations');
       await openSettings(page);
-      await page.getByText('Switch', {exact: true}).waitFor();
+      await page.getByText('Your role').waitFor();
       await capture('settings--default');
 
       const sheets = {

@@ -35,6 +35,9 @@ export const scenarios: Scenario[] = [
       await openTab(page, 'Alerts');
       await waitUntilLoaded(page, 'Reporting fault code');
       await capture('alerts--open');
+      await setOnline(false);
+      await capture('alerts--offline');
+      await setOnline(true);
       await pressButton(page, 'Filter by site');
       await capture('alerts--site-filter');
       await pressButton(page, 'Close');
@@ -153,12 +156,26 @@ export const scenarios: Scenario[] = [
   {
     name: 'alert-rules-read-only',
     login: DEMO_VIEWER,
-    async run({page, capture}) {
+    async run({page, capture, setOnline}) {
       await openSite(page, 'Ashcombe School');
+      await openAsset(page, 'Battery');
+      await openTab(page, 'Alerts', 'No alerts');
+      await capture('asset-alerts--empty');
+      await pressButton(page, 'Alert rules');
+      await waitUntilLoaded(page, 'Always on');
+      await capture('alert-rules--empty');
+      await pressButton(page, 'Back');
+      await pressButton(page, 'Back');
+
       await openRoofAlerts(page);
+      await openAlert(page, 'Producing');
+      await capture('alert--read-only');
+      await pressButton(page, 'Back');
       await page.getByText('Alert rules').click();
       await waitUntilLoaded(page, 'Built in');
       await capture('alert-rules--read-only');
+      await setOnline(false);
+      await capture('alert-rules--offline');
     },
   },
   {

@@ -35,6 +35,8 @@ export const scenarios: Scenario[] = [
       await waitUntilLoaded(page, 'It would have raised');
       await captureSaveStates(context, 'alert-rule-edit', 'Save rule');
       await pressButton(page, 'Save rule');
+      await page.getByText('Rule saved').waitFor();
+      await page.getByText('Rule saved').waitFor({state: 'detached'});
       await pressButton(page, '.*above 60');
       await fillField(page, 'Limit', '65');
       await captureUnsavedStates(context, 'alert-rule-edit');
@@ -58,6 +60,7 @@ export const scenarios: Scenario[] = [
       await captureUnsavedStates(context, 'notifications');
       await pressButton(page, 'Save preferences');
       await page.getByText('Preferences saved').waitFor();
+      await page.getByText('Preferences saved').waitFor({state: 'detached'});
 
       await pressButton(page, 'Change password');
       await pressButton(page, 'Save password');

@@ -37,7 +37,7 @@ export const scenarios: Scenario[] = [
       await openSite(page, 'Ashcombe');
       await stallFirestore(context);
       await pressButton(page, 'Main hall roof,');
-      await context.capture('asset-live--loading');
+      await captureLoadStates(context, 'asset-live');
       await openTab(page, 'History');
       await captureLoadStates(context, 'history');
       await openTab(page, 'Condition');
@@ -68,9 +68,17 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Back');
       await page.getByText('Severities, e-mail').click();
       await captureUncachedStates(context, 'notifications');
-      await pressButton(page, 'Back');
+    },
+  },
+  {
+    name: 'load-states-monthly-report',
+    login: DEMO_MANAGER,
+    expectedConsolePattern: LOAD_CONSOLE_PATTERN,
+    async run(context) {
+      const {page} = context;
       await openTab(page, 'Reports');
       await pressButton(page, 'Monthly reports');
+      await stallFirestore(context);
       await pressButton(page, 'Ashcombe');
       await captureUncachedStates(context, 'monthly-report');
     },

@@ -13,6 +13,7 @@ import {
 
 import {openAsset, openSite, pressButton, scrollToHeading, waitUntilLoaded} from '../navigation';
 import type {Scenario} from '../scenario';
+import {LOAD_CONSOLE_PATTERN, stallFirestore} from '../states';
 
 function createAssetScenario(
   siteName: string,
@@ -99,11 +100,11 @@ export const scenarios: Scenario[] = [
   {
     name: 'site-unreachable',
     login: DEMO_VIEWER,
-    expectedConsolePattern: /Could not reach Cloud Firestore/,
-    async run({page, capture, advanceClock}) {
+    expectedConsolePattern: LOAD_CONSOLE_PATTERN,
+    async run(context) {
+      const {page, capture, advanceClock} = context;
       await waitUntilLoaded(page, 'Generating now');
-      // Requests that are never answered keep the screen loading until its timeout.
-      await page.route(/Firestore/, () => {});
+      await stallFirestore(context);
       await pressButton(page, 'Ashcombe');
       await capture('site--loading');
       await advanceClock(MINUTE_MS);
@@ -119,9 +120,14 @@ export const scenarios: Scenario[] = [
       await capture('site--default');
       await scrollToHeading(page, 'Energy');
       await capture('site--energy');
-      await page.getByRole('radio', {name: 'This year'}).click();
-      await waitUntilLoaded(page, 'Generated');
-      await capture('site--energy-year');
+      for (const [state, name] of Object.entries({year: 'Year', month: '30 days', week: '7 days'})) {
+        await page.getByRole('radio', {name}).click();
+        await waitUntilLoaded(page, 'Generated');
+        await scrollToHeading(page, 'Energy');
+        await capture(`site--energy-${state}`);
+      }
+      await page.getByRole('img', {name: /^Most generated/}).click({position: {x: 150, y: 130}});
+      await capture('site--energy-touch');
 
       await openAsset(page, 'Main hall roof');
       await capture('asset-live--shortfall');
@@ -165,6 +171,11 @@ export const scenarios: Scenario[] = [
       await runManagerCommand(services, address.orgId, 'deleteAsset', {assetId: 'weir-north'});
       await waitUntilLoaded(page, 'This asset has been deleted');
       await capture('asset-live--deleted');
+
+      await pressButton(page, 'Back');
+      await runManagerCommand(services, address.orgId, 'deleteSite', {siteId: address.siteId});
+      await waitUntilLoaded(page, 'No longer here');
+      await capture('site--deleted');
     },
   },
 ];

@@ -9,10 +9,11 @@ import {DAY_MS, type TimeRange} from 'domain/time';
 import {Text} from 'src/components/common';
 import {useLayoutWidth} from 'src/hooks/useLayoutWidth';
 import {usePhoneUtcOffsets} from 'src/hooks/usePhoneUtcOffsets';
-import {FONTS, SPACING, TYPOGRAPHY, useTheme, type Theme, type Tone} from 'src/theme';
+import {SPACING, TYPOGRAPHY, useTheme, type Theme, type Tone} from 'src/theme';
 import {describeSiteTime} from 'src/utils/freshness';
 
 import {ChartLegend, EXPECTED_DASH_PATTERN} from './ChartLegend';
+import {createChartTheme} from './chartTheme';
 import {ChartTooltip} from './ChartTooltip';
 import {ChartUnderlay} from './ChartUnderlay';
 import {describeChart, type ChartContent} from './describeChart';
@@ -48,20 +49,14 @@ interface TimeSeriesChartProps extends ChartContent {
 }
 
 function createChartStyle(
-  {text, tones}: Theme,
+  theme: Theme,
   tone: Tone,
   hasArea: boolean,
   isDense: boolean,
 ): Partial<LineChartProps<ChartPoint>> {
+  const {text, tones} = theme;
   return {
-    theme: {
-      background: 'transparent',
-      plotBackground: 'transparent',
-      grid: tones.neutral.tint,
-      axis: text.tertiary,
-      mutedText: text.tertiary,
-      typography: {fontFamily: FONTS.regular, axisLabelSize: TYPOGRAPHY.micro.fontSize},
-    },
+    theme: createChartTheme(theme),
     series: [
       {
         yKey: 'expected',

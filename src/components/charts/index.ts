@@ -1,2 +1,3 @@
+export * from './chartTheme';
 export * from './Sparkline';
 export * from './TimeSeriesChart';

@@ -16,6 +16,7 @@ const SLIDE_DISTANCE = 160;
 export interface BottomSheetProps {
   isVisible: boolean;
   title: string;
+  subtitle?: string;
   /** Called for the close button, a tap outside, and Android's back button. */
   onClose: () => void;
   children: ReactNode;
@@ -58,6 +59,7 @@ function SheetModal(props: Omit<BottomSheetProps, 'isVisible'>): ReactElement | 
 
 function SheetContent({
   title,
+  subtitle,
   onClose,
   children,
   header,
@@ -88,9 +90,16 @@ function SheetContent({
         onAccessibilityEscape={onClose}
         style={[styles.sheet, {paddingBottom: insets.bottom + SPACING.md}, slideStyle]}>
         <Row style={styles.titleRow}>
-          <Text role="heading" variant="subheading" style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.title}>
+            <Text role="heading" variant="subheading">
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="bodySmall" color="secondary">
+                {subtitle}
+              </Text>
+            )}
+          </View>
           <IconButton icon="close" label="Close" color="secondary" isPlain onPress={onClose} />
         </Row>
         {header ? <View style={styles.section}>{header}</View> : null}
@@ -117,6 +126,6 @@ const useStyles = createThemedStyles(({colors}) => ({
   titleRow: {paddingLeft: SPACING.xl, paddingRight: SPACING.sm},
   title: {flex: 1, paddingVertical: SPACING.sm},
   scroll: {flexGrow: 0},
-  content: {gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm},
+  content: {gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md},
   section: {gap: SPACING.sm, paddingHorizontal: SPACING.xl},
 }));

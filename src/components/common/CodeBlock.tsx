@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Platform, View} from 'react-native';
+import {Platform, ScrollView, View} from 'react-native';
 
 import {useDevice} from 'src/device';
 import {createThemedStyles, RADII, SPACING} from 'src/theme';
@@ -21,11 +21,23 @@ export function CodeBlock({code, name}: CodeBlockProps): ReactElement {
     sharing.copyText(code);
     showToast(`Copied ${name}`);
   };
+  const text = (
+    <Text variant="caption" selectable style={styles.code}>
+      {code}
+    </Text>
+  );
   return (
     <View style={styles.block}>
-      <Text variant="caption" selectable style={styles.code}>
-        {code}
-      </Text>
+      <View style={styles.content}>
+        {/* Wrapping would lose the indentation of a configuration file. */}
+        {code.includes('\n') ? (
+          <ScrollView horizontal persistentScrollbar>
+            {text}
+          </ScrollView>
+        ) : (
+          text
+        )}
+      </View>
       <IconButton icon="content-copy" label={`Copy ${name}`} color="accent" isPlain onPress={copyCode} />
     </View>
   );
@@ -40,10 +52,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     borderColor: colors.divider,
     backgroundColor: colors.muted,
   },
+  content: {flex: 1, minWidth: 0, alignSelf: 'center'},
   code: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'center',
     paddingVertical: SPACING.md,
     fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace',
   },

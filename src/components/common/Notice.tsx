@@ -37,21 +37,23 @@ export function Notice({
     <View style={[styles.backdrop, {backgroundColor: colors.card}]}>
       <View style={[styles.notice, {backgroundColor: tones[tone].tint}]}>
         <Icon name={icon} size={18} color={tone} />
-        <Text
-          role={tone === 'fault' ? 'alert' : undefined}
-          variant="caption"
-          weight="medium"
-          color={tone}
-          style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <PressableScale onPress={() => action.onPress()} hitSlop={SPACING.xs} style={styles.action}>
-            <Text variant="caption" weight="semibold" color={tone} style={styles.actionLabel}>
-              {action.label}
-            </Text>
-          </PressableScale>
-        )}
+        <View style={styles.content}>
+          <Text
+            role={tone === 'fault' ? 'alert' : undefined}
+            variant="caption"
+            weight="medium"
+            color={tone}
+            style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <PressableScale onPress={() => action.onPress()} hitSlop={SPACING.xs} style={styles.action}>
+              <Text variant="caption" weight="semibold" color={tone} style={styles.actionLabel}>
+                {action.label}
+              </Text>
+            </PressableScale>
+          )}
+        </View>
       </View>
     </View>
   );
@@ -66,7 +68,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.small,
   },
-  message: {flex: 1, paddingVertical: 10},
-  action: {minHeight: 44, justifyContent: 'center', paddingLeft: SPACING.xs},
+  // The action moves below a message that would be narrower than `flexBasis` beside it.
+  content: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md},
+  message: {flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: 10},
+  action: {minHeight: 44, justifyContent: 'center'},
   actionLabel: {textDecorationLine: 'underline'},
 });

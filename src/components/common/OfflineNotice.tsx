@@ -4,6 +4,7 @@ import {MINUTE_MS, type EpochMs} from 'domain/time';
 import {useNow} from 'src/hooks/useNow';
 import {usePhoneUtcOffsets} from 'src/hooks/usePhoneUtcOffsets';
 import {formatLastUpdated} from 'src/utils/freshness';
+import {joinParenthesisedWords} from 'src/utils/lineBreaks';
 
 import {Notice} from './Notice';
 
@@ -18,5 +19,5 @@ export function OfflineNotice({updatedAt, cause = 'You’re offline.'}: OfflineN
   const utcOffsets = usePhoneUtcOffsets();
   const message =
     updatedAt === undefined ? cause : `${cause} ${formatLastUpdated(utcOffsets, updatedAt, now)}`;
-  return <Notice tone="warning" icon="cloud-off" message={message} />;
+  return <Notice tone="warning" icon="cloud-off" message={joinParenthesisedWords(message)} />;
 }

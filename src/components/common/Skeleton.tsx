@@ -11,7 +11,7 @@ import {Row, Stack} from './Stack';
 const PULSE_DURATION_MS = 900;
 
 interface SkeletonProps {
-  height: number;
+  height: DimensionValue;
   width?: DimensionValue;
   radius?: keyof typeof RADII;
 }
@@ -34,6 +34,46 @@ export function Skeleton({height, width = '100%', radius = 'card'}: SkeletonProp
   );
 }
 
+/** A card with a label, a figure and a chart or picture that fills the rest of `height`. */
+export function SkeletonCard({height, radius = 'card'}: Omit<SkeletonProps, 'width'>): ReactElement {
+  return (
+    <Card style={{height, borderRadius: RADII[radius]}}>
+      <Skeleton width="30%" height={10} />
+      <Skeleton width="45%" height={32} radius="small" />
+      <Stack isFlexible>
+        <Skeleton height="100%" radius="small" />
+      </Stack>
+    </Card>
+  );
+}
+
+function SkeletonRow({hasBadge = false}: {hasBadge?: boolean}): ReactElement {
+  return (
+    <Row align={hasBadge ? 'flex-start' : 'center'}>
+      <Skeleton width={44} height={44} radius="small" />
+      <Stack gap={hasBadge ? 'md' : 'sm'} isFlexible>
+        <Skeleton width="60%" height={14} />
+        <Skeleton width="35%" height={10} />
+        {hasBadge && <Skeleton width={72} height={24} radius="full" />}
+      </Stack>
+    </Row>
+  );
+}
+
+/** A section label above one card of rows. */
+export function SkeletonSection({rowCount = 3}: {rowCount?: number}): ReactElement {
+  return (
+    <Stack>
+      <Skeleton width={90} height={20} />
+      <Card>
+        {Array.from({length: rowCount}, (_, index) => (
+          <SkeletonRow key={index} />
+        ))}
+      </Card>
+    </Stack>
+  );
+}
+
 /** Cards with an icon and two lines, the shape of most lists. */
 export function SkeletonList({
   rowCount = 4,
@@ -46,14 +86,7 @@ export function SkeletonList({
     <Stack>
       {Array.from({length: rowCount}, (_, index) => (
         <Card key={index}>
-          <Row align={hasBadge ? 'flex-start' : 'center'}>
-            <Skeleton width={44} height={44} radius="small" />
-            <Stack gap={hasBadge ? 'md' : 'sm'} isFlexible>
-              <Skeleton width="60%" height={14} />
-              <Skeleton width="35%" height={10} />
-              {hasBadge && <Skeleton width={72} height={24} radius="full" />}
-            </Stack>
-          </Row>
+          <SkeletonRow hasBadge={hasBadge} />
         </Card>
       ))}
     </Stack>

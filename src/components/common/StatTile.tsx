@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import {formatQuantity, MISSING_VALUE, type Quantity} from 'domain/format/numbers';
 import {SPACING, type TextColor} from 'src/theme';
+import {joinNumbersToUnits} from 'src/utils/lineBreaks';
 
 import {Card} from './Card';
 import {QuantityText} from './QuantityText';
@@ -34,7 +35,7 @@ export function StatTile({label, quantity, context, color}: Stat): ReactElement 
       <QuantityText quantity={quantity} color={color} />
       {context ? (
         <Text variant="caption" color="tertiary">
-          {context}
+          {joinNumbersToUnits(context)}
         </Text>
       ) : null}
     </Card>

@@ -4,7 +4,7 @@ import Animated, {FadeOut} from 'react-native-reanimated';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 
 import {useIsScreenFocused} from 'src/hooks/useIsScreenFocused';
-import {createThemedStyles, MOTION, RADII, SPACING} from 'src/theme';
+import {createThemedStyles, MOTION, RADII, SIZES, SPACING} from 'src/theme';
 
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -24,10 +24,11 @@ export function showToast(message: string, kind: ToastKind = 'success'): void {
 
 function ToastContent({kind, message}: {kind: ToastKind; message?: string}): ReactElement {
   const styles = useStyles();
+  const color = kind === 'success' ? 'onSummary' : 'onDanger';
   return (
-    <Animated.View exiting={FadeOut.duration(MOTION.fastMs)} style={styles.toast}>
-      {kind === 'success' ? <Icon name="check-circle" color="ok" /> : <Icon name="error" color="fault" />}
-      <Text variant="bodySmall" weight="medium" style={styles.message}>
+    <Animated.View exiting={FadeOut.duration(MOTION.fastMs)} style={[styles.toast, styles[kind]]}>
+      <Icon name={kind === 'success' ? 'check-circle' : 'error'} color={color} />
+      <Text variant="bodySmall" weight="medium" color={color} style={styles.message}>
         {message}
       </Text>
     </Animated.View>
@@ -81,21 +82,22 @@ export function ToastArea({bottomInset, children}: {bottomInset: number; childre
   );
 }
 
-const useStyles = createThemedStyles(({colors}) => ({
+const useStyles = createThemedStyles(({colors, summary, tones}) => ({
   area: {flex: 1},
   viewport: {position: 'absolute', top: 0, left: 0, right: 0, overflow: 'hidden', pointerEvents: 'box-none'},
   toast: {
+    alignSelf: 'stretch',
+    minHeight: SIZES.control,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     marginHorizontal: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    borderRadius: RADII.large,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.raised,
+    borderRadius: RADII.small,
     boxShadow: '0 2px 10px rgba(0, 0, 0, 0.2)',
   },
+  success: {backgroundColor: summary.gradient[0], borderWidth: 1, borderColor: tones.accent.fill},
+  error: {backgroundColor: colors.danger},
   message: {flexShrink: 1},
 }));

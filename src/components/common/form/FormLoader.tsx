@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 
 import type {LiveData} from 'src/hooks/useLiveData';
 import {SIZES} from 'src/theme';
@@ -9,10 +9,18 @@ import {Skeleton} from '../Skeleton';
 import {Stack} from '../Stack';
 
 const SKELETON_LABEL_WIDTHS = [60, 110, 80, 130];
+const FIELDS_SKELETON = SKELETON_LABEL_WIDTHS.map(width => (
+  <Stack key={width} gap="sm">
+    <Skeleton width={width} height={14} />
+    <Skeleton height={SIZES.control} radius="full" />
+  </Stack>
+));
 
 interface FormLoaderProps<Data> {
   title: string;
   source: LiveData<Data | null>;
+  /** The shape of a form that is not a column of inputs. */
+  skeleton?: ReactNode;
   /** Renders the whole screen. */
   children: (data: Data) => ReactElement;
 }
@@ -21,7 +29,12 @@ interface FormLoaderProps<Data> {
  * Shows a form's loading, error and missing states. Once shown, the form stays mounted even if its document
  * is deleted, so that typed text is kept and a deletion from the form finishes without a flash.
  */
-export function FormLoader<Data>({title, source, children}: FormLoaderProps<Data>): ReactElement {
+export function FormLoader<Data>({
+  title,
+  source,
+  skeleton = FIELDS_SKELETON,
+  children,
+}: FormLoaderProps<Data>): ReactElement {
   const [lastData, setLastData] = useState(source.data);
   if (source.data && source.data !== lastData) {
     setLastData(source.data);
@@ -31,14 +44,7 @@ export function FormLoader<Data>({title, source, children}: FormLoaderProps<Data
   }
   return (
     <Screen title={title}>
-      <DataBoundary
-        source={source}
-        skeleton={SKELETON_LABEL_WIDTHS.map(width => (
-          <Stack key={width} gap="sm">
-            <Skeleton width={width} height={14} />
-            <Skeleton height={SIZES.control} radius="full" />
-          </Stack>
-        ))}>
+      <DataBoundary source={source} skeleton={skeleton}>
         {() => null}
       </DataBoundary>
     </Screen>

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 
 import {describeAlertSubject} from 'domain/alerts/wording';
-import {DataBoundary, Screen, Skeleton} from 'src/components/common';
+import {DataBoundary, Screen, Skeleton, SkeletonCard} from 'src/components/common';
 import {useAlert} from 'src/hooks/useAlerts';
 import {useHasFieldRole} from 'src/hooks/useHasFieldRole';
 import type {RootScreenProps} from 'src/routes/types';
@@ -14,7 +14,7 @@ const SKELETON = (
   <>
     <Skeleton height={24} width={150} radius="full" />
     <Skeleton height={56} width="85%" radius="small" />
-    <Skeleton height={260} />
+    <SkeletonCard height={260} />
     <Skeleton height={88} />
   </>
 );

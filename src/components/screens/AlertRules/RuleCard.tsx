@@ -5,11 +5,7 @@ import {describeRule} from 'domain/alerts/wording';
 import {getRuleName} from 'src/components/alerts/ruleNames';
 import {Badge, Card, Icon, IconContainer, Row, Stack, Text} from 'src/components/common';
 import {SEVERITY_APPEARANCE} from 'src/theme';
-
-/** Replaces the space after each digit with a no-break space, so that no line ends inside "1 h". */
-function joinNumbersToUnits(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00a0');
-}
+import {joinNumbersToUnits} from 'src/utils/lineBreaks';
 
 /** Without `onEdit` the card is read-only. */
 export function RuleCard({rule, onEdit}: {rule: AlertRule; onEdit?: () => void}): ReactElement {

@@ -13,6 +13,7 @@ import {
   Notice,
   Screen,
   SectionLabel,
+  SkeletonList,
 } from 'src/components/common';
 import {useAlertRules} from 'src/hooks/useAlerts';
 import {useAsset} from 'src/hooks/useAssets';
@@ -66,6 +67,7 @@ export function AlertRulesScreen({navigation, route}: RootScreenProps<'AlertRule
       subtitle={asset?.name}
       footer={isManager && asset && <Button label="Add rule" icon="add" onPress={() => openEditor()} />}>
       <DataBoundary
+        skeleton={<SkeletonList rowCount={2} hasBadge />}
         source={{...source, data: asset === null ? null : source.data}}
         missing={{message: 'This asset has been deleted.'}}>
         {rules => (

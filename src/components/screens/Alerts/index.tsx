@@ -5,18 +5,19 @@ import type {Site} from 'domain/sites/types';
 import {AlertInbox} from 'src/components/alerts/AlertInbox';
 import {NotificationPrompt} from 'src/components/alerts/NotificationPrompt';
 import {IconButton, OptionSheet, Screen, type Option} from 'src/components/common';
+import {listSiteOptions} from 'src/components/monitoring/siteOptions';
 import {useOrganisation} from 'src/hooks/useOrganisation';
 import {useSites} from 'src/hooks/useSites';
 
-function listSiteOptions(sites: readonly Site[]): Option<string | null>[] {
-  const siteOptions = [...sites]
-    .sort((a, b) => a.name.localeCompare(b.name))
-    .map(({id, name, summary: {openAlertCount}}) => ({
-      value: id,
-      label: name,
-      description: openAlertCount > 0 ? formatCount(openAlertCount, 'open alert') : undefined,
-    }));
-  return [{value: null, label: 'All sites'}, ...siteOptions];
+function listFilterOptions(sites: readonly Site[]): Option<string | null>[] {
+  const siteOptions = listSiteOptions(sites).map((option): Option<string> => {
+    const openAlertCount = sites.find(({id}) => id === option.value)?.summary.openAlertCount ?? 0;
+    return {
+      ...option,
+      description: openAlertCount > 0 ? formatCount(openAlertCount, 'open alert') : 'No open alerts',
+    };
+  });
+  return [{value: null, label: 'All sites', icon: 'space-dashboard'}, ...siteOptions];
 }
 
 export function AlertsScreen(): ReactElement {
@@ -50,7 +51,7 @@ export function AlertsScreen(): ReactElement {
       <OptionSheet
         isVisible={isChoosingSite}
         title="Site"
-        options={listSiteOptions(sites)}
+        options={listFilterOptions(sites)}
         value={null}
         onSelect={setSiteId}
         onClose={() => setIsChoosingSite(false)}

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 
 import {formatCount} from 'domain/format/numbers';
 import {AlertRow} from 'src/components/alerts/AlertRow';
-import {Card, DataBoundary, EmptyState, ListRow, ScreenList} from 'src/components/common';
+import {Card, DataBoundary, EmptyState, ListRow, ScreenList, SkeletonList} from 'src/components/common';
 import {AssetTabScreen, useAssetScope} from 'src/components/screens/AssetDetail/AssetTabScreen';
 import {useAssetAlerts} from 'src/hooks/useAlerts';
 import {usePaging} from 'src/hooks/usePaging';
@@ -26,7 +26,7 @@ export function AssetAlertsScreen(): ReactElement {
           onPress={() => navigation.navigate('AlertRules', {assetId: asset.id})}
         />
       </Card>
-      <DataBoundary source={source}>
+      <DataBoundary skeleton={<SkeletonList rowCount={2} hasBadge />} source={source}>
         {alerts => (
           <ScreenList
             data={[...alerts.filter(alert => !alert.isResolved), ...alerts.filter(alert => alert.isResolved)]}

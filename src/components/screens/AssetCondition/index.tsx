@@ -9,6 +9,7 @@ import {
   SectionLabel,
   SegmentedControl,
   Skeleton,
+  SkeletonCard,
 } from 'src/components/common';
 import {AssetTabScreen, useAssetScope} from 'src/components/screens/AssetDetail/AssetTabScreen';
 import {useDataTime} from 'src/hooks/useDataTime';
@@ -28,8 +29,8 @@ const PERIOD_OPTIONS = (Object.keys(CONDITION_PERIODS) as ConditionPeriod[]).map
 const SKELETON = (
   <>
     <Skeleton height={SIZES.control} radius="full" />
-    <Skeleton height={310} />
-    <Skeleton height={310} />
+    <SkeletonCard height={310} />
+    <SkeletonCard height={310} />
   </>
 );
 

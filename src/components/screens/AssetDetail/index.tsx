@@ -1,6 +1,6 @@
 import {useMemo, type ReactElement} from 'react';
 
-import {DataBoundary, Screen, Skeleton, SkeletonList} from 'src/components/common';
+import {DataBoundary, Screen, SkeletonCard, SkeletonList} from 'src/components/common';
 import {useSiteAssets} from 'src/hooks/useAssets';
 import {useSite} from 'src/hooks/useSites';
 import type {RootScreenProps} from 'src/routes/types';
@@ -10,7 +10,7 @@ import {AssetScopeContext} from './AssetTabScreen';
 
 const SKELETON = (
   <>
-    <Skeleton height={400} />
+    <SkeletonCard height={400} />
     <SkeletonList rowCount={2} />
   </>
 );

@@ -2,19 +2,19 @@ import {yupResolver} from '@hookform/resolvers/yup';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
 
 import {SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_VALIDITY_MIN} from 'domain/accounts/schemas';
 import {accountCommands} from 'domain/commands/accounts';
 import {NewPasswordField} from 'src/components/account/NewPasswordField';
-import {Button, EmptyState, Notice, Screen, showToast, TextField} from 'src/components/common';
+import {Button, EmptyState, Notice, Screen, showToast} from 'src/components/common';
 import {useAuthAction} from 'src/hooks/useAuthAction';
 import {useCommand} from 'src/hooks/useCommand';
 import {useOfflineReason} from 'src/hooks/useOfflineReason';
 import {useSession} from 'src/hooks/useSession';
 import {signInWithToken} from 'src/networking/auth';
 import type {EmailCodeParams} from 'src/routes/types';
-import {TYPOGRAPHY} from 'src/theme';
+
+import {CodeField} from './components/CodeField';
 
 /** Takes the e-mailed code, to sign in or to set a password. It is in both the signed-out and the root stack. */
 export function EmailCodeScreen({route}: {route: {params: EmailCodeParams}}): ReactElement {
@@ -93,15 +93,7 @@ export function EmailCodeScreen({route}: {route: {params: EmailCodeParams}}): Re
         message={`We sent a code to ${email}. It works for ${SIGN_IN_CODE_VALIDITY_MIN} minutes.`}
       />
       {error && error.field !== 'code' && <Notice tone="fault" message={error.message} />}
-      <TextField
-        control={control}
-        name="code"
-        label={`${SIGN_IN_CODE_LENGTH}-digit code`}
-        keyboardType="number-pad"
-        autoComplete="one-time-code"
-        autoFocus
-        style={styles.codeInput}
-      />
+      <CodeField control={control} name="code" label={`${SIGN_IN_CODE_LENGTH}-digit code`} />
       {isSettingPassword && <NewPasswordField control={control} name="newPassword" />}
       <Button
         label="Send a new code"
@@ -113,12 +105,3 @@ export function EmailCodeScreen({route}: {route: {params: EmailCodeParams}}): Re
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  codeInput: {
-    fontFamily: TYPOGRAPHY.title.fontFamily,
-    fontSize: TYPOGRAPHY.title.fontSize,
-    letterSpacing: 8,
-    textAlign: 'center',
-  },
-});

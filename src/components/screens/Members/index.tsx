@@ -14,6 +14,7 @@ import {
   ListRow,
   Screen,
   SectionLabel,
+  SkeletonSection,
   Text,
 } from 'src/components/common';
 import {useMembers} from 'src/hooks/useMembers';
@@ -72,7 +73,7 @@ export function MembersScreen({navigation}: RootScreenProps<'Members'>): ReactEl
           onPress={() => navigation.navigate('InviteMember')}
         />
       }>
-      <DataBoundary source={members}>
+      <DataBoundary source={members} skeleton={<SkeletonSection />}>
         {memberList => (
           <>
             <SectionLabel>{formatCount(memberList.length, 'member')}</SectionLabel>

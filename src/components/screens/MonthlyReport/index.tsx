@@ -10,6 +10,8 @@ import {
   ListRow,
   Screen,
   showToast,
+  SkeletonList,
+  SkeletonSection,
   useDiscardPrompt,
 } from 'src/components/common';
 import {useCommand} from 'src/hooks/useCommand';
@@ -23,6 +25,12 @@ import {MemberRecipients} from './components/MemberRecipients';
 import {recipientFormSchema, type RecipientFormValues} from './formValues';
 
 const TITLE = 'Monthly report';
+const SKELETON = (
+  <>
+    <SkeletonList rowCount={1} />
+    <SkeletonSection />
+  </>
+);
 
 function RecipientForm({schedule, onSaved}: {schedule: ReportSchedule; onSaved(): void}): ReactElement {
   const {id: siteId, monthStart} = schedule;
@@ -72,7 +80,7 @@ function RecipientForm({schedule, onSaved}: {schedule: ReportSchedule; onSaved()
 
 export function MonthlyReportScreen({navigation, route}: RootScreenProps<'MonthlyReport'>): ReactElement {
   return (
-    <FormLoader title={TITLE} source={useReportSchedule(route.params.siteId)}>
+    <FormLoader title={TITLE} source={useReportSchedule(route.params.siteId)} skeleton={SKELETON}>
       {schedule => <RecipientForm schedule={schedule} onSaved={navigation.goBack} />}
     </FormLoader>
   );

@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 
-import {FormLoader} from 'src/components/common';
+import {FormLoader, SkeletonSection} from 'src/components/common';
 import {useNotificationPreferences} from 'src/hooks/useNotificationPreferences';
 
 import {PreferencesForm} from './components/PreferencesForm';
 
 export function NotificationPreferencesScreen(): ReactElement {
   return (
-    <FormLoader title="Notifications" source={useNotificationPreferences()}>
+    <FormLoader title="Notifications" source={useNotificationPreferences()} skeleton={<SkeletonSection />}>
       {preferences => <PreferencesForm preferences={preferences} />}
     </FormLoader>
   );

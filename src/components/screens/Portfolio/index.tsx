@@ -3,24 +3,33 @@ import {useState, type ReactElement} from 'react';
 
 import {OrganisationName} from 'src/components/account/OrganisationName';
 import {
+  Button,
   DataBoundary,
   EmptyState,
   IconButton,
+  Row,
   Screen,
   SearchInput,
   Skeleton,
+  SkeletonCard,
   SkeletonList,
 } from 'src/components/common';
 import {useDataTime} from 'src/hooks/useDataTime';
 import {useIsManager} from 'src/hooks/useIsManager';
 import {useSites} from 'src/hooks/useSites';
 
+import {FirstSiteGuide} from './components/FirstSiteGuide';
 import {SiteList} from './components/SiteList';
 
+const SKELETON_CHIP_WIDTHS = [58, 140, 68];
 const SKELETON = (
   <>
-    <Skeleton height={284} radius="large" />
-    <Skeleton height={38} width="70%" radius="full" />
+    <SkeletonCard height={284} radius="large" />
+    <Row gap="sm">
+      {SKELETON_CHIP_WIDTHS.map(width => (
+        <Skeleton key={width} height={38} width={width} radius="full" />
+      ))}
+    </Row>
     <SkeletonList rowCount={3} />
   </>
 );
@@ -34,12 +43,7 @@ export function PortfolioScreen(): ReactElement {
   const addSite = (): void => navigation.navigate('SiteEdit', {});
 
   const emptyState = isManager ? (
-    <EmptyState
-      icon="add-location-alt"
-      title="Your portfolio starts here"
-      message="A site is a place with assets: a roof, a wind farm or a depot."
-      action={{label: 'Add your first site', icon: 'add', onPress: addSite}}
-    />
+    <FirstSiteGuide />
   ) : (
     <EmptyState
       icon="place"
@@ -60,7 +64,16 @@ export function PortfolioScreen(): ReactElement {
     );
 
   return (
-    <Screen isRoot isScrollable={false} title="Portfolio" subtitle={<OrganisationName />} actions={actions}>
+    <Screen
+      isRoot
+      isScrollable={false}
+      title="Portfolio"
+      subtitle={<OrganisationName />}
+      actions={actions}
+      footer={
+        isManager &&
+        sites.data?.length === 0 && <Button label="Add your first site" icon="add" onPress={addSite} />
+      }>
       {searchText !== null && (
         <SearchInput label="Search sites" autoFocus value={searchText} onChangeText={setSearchText} />
       )}

@@ -10,7 +10,7 @@ export const ENERGY_PERIOD_OPTIONS: Option<EnergyPeriod>[] = [
   {value: '24h', label: 'Today'},
   {value: '7d', label: '7 days'},
   {value: '30d', label: '30 days'},
-  {value: 'year', label: 'This year'},
+  {value: 'year', label: 'Year'},
 ];
 
 /** Returns the site's local dates of `period`, which ends today. */

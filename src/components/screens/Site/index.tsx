@@ -6,7 +6,7 @@ import {
   IconButton,
   Row,
   Screen,
-  Skeleton,
+  SkeletonCard,
   SkeletonList,
   StatusLine,
 } from 'src/components/common';
@@ -31,7 +31,7 @@ import {buildFreshness} from './viewModel';
 
 const SKELETON = (
   <>
-    <Skeleton height={230} />
+    <SkeletonCard height={230} />
     <SkeletonList rowCount={3} />
   </>
 );

@@ -11,6 +11,7 @@ import {useOrganisation} from 'src/hooks/useOrganisation';
 import {usePhoneUtcOffsets} from 'src/hooks/usePhoneUtcOffsets';
 import {useSite} from 'src/hooks/useSites';
 import {describeSiteTime} from 'src/utils/freshness';
+import {joinNumbersToUnits} from 'src/utils/lineBreaks';
 
 import {findResponsibleComponent, listFindings} from '../diagnosis';
 import {buildDurationStat, buildReadingStat, buildTimeline, getLostEnergyKwh} from '../viewModel';
@@ -44,7 +45,7 @@ export function AlertContent({alert}: {alert: Alert}): ReactElement {
       </Row>
       <Stack gap="xs">
         <Text role="heading" variant="title">
-          {describeAlert(alert)}
+          {joinNumbersToUnits(describeAlert(alert))}
         </Text>
         <Text variant="bodySmall" color="secondary">
           {[describeAlertStart(alert, utcOffsets, now), ...(scope ? listFindings(scope, asOf) : [])].join(

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 
 import type {Member} from 'domain/members/types';
 import {RolePicker} from 'src/components/account/RolePicker';
-import {BottomSheet, buildConfirmSheetProps, Button, Notice, showToast, Text} from 'src/components/common';
+import {BottomSheet, buildConfirmSheetProps, Button, Notice, showToast} from 'src/components/common';
 import {useCommand} from 'src/hooks/useCommand';
 import {useOfflineReason} from 'src/hooks/useOfflineReason';
 import {useOrganisation} from 'src/hooks/useOrganisation';
@@ -54,7 +54,7 @@ export function MemberSheet({member, isOnlyManager, onClose}: Props): ReactEleme
     <BottomSheet
       isVisible
       title={displayName}
-      header={<Text color="secondary">{email}</Text>}
+      subtitle={email}
       onClose={onClose}
       footer={
         !isOnlyManager && (

@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 
 import {ROLE_LABELS} from 'domain/members/roles';
 import {OrganisationSwitcher} from 'src/components/account/OrganisationSwitcher';
-import {Card, ListRow, SectionLabel} from 'src/components/common';
+import {Card, Icon, ListRow, SectionLabel} from 'src/components/common';
 import {useOrganisation} from 'src/hooks/useOrganisation';
 import {useSession} from 'src/hooks/useSession';
 import {selectCanSwitchOrganisation} from 'src/store/sessionStore';
@@ -23,7 +23,8 @@ export function OrganisationSection(): ReactElement {
           title={organisationName}
           subtitle={`Your role: ${ROLE_LABELS[role]}`}
           {...(canSwitch && {
-            trailing: 'Switch',
+            trailing: <Icon name="swap-horiz" color="accent" />,
+            hasChevron: false,
             accessibilityLabel: `${organisationName}, ${ROLE_LABELS[role]}. Switch organisation`,
             onPress: () => setIsSwitching(true),
           })}

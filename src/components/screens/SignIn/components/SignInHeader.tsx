@@ -2,23 +2,13 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Logo, Row, Stack, Text} from 'src/components/common';
-import {Scene} from 'src/components/illustrations/Scene';
-import {SolarTable, Sun, Turbine} from 'src/components/illustrations/shapes';
+import {Landscape} from 'src/components/illustrations/Landscape';
 import {RADII, SPACING} from 'src/theme';
-
-const SCENE_HEIGHT = 200;
 
 export function SignInHeader(): ReactElement {
   return (
     <View style={styles.card}>
-      <Scene height={SCENE_HEIGHT}>
-        <Sun x={316} y={42} />
-        <Turbine x={226} y={146} scale={0.42} angleDeg={80} />
-        <Turbine x={282} y={172} scale={0.82} angleDeg={-14} />
-        <SolarTable x={22} y={178} scale={0.8} />
-        <SolarTable x={80} y={178} scale={0.8} />
-        <SolarTable x={138} y={178} scale={0.8} />
-      </Scene>
+      <Landscape />
       <Stack gap="sm">
         <Row>
           <Logo size={40} />

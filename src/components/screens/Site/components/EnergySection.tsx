@@ -8,6 +8,7 @@ import {useSiteEnergy} from 'src/hooks/usePeriodEnergy';
 
 import {ENERGY_PERIOD_OPTIONS, getEnergyDates, type EnergyPeriod} from '../energyPeriods';
 import {buildSiteStats} from '../viewModel';
+import {EnergyChartCard} from './EnergyChartCard';
 
 export function EnergySection({site, now}: {site: Site; now: EpochMs}): ReactElement {
   const [period, setPeriod] = useState<EnergyPeriod>('24h');
@@ -16,6 +17,9 @@ export function EnergySection({site, now}: {site: Site; now: EpochMs}): ReactEle
     <>
       <SectionLabel>Energy</SectionLabel>
       <SegmentedControl label="Period" options={ENERGY_PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+      {period !== '24h' && energy.data && (
+        <EnergyChartCard key={period} period={period} energy={energy.data} />
+      )}
       <EnergyStats source={energy} buildStats={({days}) => buildSiteStats(site, days)} />
     </>
   );

@@ -26,6 +26,7 @@ export function PricesSection({form: {control}}: {form: SiteFormHandle}): ReactE
   const {fields, append, remove} = useFieldArray({control, name: 'tariffs'});
   const [tariffs, enteredCurrency] = useWatch({control, name: ['tariffs', 'currency']});
   const currency = enteredCurrency.trim().toUpperCase();
+  const priceUnit = `${currency} per kWh`;
   return (
     <CollapsibleCard
       title="Prices"
@@ -46,19 +47,21 @@ export function PricesSection({form: {control}}: {form: SiteFormHandle}): ReactE
         <Stack key={id}>
           <Divider />
           <SectionLabel action={{label: 'Remove', onPress: () => remove(index)}}>
-            {`${currency} per kWh`}
+            {index === 0 ? 'Starting prices' : 'Price change'}
           </SectionLabel>
           <Row align="flex-start">
             <NumberField
               control={control}
               name={`tariffs.${index}.importPricePerKwh`}
               label="You buy at"
+              hint={priceUnit}
               isFlexible
             />
             <NumberField
               control={control}
               name={`tariffs.${index}.exportPricePerKwh`}
               label="You sell at"
+              hint={priceUnit}
               isFlexible
             />
           </Row>

@@ -1,0 +1,9 @@
+/** Replaces the space after each digit with a no-break space, so that no line ends inside "1 h". */
+export function joinNumbersToUnits(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
+}
+
+/** Replaces the spaces inside parentheses with no-break spaces, so that no line ends inside "(5 min ago)". */
+export function joinParenthesisedWords(text: string): string {
+  return text.replace(/\(.*?\)/g, match => match.replace(/ /g, '\u00a0'));
+}
