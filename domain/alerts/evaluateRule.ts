@@ -1,11 +1,12 @@
 import type {ExpectedPower} from 'domain/assets/types';
 import type {CounterPrecision} from 'domain/energy/counterPower';
 import {isPerformanceSource} from 'domain/models/expectedPower';
-import {hasOutput} from 'domain/models/peers';
+import {hasOutput, NO_OUTPUT_CAPACITY_FACTOR} from 'domain/models/peers';
 import {calculateSunPosition, isFullDaylight} from 'domain/models/solar/sunPosition';
 import type {PowerModel} from 'domain/models/types';
 import type {Sample} from 'domain/readings/metrics';
-import {HOUR_MS, MINUTE_MS} from 'domain/time';
+import type {Coordinates} from 'domain/sites/types';
+import {HOUR_MS, MINUTE_MS, type TimeRange} from 'domain/time';
 
 import {applyCondition, type RuleState} from './ruleState';
 import type {AlertRuleSettings} from './types';
@@ -54,26 +55,18 @@ export function calculateDeviationPct(
   return ((expected.expectedPowerKw - actualKw) * 100) / expected.expectedPowerKw;
 }
 
-/** Tells whether a solar counter has stood still for so much full daylight that dull weather cannot explain it. */
-function isStandstillConclusive(
-  {asset, site}: PowerModel,
-  {ts, precision}: RuleSample,
-  idleMs: number,
-): boolean {
-  if (precision === undefined) {
-    return true;
-  }
+/** Returns how long a counter can stand still although the asset has output; 0 for measured power. */
+function getMaxStandstillMs({asset}: PowerModel, {precision}: RuleSample): number {
+  return ((precision?.resolutionKwh ?? 0) * HOUR_MS) / (asset.capacityKw * NO_OUTPUT_CAPACITY_FACTOR);
+}
+
+/** Tells whether `range` holds at least `minDaylightMs` of full daylight. */
+function hasFullDaylight(site: Coordinates, {start, end}: TimeRange, minDaylightMs: number): boolean {
   let daylightMs = 0;
-  for (let ageMs = 0; ageMs < idleMs; ageMs += DAYLIGHT_STEP_MS) {
-    daylightMs += isFullDaylight(calculateSunPosition(site, ts - ageMs))
-      ? Math.min(DAYLIGHT_STEP_MS, idleMs - ageMs)
-      : 0;
-    const maxPowerKw = (precision.resolutionKwh * HOUR_MS) / daylightMs;
-    if (!hasOutput({powerKw: maxPowerKw, capacityKw: asset.capacityKw})) {
-      return true;
-    }
+  for (let ts = end; ts > start && daylightMs < minDaylightMs; ts -= DAYLIGHT_STEP_MS) {
+    daylightMs += isFullDaylight(calculateSunPosition(site, ts)) ? Math.min(DAYLIGHT_STEP_MS, ts - start) : 0;
   }
-  return false;
+  return daylightMs >= minDaylightMs;
 }
 
 /** Tells whether an asset that has had no output for `idleMs` should be producing. */
@@ -89,11 +82,17 @@ function isOutputDue(model: PowerModel, sample: RuleSample, idleMs: number): boo
       return isOutputExpected;
     }
   }
+  const standstillMs = getMaxStandstillMs(model, sample);
   if (asset.type === 'solar') {
-    return isFullDaylight(calculateSunPosition(site, ts)) && isStandstillConclusive(model, sample, idleMs);
+    return (
+      isFullDaylight(calculateSunPosition(site, ts)) &&
+      hasFullDaylight(site, {start: ts - idleMs, end: ts}, standstillMs)
+    );
   }
   const longestIdleMin = calibration?.longestIdleMin ?? DEFAULT_LONGEST_IDLE_MIN;
-  return idleMs >= Math.max(MIN_UNUSUAL_IDLE_MIN, longestIdleMin * UNUSUAL_IDLE_RATIO) * MINUTE_MS;
+  return (
+    idleMs - standstillMs >= Math.max(MIN_UNUSUAL_IDLE_MIN, longestIdleMin * UNUSUAL_IDLE_RATIO) * MINUTE_MS
+  );
 }
 
 function evaluateOutageRule(

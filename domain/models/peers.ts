@@ -5,7 +5,7 @@ import {calculateMedian} from 'domain/statistics';
 import type {ModelAsset, ModelInputs, NameplateEstimate} from './types';
 
 /** At or below this share of its capacity, a generator has no output. */
-const NO_OUTPUT_CAPACITY_FACTOR = 0.005;
+export const NO_OUTPUT_CAPACITY_FACTOR = 0.005;
 
 type TreeAsset = Pick<Asset, 'id' | 'parentId' | 'type' | 'sourceId'>;
 

@@ -13,10 +13,15 @@ function createMonitor(rule, {model = SOLAR_MODEL, start = NOON} = {}) {
   const monitor = {
     state: INITIAL_RULE_STATE,
     ts: start,
-    feed(sampleCount, value, expectedKw = null, {source = 'weather', isCurtailed = false} = {}) {
+    feed(
+      sampleCount,
+      value,
+      expectedKw = null,
+      {source = 'weather', isCurtailed = false, precision = undefined} = {},
+    ) {
       for (let index = 0; index < sampleCount; index++, monitor.ts += 5 * MINUTE_MS) {
         const expected = expectedKw === null ? null : {expectedPowerKw: expectedKw, source};
-        const sample = {ts: monitor.ts, value, expected, isCurtailed};
+        const sample = {ts: monitor.ts, value, expected, isCurtailed, precision};
         monitor.state = evaluateRule({rule, model, gapLimitMs: 15 * MINUTE_MS}, monitor.state, sample);
       }
       return monitor.state.isActive;
@@ -113,6 +118,20 @@ describe('outage', () => {
     const {feed} = createMonitor(outage, {model: {...windModel, calibration: {longestIdleMin: 20 * 60}}});
 
     expect([feed(30 * 12, 0), feed(sampleCount, 0)]).toEqual([false, true]);
+  });
+
+  it('waits 20 h longer for a 10 kW turbine whose counter shows whole kilowatt-hours', () => {
+    const {feed} = createMonitor(outage, {model: {...windModel, calibration: {longestIdleMin: 20 * 60}}});
+    const options = {precision: {resolutionKwh: 1, uncertaintyKw: 0.5}};
+
+    expect([feed(50 * 12, 0, null, options), feed(sampleCount, 0, null, options)]).toEqual([false, true]);
+  });
+
+  it('counts only daylight toward the standstill of a solar counter', () => {
+    const {feed} = createMonitor(outage);
+    const options = {precision: {resolutionKwh: 1, uncertaintyKw: 0.5}};
+
+    expect([feed(30 * 12, 0, null, options), feed(24 * 12, 0, null, options)]).toEqual([false, true]);
   });
 
   it('gives a turbine the whole duration to start after a calm', () => {

@@ -1,5 +1,4 @@
 import {isGeneratorType, type Asset, type AssetType, type ExpectationSource} from 'domain/assets/types';
-import type {ChartPeriod} from 'domain/charts/powerChart';
 import {MIN_FLOW_KW} from 'domain/energy/flowTree';
 import {formatRecentTime} from 'domain/format/dates';
 import {METRIC_LABELS, STATUS_LABELS, toMetricQuantity} from 'domain/format/labels';
@@ -131,11 +130,6 @@ export function buildPower(state: AssetState, site: Site, {now, isConnected}: Da
     hasShortfall: flow === 'generation' && source !== undefined && isPerformanceSource(source),
     signNote: (flow && SIGN_NOTES[flow]) ?? null,
   };
-}
-
-/** The longer periods are drawn from hourly means, which do not separate curtailment from a shortfall. */
-export function getShortfallLabel({isOffGrid, exportLimitKw}: Site, period: ChartPeriod): string {
-  return period !== '24h' && (isOffGrid || exportLimitKw !== null) ? 'Shortfall or held back' : 'Shortfall';
 }
 
 /** Says what would give a generator a better expectation, or returns null when it has the best. */

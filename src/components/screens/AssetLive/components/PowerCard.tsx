@@ -25,7 +25,7 @@ import {usePowerChart} from 'src/hooks/usePowerChart';
 import {ASSET_APPEARANCE} from 'src/theme';
 import type {DataTime} from 'src/utils/freshness';
 
-import {buildPower, getShortfallLabel} from '../viewModel';
+import {buildPower} from '../viewModel';
 
 const PERIOD_OPTIONS = PERIOD_KEYS.map(value => ({value, label: value}));
 const LEGEND_HEIGHT = 18;
@@ -95,7 +95,6 @@ export function PowerCard({site, state, time, period, onChangePeriod}: PowerCard
             tone={tone}
             expectedLabel={power.expectedLabel}
             hasShortfall={power.hasShortfall}
-            shortfallLabel={getShortfallLabel(site, period)}
             hasLatestMarker={state.powerKw !== null}
             isStale={chart.isPlaceholder}
           />
