@@ -9,6 +9,7 @@ import {TEST_LOGINS} from 'dev/demo/testLogins';
 import {eraseProjectData, exportDocuments, importDocuments} from 'dev/emulatorData';
 import type {DevEnvironment} from 'dev/environment';
 import type {DevServices} from 'dev/functions/devServices';
+import {getDiskMediaStore} from 'dev/functions/diskMediaStore';
 import {PROJECT_ROOT} from 'dev/runner/paths';
 
 const SNAPSHOT_ROOT = path.join(PROJECT_ROOT, 'build', 'demo-snapshot');
@@ -57,6 +58,7 @@ export class DemoSnapshot {
   async restore(): Promise<void> {
     await eraseProjectData(this.environment);
     cpSync(path.join(this.directory, 'data'), this.environment.dataDirectory, {recursive: true});
+    getDiskMediaStore(this.services.context).setFaults({});
     await importDocuments(this.environment, this.directory);
     for (const {userId, email, password, displayName} of TEST_LOGINS) {
       await this.services.context.auth.createUser({

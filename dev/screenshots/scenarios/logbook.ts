@@ -76,7 +76,6 @@ export const scenarios: Scenario[] = [
       await page.getByText('Uploading').waitFor();
       await scrollToHeading(page, 'Logbook');
       await capture('logbook--uploading');
-      store.setFaults({});
     },
   },
   {

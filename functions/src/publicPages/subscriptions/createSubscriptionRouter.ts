@@ -78,7 +78,9 @@ async function handleUnsubscription(
     };
   }
   await deleteSubscriber(context, subscriber);
-  return page ? {...UNSUBSCRIBED_MESSAGE, link: {label: 'See it live', url: page.url}} : UNSUBSCRIBED_MESSAGE;
+  return page
+    ? {...UNSUBSCRIBED_MESSAGE, link: {label: 'Back to the page', url: page.url}}
+    : UNSUBSCRIBED_MESSAGE;
 }
 
 /** Mail scanners follow links, so GET only shows a button and POST makes the change. */

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {getPageUrl} from 'domain/publicPages/links';
-import {ErrorState, Screen, Skeleton, Stack} from 'src/components/common';
+import {ErrorState, Screen, Skeleton, SkeletonCard, Stack} from 'src/components/common';
 import {useDevice} from 'src/device';
 import {useBackend} from 'src/networking/backend';
 import type {RootScreenProps} from 'src/routes/types';
@@ -27,7 +27,7 @@ export function PublicPagePreviewScreen({route}: RootScreenProps<'PublicPagePrev
             <Stack accessible aria-label="Loading" aria-busy style={styles.skeleton}>
               <Skeleton width="35%" height={14} />
               <Skeleton width="70%" height={30} />
-              <Skeleton height={380} />
+              <SkeletonCard height={380} radius="large" />
               <Skeleton height={84} />
             </Stack>
           )}

@@ -1,12 +1,20 @@
 import type {ReactElement} from 'react';
 
-import {Button, DataBoundary, Screen, Skeleton} from 'src/components/common';
+import {PUBLIC_METRICS} from 'domain/publicPages/types';
+import {Button, DataBoundary, Screen, SkeletonList, SkeletonSection} from 'src/components/common';
 import {useIsOnline} from 'src/hooks/useIsOnline';
 import {usePublicPage} from 'src/hooks/usePublicPage';
 import {useSite} from 'src/hooks/useSites';
 import type {RootScreenProps} from 'src/routes/types';
 
 import {PageSettings} from './components/PageSettings';
+
+const SKELETON = (
+  <>
+    <SkeletonList rowCount={1} />
+    <SkeletonSection rowCount={PUBLIC_METRICS.length} />
+  </>
+);
 
 export function PublicPageSettingsScreen({
   navigation,
@@ -35,9 +43,7 @@ export function PublicPageSettingsScreen({
       }>
       <DataBoundary
         source={{...source, data}}
-        skeleton={[84, 380].map(height => (
-          <Skeleton key={height} height={height} />
-        ))}
+        skeleton={SKELETON}
         missing={{message: 'This site has been deleted.'}}>
         {loaded => <PageSettings {...loaded} />}
       </DataBoundary>

@@ -16,7 +16,7 @@ import {
   Row,
   SectionLabel,
   showToast,
-  Skeleton,
+  SkeletonCard,
   Stack,
   Text,
 } from 'src/components/common';
@@ -97,7 +97,7 @@ export function ManualMeterSection({tone, children}: {tone: Tone; children: Reac
     site.utcOffsets,
   );
   return (
-    <DataBoundary source={source} skeleton={<Skeleton height={SKELETON_HEIGHT} />} isCompact>
+    <DataBoundary source={source} skeleton={<SkeletonCard height={SKELETON_HEIGHT} />} isCompact>
       {() =>
         rows.length === 0 ? (
           <Card>

@@ -76,7 +76,7 @@ export function FileChooser({
           {upload.error && <Notice tone="fault" message={toAppError(upload.error).message} />}
           {sentRatio !== null && <ProgressBar progress={sentRatio} label="Sending the file" />}
           <Button
-            label="Choose a CSV file"
+            label={sentRatio === null ? 'Choose a CSV file' : 'Sending the file…'}
             icon="upload-file"
             isBusy={upload.isPending}
             disabledReason={offlineReason}

@@ -11,8 +11,8 @@ import {
   EmptyState,
   Notice,
   Screen,
-  Skeleton,
-  SkeletonList,
+  SkeletonCard,
+  SkeletonSection,
   useDiscardPrompt,
 } from 'src/components/common';
 import {RejectedRowsCard} from 'src/components/history/RejectedRowsCard';
@@ -27,8 +27,8 @@ import {SettingSections} from './SettingSections';
 
 const SKELETON = (
   <>
-    <Skeleton height={330} />
-    <SkeletonList rowCount={3} />
+    <SkeletonCard height={300} />
+    <SkeletonSection />
   </>
 );
 

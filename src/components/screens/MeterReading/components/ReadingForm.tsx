@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 
 import type {Asset} from 'domain/assets/types';
@@ -46,7 +46,8 @@ export function ReadingForm({site, siteAssets, asset, title, isReplacement}: Rea
   const {utcOffsets} = site;
   const [openedAt] = useState(() => clock.now());
   const initialValues = createReadingValues(utcOffsets, openedAt);
-  const command = useCommand(isReplacement ? 'replaceMeter' : 'saveMeterReading');
+  const readingCommand = useCommand('saveMeterReading');
+  const replacementCommand = useCommand('replaceMeter');
   const {form, submitForm} = useSettingsForm({
     schema: readingFormSchema,
     values: initialValues,
@@ -59,7 +60,7 @@ export function ReadingForm({site, siteAssets, asset, title, isReplacement}: Rea
 
   async function saveReading(reading: ReadingValues): Promise<void> {
     const {values, finalValues} = reading;
-    await command.mutateAsync({
+    await (isReplacement ? replacementCommand : readingCommand).mutateAsync({
       assetId: asset.id,
       ts: getReadingTime(reading, utcOffsets),
       values,
@@ -70,11 +71,10 @@ export function ReadingForm({site, siteAssets, asset, title, isReplacement}: Rea
     navigation.goBack();
   }
 
-  function openReplacement(): void {
-    allowLeaving();
-    navigation.dispatch(
-      StackActions.replace('MeterReading', {siteId: site.id, assetId: asset.id, isReplacement: true}),
-    );
+  /** The form stays mounted, so a typed value becomes the new meter's first reading. */
+  function switchToReplacement(): void {
+    form.clearErrors();
+    navigation.dispatch(CommonActions.setParams({isReplacement: true}));
   }
 
   function renderRegisters(
@@ -139,7 +139,7 @@ export function ReadingForm({site, siteAssets, asset, title, isReplacement}: Rea
           icon="swap-horiz"
           variant="text"
           isCompact
-          onPress={openReplacement}
+          onPress={switchToReplacement}
         />
       )}
       {discardPrompt}

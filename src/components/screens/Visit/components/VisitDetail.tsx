@@ -1,7 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
-import {Button, Card, DataBoundary, Screen, SectionLabel, Skeleton, Timeline} from 'src/components/common';
+import {
+  Button,
+  Card,
+  DataBoundary,
+  Screen,
+  SectionLabel,
+  Skeleton,
+  SkeletonCard,
+  Timeline,
+} from 'src/components/common';
 import {LogbookSection} from 'src/components/logbook/LogbookSection';
 import {UnsentCheckInNotice} from 'src/components/visits/UnsentCheckInNotice';
 import {useIsManager} from 'src/hooks/useIsManager';
@@ -17,7 +26,7 @@ const SKELETON = (
   <>
     <Skeleton height={84} width="65%" />
     <Skeleton height={92} />
-    <Skeleton height={200} />
+    <SkeletonCard height={200} />
   </>
 );
 
