@@ -24,6 +24,7 @@ async function createSender() {
     context,
     orgId,
     post,
+    revokeKey: () => runCommand(context, manager, 'revokeIngestKey', {keyId: keyInput.id}),
     postReadings: (readings, headers = {}) => post(JSON.stringify({readings}), headers),
     reading: {
       sourceId: asset.sourceId,
@@ -77,6 +78,14 @@ describe('POST /v1/readings', () => {
     const {post} = await createSender();
 
     expect((await post(body)).status).toBe(400);
+  });
+
+  it('refuses a revoked key at once, although its site is cached', async () => {
+    const {postReadings, reading, revokeKey} = await createSender();
+    await postReadings([reading]);
+    await revokeKey();
+
+    expect((await postReadings([reading])).status).toBe(401);
   });
 
   it('answers 413 and names the limit for too many readings', async () => {

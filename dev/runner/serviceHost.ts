@@ -37,7 +37,8 @@ runScript(async () => {
   const emulators = await startEmulators(environment, {
     functions: hasFunctions ? DEV_FUNCTIONS : null,
     // The optimising compiler costs a short-lived JVM more time than it saves.
-    javaOptions: '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
+    // The emulator keeps erased documents in its heap, and a benchmark writes about 300,000.
+    javaOptions: '-Xmx4g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
   });
   const startError = emulators.ready.then(
     () => null,

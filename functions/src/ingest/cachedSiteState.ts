@@ -1,6 +1,7 @@
 import type {
   DocumentReference,
   DocumentSnapshot,
+  Firestore,
   QueryDocumentSnapshot,
   Timestamp,
 } from 'firebase-admin/firestore';
@@ -21,9 +22,15 @@ import {findCommittedTail, type LoadedDay, type TailsByAssetId} from './assetDay
 import type {CachedAsset} from './siteCache';
 import type {StoredSlice} from './storeSlice';
 
+/** What tells whether a site's cache entry is current. */
+export interface SiteSnapshots {
+  siteSnapshot: DocumentSnapshot<Site>;
+  rolledUpAt: Timestamp | undefined;
+}
+
 /**
- * Returns the cached assets that the request's first commit is certain to write, because it extends their
- * series. That commit's preconditions fail if one of them is out of date.
+ * Returns the cached assets that the request's first attempt is certain to write, because it extends their
+ * series. Its preconditions fail if one of them is out of date.
  */
 function listGuardedAssets(
   cachedAssets: readonly CachedAsset[],
@@ -45,36 +52,44 @@ function listGuardedAssets(
   return isOneSlice ? cachedAssets.filter(({asset}) => extendedSourceIds.has(asset.sourceId)) : [];
 }
 
+/** On a miss the assets outside the cache are read twice, so they must be few. */
+function isMajority(cachedAssets: readonly CachedAsset[], assetIds: readonly string[]): boolean {
+  return cachedAssets.length * 2 > assetIds.length;
+}
+
+export async function readSiteSnapshots(firestore: Firestore, address: SiteAddress): Promise<SiteSnapshots> {
+  const refs: DocumentReference[] = [
+    getSiteCollection(firestore, address.orgId).doc(address.siteId),
+    getRollupStateRef(firestore, address),
+  ];
+  const [siteSnapshot, rollupSnapshot] = await firestore.getAll(...refs);
+  return {siteSnapshot: siteSnapshot as DocumentSnapshot<Site>, rolledUpAt: rollupSnapshot.updateTime};
+}
+
 /** Reads the site and only those assets that the commit does not guard. Returns null on a cache miss. */
 export async function readCachedSiteState(
   {firestore, clock, siteCache}: ServerContext,
   address: SiteAddress,
   parsedReadings: readonly ParsedReading[],
+  siteSnapshots: SiteSnapshots | undefined,
 ): Promise<{state: SiteState; tails: TailsByAssetId} | null> {
   const cached = siteCache.take(address);
   const guardedAssets = cached ? listGuardedAssets(cached.writtenAssets, parsedReadings, clock.now()) : [];
-  // On a miss the other assets are read twice, so they must be few.
-  if (cached === undefined || guardedAssets.length * 2 <= cached.assetIds.length) {
+  if (cached === undefined || !isMajority(guardedAssets, cached.assetIds)) {
+    return null;
+  }
+  const {siteSnapshot, rolledUpAt} = siteSnapshots ?? (await readSiteSnapshots(firestore, address));
+  const site = siteSnapshot.data();
+  if (!site || !siteSnapshot.updateTime?.isEqual(cached.siteUpdateTime)) {
     return null;
   }
   const guardedIds = new Set(guardedAssets.map(({asset}) => asset.id));
   const assets = getAssetCollection(firestore, address.orgId);
-  const refs: DocumentReference[] = [
-    getSiteCollection(firestore, address.orgId).doc(address.siteId),
-    getRollupStateRef(firestore, address),
-    ...cached.assetIds.filter(id => !guardedIds.has(id)).map(id => assets.doc(id)),
-  ];
-  const [siteSnapshot, rollupSnapshot, ...assetSnapshots] = (await firestore.getAll(...refs)) as [
-    DocumentSnapshot<Site>,
-    DocumentSnapshot,
-    ...QueryDocumentSnapshot<Asset>[],
-  ];
-  const site = siteSnapshot.data();
-  if (
-    !site ||
-    !siteSnapshot.updateTime?.isEqual(cached.siteUpdateTime) ||
-    assetSnapshots.some(({exists}) => !exists)
-  ) {
+  const refs = cached.assetIds.filter(id => !guardedIds.has(id)).map(id => assets.doc(id));
+  const assetSnapshots = (
+    refs.length > 0 ? await firestore.getAll(...refs) : []
+  ) as QueryDocumentSnapshot<Asset>[];
+  if (assetSnapshots.some(({exists}) => !exists)) {
     return null;
   }
   const updates = [
@@ -86,7 +101,6 @@ export async function readCachedSiteState(
     ...assetSnapshots.map(createAssetUpdate),
   ];
   // A rollup writes the days too. Reading them again costs less than a commit that is certain to fail.
-  const rolledUpAt = rollupSnapshot.updateTime;
   const tails = new Map<string, LoadedDay>();
   for (const {asset, updateTime, tail} of guardedAssets) {
     if (tail !== undefined && (rolledUpAt === undefined || rolledUpAt < updateTime)) {
@@ -112,5 +126,7 @@ export function cacheSiteState(
     return updateTime ? {asset, updateTime, tail: days && findCommittedTail(days, updateTime)} : [];
   });
   const assetIds = updates.map(({asset}) => asset.id);
-  siteCache.put({orgId: site.orgId, siteId: site.id}, {siteUpdateTime, assetIds, writtenAssets});
+  if (isMajority(writtenAssets, assetIds)) {
+    siteCache.put({orgId: site.orgId, siteId: site.id}, {siteUpdateTime, assetIds, writtenAssets});
+  }
 }

@@ -33,7 +33,7 @@ export function createIngestApp(getContext: () => ServerContext): Express {
   const app = express().disable('x-powered-by').disable('etag');
 
   app.use(
-    createReadingsRouter(serveSender),
+    createReadingsRouter(getContext, serveSender),
     createInfluxRouter(serveSender),
     createEmoncmsRouter(serveSender),
   );

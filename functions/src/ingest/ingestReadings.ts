@@ -8,7 +8,7 @@ import {updateSummaryAfterIngest} from 'functions/src/sites/refreshSiteSummary';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 import {readSiteState, type SiteState} from 'functions/src/sites/siteState';
 
-import {cacheSiteState, readCachedSiteState} from './cachedSiteState';
+import {cacheSiteState, readCachedSiteState, type SiteSnapshots} from './cachedSiteState';
 import {HttpError} from './httpError';
 import {storeSlice, type StoredSlice} from './storeSlice';
 
@@ -19,6 +19,8 @@ export interface IngestOptions {
   isImport: boolean;
   /** The site as the caller has just read it, which saves reading it again. */
   initialState?: SiteState;
+  /** What the caller has read during this request, which saves a round trip when the site is cached. */
+  siteSnapshots?: SiteSnapshots;
 }
 
 export async function requireSiteState(context: ServerContext, address: SiteAddress): Promise<SiteState> {
@@ -37,9 +39,11 @@ export async function ingestReadings(
   context: ServerContext,
   address: SiteAddress,
   parsedReadings: readonly ParsedReading[],
-  {isImport, initialState}: IngestOptions,
+  {isImport, initialState, siteSnapshots}: IngestOptions,
 ): Promise<IngestResult> {
-  const cachedState = initialState ? null : await readCachedSiteState(context, address, parsedReadings);
+  const cachedState = initialState
+    ? null
+    : await readCachedSiteState(context, address, parsedReadings, siteSnapshots);
   let state = initialState ?? cachedState?.state ?? (await requireSiteState(context, address));
   const assets = state.updates.map(({asset}) => asset);
   const {acceptedReadings, rejectedReadings} = validateReadings(parsedReadings, assets, context.clock.now());

@@ -28,6 +28,10 @@ export class SiteCache {
   private readonly sitesByKey = new Map<string, CachedSite>();
   private assetCount = 0;
 
+  has(address: SiteAddress): boolean {
+    return this.sitesByKey.has(getKey(address));
+  }
+
   /** Removes and returns the entry, so that a request that fails leaves none behind. */
   take(address: SiteAddress): CachedSite | undefined {
     return this.remove(getKey(address));
