@@ -1,4 +1,4 @@
-import type {CollectionReference, DocumentReference, Firestore} from 'firebase-admin/firestore';
+import type {CollectionReference, DocumentData, DocumentReference, Firestore} from 'firebase-admin/firestore';
 
 import type {Asset} from 'domain/assets/types';
 import type {Member, Organisation} from 'domain/members/types';
@@ -27,4 +27,13 @@ export function getSiteCollection(firestore: Firestore, orgId: string): Collecti
 
 export function getAssetCollection(firestore: Firestore, orgId: string): CollectionReference<Asset> {
   return getOrganisationCollection(firestore, orgId, 'assets');
+}
+
+/** Returns the documents that exist, in the order of the non-empty `ids`. */
+export async function readByIds<Document extends DocumentData>(
+  collection: CollectionReference<Document>,
+  ids: readonly string[],
+): Promise<Document[]> {
+  const snapshots = await collection.firestore.getAll(...ids.map(id => collection.doc(id)));
+  return snapshots.flatMap(snapshot => (snapshot.data() as Document | undefined) ?? []);
 }

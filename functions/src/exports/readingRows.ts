@@ -1,12 +1,13 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {FixedOffsetZone} from 'luxon';
 
+import type {Asset} from 'domain/assets/types';
 import {unpackAssetFlows} from 'domain/energy/assetFlows';
 import {listContextDates} from 'domain/energy/energyToday';
 import {toIntervalSeries} from 'domain/energy/intervalSamples';
 import {restrictSteps} from 'domain/energy/steps';
 import {COUNTER_METRICS, isCounterMetric, METRICS, type Metric, type Series} from 'domain/readings/metrics';
-import {unpackMetric} from 'domain/readings/readingDay';
+import {unpackMetric, type ReadingDay} from 'domain/readings/readingDay';
 import {sliceSeries} from 'domain/readings/series';
 import {
   addDays,
@@ -20,19 +21,22 @@ import {
   type TimeRange,
   type UtcOffsets,
 } from 'domain/time';
+import {readByIds} from 'functions/src/collections';
 import {getReadingDayCollection} from 'functions/src/readings/collections';
-import {
-  getAssetOwner,
-  queryReadingDays,
-  readCounterContext,
-  readDays,
-  sortDays,
-} from 'functions/src/readings/readDays';
+import {getAssetOwner, readCounterContext, sortDays} from 'functions/src/readings/readDays';
+import {mapInBatches, splitBatches} from 'functions/src/reports/mapInBatches';
 
 import {CsvWriter, type CsvCell} from './csvWriter';
 import {findDirection, type ExportSource} from './exportSources';
 
 const DAYS_PER_CHUNK = 62;
+/** The packed days of this many chunks are in memory together, and the rows of only one. */
+const CONCURRENT_CHUNK_COUNT = 4;
+
+interface Chunk {
+  source: ExportSource;
+  range: TimeRange;
+}
 
 /** `isComputed` is for energy per interval, as the daily totals are summed from it. */
 interface ExportColumn {
@@ -67,18 +71,28 @@ function formatIsoTime(utcOffsets: UtcOffsets, ts: EpochMs): string {
   return new Date(toWallClockMs(utcOffsets, ts)).toISOString().replace(/\.\d+Z$/, offset);
 }
 
-async function readColumns(
-  firestore: Firestore,
-  source: ExportSource,
-  columns: readonly ExportColumn[],
-  range: TimeRange,
-): Promise<(Series | undefined)[]> {
-  const {asset, utcOffsets} = source;
+/** `counterDays` are those beyond `days` that a counter with a long gap needs. */
+interface StoredChunk extends Chunk {
+  days: ReadingDay[];
+  counterDays: ReadingDay[];
+}
+
+async function readChunk(firestore: Firestore, chunk: Chunk): Promise<StoredChunk> {
+  const {source, range} = chunk;
   const dates = listContextDates(range, Infinity);
-  const days = await readDays(
-    queryReadingDays(firestore, getAssetOwner(asset), dates[0], dates[dates.length - 1]),
-  );
-  const counterDays = await readCounterContext(firestore, asset, {days, dates, range});
+  const days = await readByIds(getReadingDayCollection(firestore, getAssetOwner(source.asset)), dates);
+  return {
+    ...chunk,
+    days,
+    counterDays: await readCounterContext(firestore, source.asset, {days, dates, range}),
+  };
+}
+
+function calculateColumns(
+  {source, range, days, counterDays}: StoredChunk,
+  columns: readonly ExportColumn[],
+): (Series | undefined)[] {
+  const {utcOffsets} = source;
   const flows = unpackAssetFlows(source, sortDays([...counterDays, ...days]));
   return columns.map(({metric, isComputed}) => {
     if (!isComputed) {
@@ -103,6 +117,35 @@ function toRows({label, utcOffsets}: ExportSource, columns: readonly (Series | u
     .map(([ts, cells]) => [formatIsoTime(utcOffsets, ts), label, ...cells]);
 }
 
+/** Returns Infinity for an asset without readings. */
+async function readFirstDayStart(firestore: Firestore, asset: Asset): Promise<EpochMs> {
+  const {docs} = await getReadingDayCollection(firestore, getAssetOwner(asset))
+    .orderBy('id')
+    .limit(1)
+    .select()
+    .get();
+  return docs.length > 0 ? getUtcDayStart(docs[0].id) : Infinity;
+}
+
+/** Returns the parts of `range` in which the asset can have rows, ascending. */
+async function listChunks(firestore: Firestore, source: ExportSource, range: TimeRange): Promise<Chunk[]> {
+  const {asset, utcOffsets} = source;
+  const getChunkEnd = (start: EpochMs): EpochMs =>
+    Math.min(
+      range.end,
+      getLocalDayStart(utcOffsets, addDays(getLocalDate(utcOffsets, start), DAYS_PER_CHUNK)),
+    );
+  const isOneChunk = getChunkEnd(range.start) === range.end;
+  let start = isOneChunk ? range.start : Math.max(range.start, await readFirstDayStart(firestore, asset));
+  // An interval lasts up to a month beyond the time of its reading.
+  const lastEnd = Math.min(range.end, (asset.lastSeenAt ?? 0) + DAYS_PER_CHUNK * DAY_MS);
+  const chunks: Chunk[] = [];
+  for (; start < lastEnd; start = getChunkEnd(start)) {
+    chunks.push({source, range: {start, end: getChunkEnd(start)}});
+  }
+  return chunks;
+}
+
 /** Writes a row for each asset and time, an asset after the other. */
 export async function writeReadings(
   firestore: Firestore,
@@ -111,23 +154,10 @@ export async function writeReadings(
 ): Promise<CsvWriter> {
   const columns = listColumns(sources);
   const writer = new CsvWriter(['timestamp', 'asset', ...columns.map(getColumnName)]);
-  for (const source of sources) {
-    const {asset, utcOffsets} = source;
-    const {docs} = await getReadingDayCollection(firestore, getAssetOwner(asset))
-      .orderBy('id')
-      .limit(1)
-      .select()
-      .get();
-    let start = Math.max(range.start, docs.length > 0 ? getUtcDayStart(docs[0].id) : Infinity);
-    // An interval lasts up to a month beyond the time of its reading.
-    const lastEnd = Math.min(range.end, (asset.lastSeenAt ?? 0) + DAYS_PER_CHUNK * DAY_MS);
-    while (start < lastEnd) {
-      const end = Math.min(
-        range.end,
-        getLocalDayStart(utcOffsets, addDays(getLocalDate(utcOffsets, start), DAYS_PER_CHUNK)),
-      );
-      writer.addRows(toRows(source, await readColumns(firestore, source, columns, {start, end})));
-      start = end;
+  const chunks = await mapInBatches(sources, source => listChunks(firestore, source, range));
+  for (const batch of splitBatches(chunks.flat(), CONCURRENT_CHUNK_COUNT)) {
+    for (const chunk of await Promise.all(batch.map(unread => readChunk(firestore, unread)))) {
+      writer.addRows(toRows(chunk.source, calculateColumns(chunk, columns)));
     }
   }
   return writer;

@@ -4,6 +4,7 @@ import type {DateRange} from 'domain/energy/periods';
 import type {SeriesOwner} from 'domain/readings/readingDay';
 import {unpackDayTotals, YEAR_LAYOUT, type RollupDocument} from 'domain/rollups/rollupDocument';
 import type {DayTotals} from 'domain/rollups/totals';
+import {readByIds} from 'functions/src/collections';
 
 import {getReadingYearCollection} from './collections';
 
@@ -20,9 +21,9 @@ async function readYears(
     const {docs} = await years.where('id', '>=', firstId).where('id', '<=', lastId).orderBy('id').get();
     return docs.map(snapshot => snapshot.data());
   }
-  const refs = Array.from({length: yearCount}, (_, index) => years.doc(String(Number(firstId) + index)));
-  return (await years.firestore.getAll(...refs)).flatMap(
-    snapshot => (snapshot.data() as RollupDocument | undefined) ?? [],
+  return readByIds(
+    years,
+    Array.from({length: yearCount}, (_, index) => String(Number(firstId) + index)),
   );
 }
 
