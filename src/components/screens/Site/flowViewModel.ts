@@ -44,7 +44,7 @@ function buildGridFlow({gridKw, consumptionKw}: SitePower, otherFlows: readonly 
   const grid = {...ASSET_APPEARANCE.meter, key: 'grid', inflowKw};
   // With neither a grid meter nor a consumption, nothing tells how much of the output leaves the site.
   if (gridKw === null && consumptionKw === null && direction === 'Exporting') {
-    return {...grid, label: 'Used or exported'};
+    return {...grid, label: 'Site or grid'};
   }
   const label = direction === null || direction === 'Idle' ? 'Grid' : direction;
   return {...grid, label, isEstimated: gridKw === null};

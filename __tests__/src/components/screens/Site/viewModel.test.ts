@@ -34,7 +34,7 @@ describe('energy flow', () => {
   });
 
   it('does not call the output an export when nothing measures consumption', () => {
-    expect(listNodes(buildReportingSite({power: {generationKw: 5}}))).toContain('Used or exported 5.0 out');
+    expect(listNodes(buildReportingSite({power: {generationKw: 5}}))).toContain('Site or grid 5.0 out');
   });
 
   it('does not estimate the grid while the generator is offline', () => {
