@@ -13,7 +13,7 @@ interface ChartLegendProps {
   actualLabel: string;
   /** Null when the chart has no second line. */
   expectedLabel: string | null;
-  shortfallLabel: string | null;
+  hasShortfall: boolean;
   hasCurtailment: boolean;
   note: string | null;
 }
@@ -22,7 +22,7 @@ export function ChartLegend({
   tone,
   actualLabel,
   expectedLabel,
-  shortfallLabel,
+  hasShortfall,
   hasCurtailment,
   note,
 }: ChartLegendProps): ReactElement {
@@ -39,7 +39,7 @@ export function ChartLegend({
           />
         </>
       )}
-      {shortfallLabel !== null && <AreaLegendItem label={shortfallLabel} color={tones.warning.fill} />}
+      {hasShortfall && <AreaLegendItem label="Shortfall" color={tones.warning.fill} />}
       {hasCurtailment && <AreaLegendItem label="Held back" color={tones.neutral.fill} />}
       {note !== null && (
         <Text variant="caption" color="tertiary">

@@ -31,7 +31,6 @@ interface TimeSeriesChartProps extends ChartContent {
   actualLabel?: string;
   /** Tints the area by which `actual` falls below `expected`: amber, or grey at curtailed points. */
   hasShortfall?: boolean;
-  shortfallLabel?: string;
   /** Marks the last point, for data that is live. */
   hasLatestMarker?: boolean;
   /** False for a quantity with no meaningful zero, such as temperature: no area, and a fitted axis. */
@@ -199,7 +198,7 @@ export function TimeSeriesChart(props: TimeSeriesChartProps): ReactElement {
         tone={tone}
         actualLabel={actualLabel}
         expectedLabel={hasExpected ? expectedLabel : null}
-        shortfallLabel={hasShortfall ? (props.shortfallLabel ?? 'Shortfall') : null}
+        hasShortfall={hasShortfall}
         hasCurtailment={hasShortfall && data.some(({isCurtailed}) => isCurtailed)}
         note={hasTimeOfDay ? describeSiteTime(utcOffsets, phoneUtcOffsets, range.end) : null}
       />
