@@ -8,7 +8,7 @@ import {defineCommand, documentIdSchema} from './definition';
 const METRICS_MESSAGE = 'Choose at least one thing for visitors to see.';
 
 export const publicPageCommands = {
-  savePublicPage: defineCommand()(
+  savePublicPage: defineCommand<{settingsRevision: number}>()(
     MANAGER_ROLES,
     object({
       siteId: documentIdSchema,

@@ -24,6 +24,8 @@ export interface PublicPage extends PublicPageSettings {
   siteId: string;
   /** The last segment of the page's URL. It never changes. */
   slug: string;
+  /** Rises with each save of the settings. Absent counts as 0. */
+  settingsRevision?: number;
   /** Confirmed subscribers only. */
   subscriberCount: number;
   /** When the next weekly update is due; null while the page is disabled. */

@@ -25,6 +25,7 @@ export const publicPageCommandHandlers: CommandHandlers<typeof publicPageCommand
       const site = await readSite(context, transaction, siteId);
       const ref = getPageRef(firestore, {orgId, siteId});
       const stored = (await transaction.get(ref)).data();
+      const settingsRevision = (stored?.settingsRevision ?? 0) + 1;
       transaction.set(ref, {
         id: siteId,
         orgId,
@@ -32,11 +33,12 @@ export const publicPageCommandHandlers: CommandHandlers<typeof publicPageCommand
         slug: stored?.slug ?? generateSlug(site.name),
         enabled,
         metrics: PUBLIC_METRICS.filter(metric => metrics.includes(metric)),
+        settingsRevision,
         subscriberCount: stored?.subscriberCount ?? 0,
         nextUpdateAt: enabled
           ? (stored?.nextUpdateAt ?? getNextUpdateTime(site.utcOffsets, clock.now()))
           : null,
       });
-      return null;
+      return {settingsRevision};
     }),
 };

@@ -14,20 +14,25 @@ interface PageSettings {
   saveChange: (change: Partial<PublicPageSettings>) => void;
 }
 
-/** Saves each change at once. It is shown from the press until the listener delivers it, and undone if it fails. */
+/** Saves each change at once. It is shown from the press, and undone if it fails. */
 export function usePageSettings(siteId: string, page: PublicPage | null): PageSettings {
-  const {mutate, variables, isPending, isSuccess} = useCommand('savePublicPage');
-  const [pageBeforeSave, setPageBeforeSave] = useState(page);
-  const isChangeUndelivered = isPending || (isSuccess && page === pageBeforeSave);
-  const {enabled, metrics} = (isChangeUndelivered ? variables : page) ?? DEFAULT_PUBLIC_PAGE_SETTINGS;
+  const {mutate, variables, isPending} = useCommand('savePublicPage');
+  const [lastSave, setLastSave] = useState({...DEFAULT_PUBLIC_PAGE_SETTINGS, settingsRevision: 0});
+  // The listener can lag behind the replies. A change to its outdated settings would publish a hidden metric.
+  const isPageCurrent = page !== null && (page.settingsRevision ?? 0) >= lastSave.settingsRevision;
+  const storedSettings = isPageCurrent ? page : lastSave;
+  const {enabled, metrics} = isPending ? variables : storedSettings;
   return {
     settings: {enabled, metrics},
     isSaving: isPending,
     saveChange(change) {
-      setPageBeforeSave(page);
+      const settings = {enabled, metrics, ...change};
       mutate(
-        {siteId, enabled, metrics, ...change},
-        {onError: error => showToast(`Not saved. ${error.message}`, 'error')},
+        {siteId, ...settings},
+        {
+          onSuccess: ({settingsRevision}) => setLastSave({...settings, settingsRevision}),
+          onError: error => showToast(`Not saved. ${error.message}`, 'error'),
+        },
       );
     },
   };
