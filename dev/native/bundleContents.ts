@@ -13,8 +13,23 @@ export function assertNoDevelopmentCode(bundleName: string, modulePaths: string[
   }
 }
 
+export interface ModuleSize {
+  path: string;
+  sizeBytes: number;
+}
+
+/**
+ * Splits a Metro bundle at its module definitions. `sourcePaths` lists the polyfills and then the modules,
+ * in the bundle's order. The source map's mappings would not do, because a JSON module has none.
+ */
+export function listModuleSizes(bundleText: string, sourcePaths: string[]): ModuleSize[] {
+  const [, ...definitions] = bundleText.split(/^(?=__d\()/m);
+  const modulePaths = sourcePaths.slice(-definitions.length);
+  return definitions.map((text, index) => ({path: modulePaths[index], sizeBytes: Buffer.byteLength(text)}));
+}
+
 /** Sums the modules' sizes by package or top-level directory, largest first. */
-export function sumSizesByPart(modules: {path: string; sizeBytes: number}[]): [string, number][] {
+export function sumSizesByPart(modules: ModuleSize[]): [string, number][] {
   const sizes = new Map<string, number>();
   for (const {path, sizeBytes} of modules) {
     const partName = LAST_PACKAGE_NAME.exec(path)?.[1] ?? path.replace(/\/.*/, '/');

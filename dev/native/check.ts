@@ -28,13 +28,11 @@ function checkFunctionsBundle(): void {
 }
 
 function checkAppBundle(platform: Platform): void {
-  const {entryPath, modulePaths, bytecodeSizeBytes, lines} = buildReleaseBundle(platform, OUTPUT_DIRECTORY);
+  const {entryPath, modulePaths, bytecodeSizeBytes, modules} = buildReleaseBundle(platform, OUTPUT_DIRECTORY);
   assertNoDevelopmentCode(platform, modulePaths, entryPath);
   console.log(`${platform}: ${modulePaths.length} modules, none from dev/`);
-  console.log(
-    `  ${formatSize(bytecodeSizeBytes)} of Hermes bytecode. Largest parts, as minified JavaScript:`,
-  );
-  for (const [partName, sizeBytes] of sumSizesByPart(lines).slice(0, LISTED_PART_COUNT)) {
+  console.log(`  ${formatSize(bytecodeSizeBytes)} of Hermes bytecode. Largest parts, as JavaScript:`);
+  for (const [partName, sizeBytes] of sumSizesByPart(modules).slice(0, LISTED_PART_COUNT)) {
     console.log(`  ${formatSize(sizeBytes)}  ${partName}`);
   }
 }

@@ -1,9 +1,10 @@
 import {readFileSync, statSync} from 'node:fs';
-import {SourceMap, type SourceMapPayload, type SourceMapping} from 'node:module';
+import type {SourceMapPayload} from 'node:module';
 import path from 'node:path';
 
 import {PROJECT_ROOT} from 'dev/runner/paths';
 
+import {listModuleSizes, type ModuleSize} from './bundleContents';
 import {runProgram, runReactNativeCli, type Platform} from './commands';
 
 const ENTRY_PATH = 'index.js';
@@ -20,8 +21,7 @@ export interface ReleaseBundle {
   bytecodeSizeBytes: number;
   /** Every source in the source map, relative to the project's root. */
   modulePaths: string[];
-  /** Each line of the minified bundle, with its source. Metro starts each module on a new line. */
-  lines: {path: string; sizeBytes: number}[];
+  modules: ModuleSize[];
 }
 
 function toProjectPath(sourcePath: string): string {
@@ -35,6 +35,8 @@ export function buildReleaseBundle(platform: Platform, outputDirectory: string):
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
+    // Gradle and Xcode leave minification to Hermes.
+    '--minify=false',
     '--max-workers=2',
     `--entry-file=${ENTRY_PATH}`,
     `--bundle-output=${bundlePath}`,
@@ -52,20 +54,11 @@ export function buildReleaseBundle(platform: Platform, outputDirectory: string):
   ]);
 
   const payload: SourceMapPayload = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  const sourceMap = new SourceMap(payload);
+  const modulePaths = payload.sources.map(toProjectPath);
   return {
     entryPath: ENTRY_PATH,
     bytecodeSizeBytes: statSync(`${bundlePath}.hbc`).size,
-    modulePaths: payload.sources.map(toProjectPath),
-    lines: readFileSync(bundlePath, 'utf8')
-      .split('\n')
-      .map((line, index) => {
-        const {originalSource}: Partial<SourceMapping> = sourceMap.findEntry(
-          index,
-          Math.floor(line.length / 2),
-        );
-        const sourcePath = originalSource === undefined ? '(unmapped)' : toProjectPath(originalSource);
-        return {path: sourcePath, sizeBytes: Buffer.byteLength(line)};
-      }),
+    modulePaths,
+    modules: listModuleSizes(readFileSync(bundlePath, 'utf8'), modulePaths),
   };
 }

@@ -56,7 +56,6 @@ export const WEATHER_METRICS = [
   'wind_direction_deg',
   'flow_m3_s',
 ] as const satisfies readonly Metric[];
-export type WeatherMetric = (typeof WEATHER_METRICS)[number];
 
 export interface Sample {
   ts: EpochMs;

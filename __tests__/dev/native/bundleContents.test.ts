@@ -1,4 +1,4 @@
-import {assertNoDevelopmentCode, sumSizesByPart} from 'dev/native/bundleContents';
+import {assertNoDevelopmentCode, listModuleSizes, sumSizesByPart} from 'dev/native/bundleContents';
 
 describe('assertNoDevelopmentCode', () => {
   it('names a module from dev/', () => {
@@ -17,6 +17,17 @@ describe('assertNoDevelopmentCode', () => {
     expect(() => assertNoDevelopmentCode('ios', ['/app/index.js'], 'index.js')).toThrow(
       'do not include its entry',
     );
+  });
+});
+
+describe('listModuleSizes', () => {
+  it('gives each definition to its source, and skips the polyfills', () => {
+    const definitions = ['__d(function () {\n  run();\n},0,[1]);\n', '__d(function () {},1,[]);\n'];
+    const bundleText = ['var __DEV__ = false;\n', ...definitions].join('');
+    expect(listModuleSizes(bundleText, ['__prelude__', 'index.js', 'data.json'])).toEqual([
+      {path: 'index.js', sizeBytes: definitions[0].length},
+      {path: 'data.json', sizeBytes: definitions[1].length},
+    ]);
   });
 });
 

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {ImageBackground, StyleSheet, Text, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import {useStore} from 'zustand';
 
 import type {FakeCamera} from 'dev/fakes/camera';
 import {useQrScans} from 'dev/fakes/views';
+import {QrCode} from 'src/components/screens/SiteQrCode/QrCode';
 import type {QrScannerProps} from 'src/device/views';
 
 import {WALL_SCENE} from './scenes';
@@ -19,7 +19,7 @@ export function QrViewfinder({camera, ...props}: QrScannerProps & {camera: FakeC
       source={{uri: WALL_SCENE}}
       style={[StyleSheet.absoluteFill, styles.wall]}>
       <View style={[styles.sign, text === null && styles.unfocused]}>
-        <QRCode value={text ?? 'Fieldwatt'} size={120} />
+        <QrCode text={text ?? 'Fieldwatt'} size={136} />
         <Text style={styles.caption}>Scan to check in</Text>
       </View>
     </ImageBackground>
@@ -30,8 +30,7 @@ const styles = StyleSheet.create({
   wall: {alignItems: 'center', justifyContent: 'center'},
   sign: {
     alignItems: 'center',
-    gap: 8,
-    padding: 16,
+    padding: 8,
     borderRadius: 8,
     backgroundColor: 'white',
     boxShadow: '0 6px 16px rgba(0, 0, 0, 0.45)',

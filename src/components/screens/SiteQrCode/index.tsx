@@ -1,6 +1,5 @@
 import {useRef, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import QrCode from 'react-native-qrcode-svg';
 import type Svg from 'react-native-svg';
 
 import type {Site} from 'domain/sites/types';
@@ -10,11 +9,10 @@ import {useSite} from 'src/hooks/useSites';
 import type {RootScreenProps} from 'src/routes/types';
 import {RADII, SPACING} from 'src/theme';
 
+import {QrCode} from './QrCode';
 import {ReplaceCodeButton} from './ReplaceCodeButton';
 
 const CODE_SIZE = 248;
-/** Scanners need a blank margin of about four modules. */
-const QUIET_ZONE = 28;
 
 export function SiteQrCodeScreen({route}: RootScreenProps<'SiteQrCode'>): ReactElement {
   const source = useSite(route.params.siteId);
@@ -55,14 +53,7 @@ export function SiteQrCodeScreen({route}: RootScreenProps<'SiteQrCode'>): ReactE
             <Card>
               <Stack align="center" gap="lg" style={styles.poster}>
                 <View accessible role="img" aria-label={`QR code of ${name}`} style={styles.code}>
-                  <QrCode
-                    value={qrCode}
-                    size={CODE_SIZE}
-                    quietZone={QUIET_ZONE}
-                    // Readable with a quarter of it weathered away.
-                    ecl="Q"
-                    getRef={svg => void (svgRef.current = svg)}
-                  />
+                  <QrCode ref={svgRef} text={qrCode} size={CODE_SIZE} />
                 </View>
                 <Text variant="heading" align="center">
                   {name}
