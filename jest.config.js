@@ -50,7 +50,7 @@ module.exports = {
   // A timer or socket that a library leaves open must not keep the emulators running.
   forceExit: true,
   maxWorkers: '50%',
-  testTimeout: 300_000,
+  testTimeout: 120_000,
   projects: [
     {
       ...nodeOptions,
@@ -64,6 +64,7 @@ module.exports = {
       ...serialOptions,
       displayName: 'app',
       testRegex: '__tests__/(app|acceptance)/.*\\.test\\.tsx?$',
+      setupFiles: [...reactNativeOptions.setupFiles, `${SUPPORT}/setUpXmlHttpRequest.js`],
     },
     {
       ...nodeOptions,

@@ -30,6 +30,13 @@ export async function eraseProjectData(endpoints: Endpoints, projectId = PROJECT
   await callEmulator('DELETE', `${getProjectUrl(endpoints, 'auth', projectId)}/accounts`);
 }
 
+/** Replaces the security rules of the emulated project. */
+export function loadRules(endpoints: Endpoints, rulesText: string): Promise<void> {
+  return callEmulator('PUT', `${getProjectUrl(endpoints, 'firestore')}:securityRules`, {
+    rules: {files: [{name: 'firestore.rules', content: rulesText}]},
+  });
+}
+
 export function exportDocuments(endpoints: Endpoints, directory: string): Promise<void> {
   return callEmulator('POST', `${getProjectUrl(endpoints, 'firestore')}:export`, {
     database: DATABASE,

@@ -6,7 +6,7 @@ const POLL_INTERVAL_MS = 100;
  */
 export async function waitUntil<Value>(
   getValue: () => Value | Promise<Value>,
-  {timeoutMs = 120_000, description = getValue.toString()} = {},
+  {timeoutMs = 60_000, description = getValue.toString()} = {},
 ): Promise<Exclude<NonNullable<Value>, false>> {
   const deadline = Date.now() + timeoutMs;
   let lastError: unknown;

@@ -78,6 +78,16 @@ it.each([
   expect(screen.getByText('Power now')).toBeOnTheScreen();
 });
 
+it('lists the channels of a logger whose first request arrives while Data sources is open', async () => {
+  const {getConnection} = await openLoggerSite();
+  await pressButton(/Data sources/);
+  await screen.findByText('Logger');
+
+  await writeWithV1Client(getConnection(), 1500);
+
+  expect(await screen.findByRole('button', {name: /^inverter\.power, Not used, 1,500/})).toBeOnTheScreen();
+});
+
 it('reads bodies of every type, and bounds compressed ones, behind the Functions runtime', async () => {
   const {baseUrl, key} = (await openLoggerSite()).getConnection();
   const post = async (path, body, headers = {}) =>

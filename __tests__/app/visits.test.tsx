@@ -113,7 +113,7 @@ it('answers an alert: records the response time, and resolves the alert with the
   );
   await pressButton('Back');
   await pressTab(/^Alerts/);
-  await pressButton(new RegExp(`${asset.name}, Warning`));
+  await pressButton(new RegExp(`${asset.name} · ${site.name}, Warning`));
   await pressButton('Acknowledge');
   await startVisit();
   await checkOut();

@@ -1,12 +1,12 @@
 import {FIXED_START_TIME} from 'dev/clockState';
 import {ControlClient} from 'dev/control/client';
-import {getOrigin, PROJECT_ID} from 'dev/endpoints';
+import {getOrigin} from 'dev/endpoints';
 import {connectDevServices} from 'dev/functions/devServices';
 import {PushLog} from 'dev/functions/pushLog';
 import {getDiskMediaStore} from 'dev/functions/diskMediaStore';
 
 import {registerCleanup} from './cleanup';
-import {clearEmulatorData, getTestEnvironment} from './emulators';
+import {clearAppProject, getTestEnvironment} from './emulators';
 
 /** Erases the data, e-mails and pushes of the project that the Functions emulator serves, and fixes its clock. */
 export async function resetAppServer({startTime = FIXED_START_TIME} = {}) {
@@ -14,7 +14,7 @@ export async function resetAppServer({startTime = FIXED_START_TIME} = {}) {
   const control = new ControlClient(getOrigin(environment, 'control'));
   const services = connectDevServices(environment);
   registerCleanup(services.disconnect);
-  await clearEmulatorData(PROJECT_ID);
+  await clearAppProject();
   await control.clearMails();
   getDiskMediaStore(services.context).setFaults({});
   const pushLog = new PushLog(environment.dataDirectory);

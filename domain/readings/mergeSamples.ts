@@ -16,7 +16,11 @@ export function getCounterKind(metric: EnergyMetric, assetCounterKind: CounterKi
   return isIntervalMetric(metric) ? 'interval' : assetCounterKind;
 }
 
-/** One sample every 10 s and a margin. With every metric at its limit, a day still fits a Firestore document. */
+/**
+ * One sample every 10 s and a margin. With every metric at its limit, a day still fits a Firestore document.
+ * A packed field must also fit Hermes's 131,072 stack registers, because Firestore's React Native build
+ * passes each of its bytes as an argument of one call.
+ */
 export const MAX_SAMPLES_PER_DAY = 10_000;
 
 interface Timed {

@@ -68,7 +68,7 @@ describe('the session', () => {
     app.setAuthReachable(true);
     await app.advanceClock(MINUTE_MS);
 
-    await waitFor(() => expect(screen.queryByText(READ_ONLY_TEXT)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(READ_ONLY_TEXT)).not.toBeOnTheScreen());
   });
 
   it('returns an open app to Sign-in, with nothing stored, when its token is refused', async () => {

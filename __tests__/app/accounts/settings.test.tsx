@@ -140,7 +140,7 @@ describe('Members', () => {
     await pressButton(/^sam@example.test/);
     await pressButton('Revoke invitation');
 
-    await waitFor(() => expect(screen.queryByText('sam@example.test')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('sam@example.test')).not.toBeOnTheScreen());
     expect(await server.listMails()).toHaveLength(2);
   });
 

@@ -146,7 +146,7 @@ describe('with single sign-on', () => {
     device.singleSignOn.state.setState({outcome: 'cancel'});
     await pressButton(BUTTON_NAME);
 
-    await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+    await waitFor(() => expect(screen.queryByRole('alert')).not.toBeOnTheScreen());
     await screen.findByRole('button', {name: BUTTON_NAME, busy: false});
     expect(screen.queryByRole('alert')).toBeNull();
   });

@@ -55,5 +55,5 @@ it('deletes a manager’s own rule after confirmation', async () => {
   await pressButton('Delete');
 
   await screen.findByText('Rule deleted');
-  await waitFor(() => expect(screen.queryByText(SENTENCE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(SENTENCE)).not.toBeOnTheScreen());
 });

@@ -42,6 +42,14 @@ describe('a new site', () => {
     expect(await saveSite()).toMatchObject({lat: -33.87, lng: 151.21, timezone: 'Australia/Sydney'});
   });
 
+  it('has a geofence of 150 m by default', async () => {
+    const {saveSite} = await openNewSite();
+    await fillField('Latitude', '50.7');
+    await fillField('Longitude', '-3.5');
+
+    expect(await saveSite()).toMatchObject({geofenceRadiusM: 150});
+  });
+
   it('saves an edit that follows a lost reply', async () => {
     const {saveSite} = await openNewSite({position: HELSINKI});
     await pressButton(/use my location/);

@@ -19,6 +19,10 @@ const DAY_START = Date.parse(DATE);
 const NOW = DAY_START + 12 * HOUR_MS;
 const OWNER = {orgId: 'org', siteId: 'site', assetId: 'roof'};
 const PROPERTY_OPTIONS = {seed: 20260610, numRuns: 100};
+/** The default of `MaxNumRegisters` in Hermes's RuntimeConfig.h, which React Native keeps. */
+const HERMES_REGISTER_COUNT = 128 * 1024;
+/** Left for the callers of Firestore's Base64 decoder. */
+const CALL_FRAME_REGISTER_COUNT = 10_000;
 const FIRESTORE_DOCUMENT_LIMIT_BYTES = 1_048_576;
 
 function mergeDay(day, samples, {counterKind = 'lifetime', now = NOW} = {}) {
@@ -181,6 +185,12 @@ describe('the size limit', () => {
     const merged = mergeDay(day, {energy_kwh: incoming}, {counterKind: 'interval'});
     expect(merged.overflowSamples).toEqual(incoming.slice(1));
     expect(readSamples(merged.day, 'energy_kwh')).toEqual([incoming[0], ...stored]);
+  });
+
+  it('keeps the longest packed field within the argument limit of Hermes', () => {
+    const samples = createChangingSamples(86_400, 1);
+    const {day} = mergeDay(undefined, {energy_kwh: samples}, {counterKind: 'interval'});
+    expect(day.series.energy_kwh.length).toBeLessThan(HERMES_REGISTER_COUNT - CALL_FRAME_REGISTER_COUNT);
   });
 
   it('keeps the fullest possible day within a Firestore document', () => {

@@ -1,15 +1,11 @@
 const resolveForReactNative = require('@react-native/jest-preset/jest/resolver');
 const resolveForReanimated = require('react-native-reanimated/jest/resolver');
 
-/**
- * Firebase prefers its Node builds. Auth's lacks `getReactNativePersistence`, so every test loads the
- * phone's; a test selects the phone's Firestore with the export condition `firestore-xhr`.
- */
+/** Firebase lists its Node builds first, which Jest prefers: Auth's has no keychain persistence, and Firestore's uses gRPC. */
+const PACKAGES_WITH_PHONE_BUILD = ['@firebase/auth', '@firebase/firestore'];
+
 function getConditions(request, conditions) {
-  const usesPhoneBuild =
-    request === '@firebase/auth' ||
-    (request === '@firebase/firestore' && conditions?.includes('firestore-xhr'));
-  return usesPhoneBuild ? ['require', 'react-native'] : conditions;
+  return PACKAGES_WITH_PHONE_BUILD.includes(request) ? ['require', 'react-native'] : conditions;
 }
 
 /** Jest takes one resolver, and both React Native and Reanimated publish one. */
