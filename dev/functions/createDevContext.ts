@@ -2,7 +2,6 @@ import path from 'node:path';
 
 import type {App} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
-import {getFirestore} from 'firebase-admin/firestore';
 
 import type {ServerClock, ServerContext} from 'functions/src/context';
 import {SiteCache} from 'functions/src/ingest/siteCache';
@@ -11,6 +10,7 @@ import {MediaUrlSigner} from 'functions/src/media/urlSigner';
 import {InboxPushService} from 'functions/src/notifications/inboxPushService';
 
 import {DiskMediaStore} from './diskMediaStore';
+import {connectEmulatorFirestore} from './emulatorFirestore';
 import {FakePushService} from './fakePushService';
 import {PushLog} from './pushLog';
 
@@ -32,7 +32,7 @@ export function createDevContext({
   functionsUrl,
   smtpAddress,
 }: DevContextOptions): ServerContext {
-  const firestore = getFirestore(app);
+  const firestore = connectEmulatorFirestore(app);
   const mediaUrlSigner = new MediaUrlSigner(functionsUrl, 'development-secret', clock);
   return {
     appDownloadUrl: 'https://fieldwatt.test/app',
