@@ -14,7 +14,7 @@ import {OperationCounter} from 'dev/operationCounter';
 import {registerCleanup} from './cleanup';
 import {clearEmulatorData, getTestEnvironment} from './emulators';
 
-export function createManualClock(startTime = FIXED_START_TIME) {
+function createManualClock(startTime = FIXED_START_TIME) {
   let time = startTime;
   return {
     now: () => time,

@@ -14,10 +14,7 @@ export class AnalysisError extends Error {
   }
 }
 
-export function findNodes<Node extends ts.Node>(
-  root: ts.Node,
-  isMatch: (node: ts.Node) => node is Node,
-): Node[] {
+function findNodes<Node extends ts.Node>(root: ts.Node, isMatch: (node: ts.Node) => node is Node): Node[] {
   const matches: Node[] = [];
   const visitNode = (node: ts.Node) => {
     if (isMatch(node)) {

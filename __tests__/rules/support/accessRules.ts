@@ -28,7 +28,7 @@ export const ORG_PATH = `organisations/${ORG_ID}`;
  * Each signed-in actor's user id is its name. `outsider` manages another organisation. `owner` is an engineer
  * to whom a test's document belongs, so the three roles are other users of the same organisation.
  */
-export const ACTORS = ['signedOut', 'outsider', 'viewer', 'engineer', 'manager', 'owner'] as const;
+const ACTORS = ['signedOut', 'outsider', 'viewer', 'engineer', 'manager', 'owner'] as const;
 export type Actor = (typeof ACTORS)[number];
 export const MEMBERS: Actor[] = ['viewer', 'engineer', 'manager', 'owner'];
 export const FIELD_MEMBERS: Actor[] = ['engineer', 'manager', 'owner'];

@@ -61,7 +61,7 @@ export async function readRollupSite(
   return (await readRollupSites(context, {orgId, siteIds: [siteId]}))[0] ?? null;
 }
 
-export function listOwners({site, assets}: RollupSite): SeriesOwner[] {
+function listOwners({site, assets}: RollupSite): SeriesOwner[] {
   return [{orgId: site.orgId, siteId: site.id, assetId: null}, ...assets.map(getAssetOwner)];
 }
 
