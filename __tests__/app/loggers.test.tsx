@@ -138,3 +138,20 @@ it('takes a reading by hand, and says under the field why a lower one is refused
 
   expect(await screen.findByText(/below the reading before it, 1,200.5 kWh/)).toBeOnTheScreen();
 });
+
+it('turns a typed reading into the first reading of a new meter', async () => {
+  const {app} = await openTestSite({assets: [{name: 'Barn', isReadManually: true, status: 'ok'}]});
+  await pressButton(/^Barn, Solar, Read by hand/);
+  await pressButton('Add reading');
+  await fillField('Reading', '1200.5');
+  await pressButton('Save reading');
+  await screen.findByText('Meter readings');
+  await app.advanceClock(DAY_MS);
+  await pressButton('Add reading');
+  await fillField('Reading', '3');
+
+  await pressButton('It’s a new meter');
+  await pressButton('Record replacement');
+
+  expect(await screen.findByText(/^New meter fitted/)).toBeOnTheScreen();
+});

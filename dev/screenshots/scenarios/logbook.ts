@@ -76,6 +76,11 @@ export const scenarios: Scenario[] = [
       await page.getByText('Uploading').waitFor();
       await scrollToHeading(page, 'Logbook');
       await capture('logbook--uploading');
+      store.setFaults({});
+      await page.getByText('Synced').nth(1).waitFor();
+      await pressButton(page, 'Photo, 1 of 3');
+      await pressButton(page, 'Remove photo');
+      await capture('media-viewer--remove');
     },
   },
   {

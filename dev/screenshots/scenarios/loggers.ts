@@ -57,8 +57,8 @@ export const scenarios: Scenario[] = [
       await page.getByText('isn’t possible').waitFor();
       await capture('channel--wrong-unit');
       await page.getByRole('radio', {name: 'W', exact: true}).click();
-      await captureSaveStates(context, 'channel', 'Use this channel');
       await captureUnsavedStates(context, 'channel');
+      await captureSaveStates(context, 'channel', 'Use this channel');
       await pressButton(page, 'Back');
       await pressButton(page, 'Discard');
       await setOnline(false);

@@ -50,7 +50,7 @@ export const scenarios: Scenario[] = [
       await page.getByText('No visits yet').waitFor();
       await capture('visits--empty');
       await pressButton(page, 'Choose a site');
-      await waitUntilLoaded(page, 'A manager adds sites');
+      await waitUntilLoaded(page, 'No sites yet');
       await capture('visits--no-sites');
     },
   },

@@ -40,8 +40,20 @@ export function Chip({label, isSelected, onPress, icon, role = 'radio'}: ChipPro
   );
 }
 
+function renderChips<Value>({options, value, onChange}: ChoiceProps<Value>): ReactElement[] {
+  return options.map(option => (
+    <Chip
+      key={String(option.value)}
+      label={option.label}
+      icon={option.icon}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
+}
+
 /** One choice among filters, in a row that scrolls to the edges of the screen. */
-export function ChipRow<Value>({options, value, onChange}: ChoiceProps<Value>): ReactElement {
+export function ChipRow<Value>(props: ChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
@@ -50,22 +62,20 @@ export function ChipRow<Value>({options, value, onChange}: ChoiceProps<Value>): 
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}>
-      {options.map(option => (
-        <Chip
-          key={String(option.value)}
-          label={option.label}
-          icon={option.icon}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      {renderChips(props)}
     </ScrollView>
   );
+}
+
+/** One choice in a form. The chips wrap, so that every option is in view. */
+export function ChipGroup<Value>(props: ChoiceProps<Value>): ReactElement {
+  return <View style={useStyles().group}>{renderChips(props)}</View>;
 }
 
 const useStyles = createThemedStyles(({colors, tones}) => ({
   row: {flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg, marginVertical: -CHIP_TOUCH_MARGIN},
   rowContent: {gap: SPACING.sm, paddingHorizontal: SPACING.lg},
+  group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, marginVertical: -CHIP_TOUCH_MARGIN},
   target: {paddingVertical: CHIP_TOUCH_MARGIN},
   chip: {
     minHeight: CHIP_HEIGHT,

@@ -15,6 +15,8 @@ interface DeleteActionProps extends Pick<
   label: string;
   /** Shows only an icon, for the end of a row. */
   isCompact?: boolean;
+  /** Gives the icon the round background of a header's buttons. */
+  isInHeader?: boolean;
   /** A rejection is shown in the sheet. */
   onDelete: () => Promise<unknown>;
 }
@@ -23,6 +25,7 @@ interface DeleteActionProps extends Pick<
 export function DeleteAction({
   label,
   isCompact = false,
+  isInHeader = false,
   onDelete,
   ...sheet
 }: DeleteActionProps): ReactElement {
@@ -39,7 +42,13 @@ export function DeleteAction({
   return (
     <>
       {isCompact ? (
-        <IconButton icon="delete-outline" label={label} color="secondary" isPlain onPress={openSheet} />
+        <IconButton
+          icon="delete-outline"
+          label={label}
+          color="secondary"
+          isPlain={!isInHeader}
+          onPress={openSheet}
+        />
       ) : (
         <Button icon="delete-outline" label={label} variant="dangerText" onPress={openSheet} />
       )}

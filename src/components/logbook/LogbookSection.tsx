@@ -2,7 +2,7 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
 import type {Visit} from 'domain/visits/types';
-import {Card, DataBoundary, EmptyState, Notice, SectionLabel, Skeleton} from 'src/components/common';
+import {Card, DataBoundary, EmptyState, Notice, SectionLabel} from 'src/components/common';
 import {useEntryDraftStorage, useLogbook} from 'src/hooks/useLogbook';
 import {useIsVisitOwner} from 'src/hooks/useIsVisitOwner';
 import {useTrackerState} from 'src/hooks/useVisitTracker';
@@ -41,7 +41,6 @@ export function LogbookSection({visit, hasAddAction = true}: LogbookSectionProps
       <DataBoundary
         // A visit that began on this phone without a signal has no entries on the server to wait for.
         source={{...source, data: source.data ?? (isLocal ? [] : undefined)}}
-        skeleton={<Skeleton height={96} />}
         isCompact>
         {entries =>
           entries.length > 0 ? (

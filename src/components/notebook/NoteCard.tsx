@@ -8,6 +8,7 @@ import type {UtcOffsets} from 'domain/time';
 import {Card, IconButton, IconContainer, Row, Stack, Text} from 'src/components/common';
 import type {Notebook} from 'src/sync/notebooks/overlayNotebook';
 import {SPACING} from 'src/theme';
+import {joinWords} from 'src/utils/lineBreaks';
 
 import {ConcealedContent} from './ConcealedContent';
 import {EditStatus} from './EditStatus';
@@ -33,7 +34,7 @@ export function NoteCard({note, notebook, utcOffsets, title, onEdit}: NoteCardPr
         <Stack gap="none" isFlexible>
           <Text weight="semibold">{title ?? label}</Text>
           <Text variant="caption" color="secondary">
-            {note.authorName} · {formatDate(utcOffsets, note.updatedAt)}
+            {note.authorName} · {joinWords(formatDate(utcOffsets, note.updatedAt))}
           </Text>
         </Stack>
         {onEdit && (

@@ -135,6 +135,10 @@ code { display: block; margin-bottom: 8px; padding: 12px; border-radius: 12px; b
 `;
 
 const RESPONSIVE_STYLES = `
+@media (max-width: 359px) {
+  .totals dt { font-size: 12px; }
+  .period-figures { display: grid; grid-template-columns: 1fr 1fr; }
+}
 @media (max-width: 559px) {
   .outlined, .year-tick:nth-of-type(odd), .embed .live-figures { display: none; }
 }

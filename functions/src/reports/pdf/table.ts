@@ -97,12 +97,17 @@ export function addTable<Row>(
     toCell(hasTwoLines && !title.includes('\n') ? `\n${title}` : title),
   );
   const titleHeight = measureRow(flow, boxes, titles, TEXT.columnTitle);
-  [...rows, ...totalRows].forEach((row, index) => {
+  const measuredRows = [...rows, ...totalRows].map((row, index) => {
     const style = index >= rows.length ? {...TEXT.cell, weight: 'semibold' as const} : TEXT.cell;
     const cells = columns.map(column => toCell(column.getCell(row)));
-    const height = measureRow(flow, boxes, cells, style);
-    if (index === 0 || !flow.hasSpace(height)) {
-      flow.ensureSpace(titleHeight + height);
+    return {style, cells, height: measureRow(flow, boxes, cells, style)};
+  });
+  measuredRows.forEach(({style, cells, height}, index) => {
+    // The last two rows stay together, so that no page starts with a single row.
+    const isKeptWithNext = index > 0 && index === measuredRows.length - 2;
+    const requiredHeight = height + (isKeptWithNext ? measuredRows[index + 1].height : 0);
+    if (index === 0 || !flow.hasSpace(requiredHeight)) {
+      flow.ensureSpace(titleHeight + requiredHeight);
       drawRow(flow, boxes, titles, TEXT.columnTitle);
       flow.y += titleHeight;
       drawRule(flow.pdf, flow.y, COLORS.primary);

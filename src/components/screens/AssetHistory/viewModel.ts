@@ -2,6 +2,7 @@ import {formatDateTime, formatRecentTime} from 'domain/format/dates';
 import {SECTION_LABELS} from 'domain/notebooks/notes';
 import type {NotebookChange, Snapshot} from 'domain/notebooks/types';
 import {MINUTE_MS, type UtcOffsets} from 'domain/time';
+import {joinWords} from 'src/utils/lineBreaks';
 
 /** A shorter delay between an edit and its arrival is not worth a mention. */
 const MIN_NOTED_DELAY_MS = 5 * MINUTE_MS;
@@ -21,7 +22,7 @@ export function describeAuthorship(
   {authorName, editedAt, takenAt}: Snapshot,
   utcOffsets: UtcOffsets,
 ): string {
-  const text = `${authorName} · ${formatDateTime(utcOffsets, editedAt)}`;
+  const text = `${authorName} · ${joinWords(formatDateTime(utcOffsets, editedAt))}`;
   return takenAt - editedAt < MIN_NOTED_DELAY_MS
     ? text
     : `${text} · synced ${formatRecentTime(utcOffsets, takenAt, editedAt)}`;

@@ -6,6 +6,7 @@ import type {MeterReading} from 'domain/meters/meterReadings';
 import {COUNTER_METRICS, type CounterMetric} from 'domain/readings/metrics';
 import type {EpochMs, UtcOffsets} from 'domain/time';
 import {getRegisterLabel} from 'src/components/monitoring/registerLabels';
+import {joinNumbersToUnits} from 'src/utils/lineBreaks';
 
 export interface RegisterViewModel {
   label: string;
@@ -44,7 +45,7 @@ function describeReading(
   hasEnergyRegister: boolean,
 ): Pick<MeterRow, 'title' | 'lines'> {
   const appendRise = (text: string, rise: string | null): string =>
-    rise === null ? text : `${text} · ${rise}`;
+    rise === null ? text : `${text} · ${joinNumbersToUnits(rise)}`;
   if (hasEnergyRegister && registers.length === 1) {
     const [{quantity, rise}] = registers;
     return {title: `${quantity.value} ${quantity.unit}`, lines: [appendRise(time, rise)]};

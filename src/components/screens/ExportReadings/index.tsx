@@ -4,7 +4,7 @@ import type {CommandInput} from 'domain/commands';
 import {importCommands} from 'domain/commands/imports';
 import {getLocalDate} from 'domain/time';
 import {
-  ChipRow,
+  ChipGroup,
   FieldFrame,
   FormFooter,
   Notice,
@@ -85,7 +85,7 @@ function ExportForm({site, assets, assetId}: SiteAssets & {assetId: string | nul
         options={CONTENT_OPTIONS}
       />
       <FieldFrame label="Period">
-        <ChipRow
+        <ChipGroup
           options={PERIOD_OPTIONS}
           value={findPeriod(input, utcOffsets, now)}
           onChange={choosePeriod}

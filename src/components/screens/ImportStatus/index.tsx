@@ -131,7 +131,7 @@ function StateCard({fileImport, asset}: {fileImport: FileImport; asset: Asset | 
       icon: 'check',
       tone: 'ok',
       title: 'Import complete',
-      message: `The charts and totals of ${assetName} follow within a few minutes. To see more than the last 30 days, make a report.`,
+      message: `The charts and totals of ${assetName} follow within a few minutes. For earlier years, make a report.`,
     },
     failed: {icon: 'error-outline', tone: 'fault', title: 'The import stopped', message: failureReason ?? ''},
   } as const;

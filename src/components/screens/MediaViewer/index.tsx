@@ -53,7 +53,7 @@ export function MediaViewerScreen({navigation, route}: RootScreenProps<'MediaVie
   return (
     <Screen
       title={MEDIA_LABELS[attachment.kind]}
-      subtitle={`${entry.assetName ?? visit.siteName} · ${time}`}
+      subtitle={time}
       isScrollable={false}
       actions={
         isOwner &&
@@ -67,11 +67,16 @@ export function MediaViewerScreen({navigation, route}: RootScreenProps<'MediaVie
       }>
       <AttachmentView attachment={attachment} />
       <Stack style={styles.caption}>
-        {entry.text !== '' && (
-          <Text variant="bodySmall" numberOfLines={3}>
-            {entry.text}
+        <Stack gap="xs">
+          <Text variant="caption" color="secondary" numberOfLines={2}>
+            {entry.assetName ?? visit.siteName}
           </Text>
-        )}
+          {entry.text !== '' && (
+            <Text variant="bodySmall" numberOfLines={3}>
+              {entry.text}
+            </Text>
+          )}
+        </Stack>
         {pages.length > 1 && (
           <Row justify="space-between">
             <IconButton

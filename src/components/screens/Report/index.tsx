@@ -37,6 +37,7 @@ export function ReportScreen({navigation, route}: RootScreenProps<'Report'>): Re
     actions: isManager && report && (
       <DeleteAction
         isCompact
+        isInHeader
         label="Delete report"
         title="Delete this report?"
         removedItems={['The report and its PDF, for every member']}

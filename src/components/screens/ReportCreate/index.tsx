@@ -1,5 +1,4 @@
 import {useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 
 import type {CommandInput} from 'domain/commands';
 import {REPORT_KIND_LABELS} from 'domain/reports/labels';
@@ -9,13 +8,12 @@ import type {Site} from 'domain/sites/types';
 import {getLocalDate, type IsoDate} from 'domain/time';
 import {
   Card,
-  Chip,
+  ChipGroup,
   DateTimeField,
   FieldFrame,
   FormFooter,
   FormLoader,
   ListRow,
-  Row,
   Screen,
   SelectField,
 } from 'src/components/common';
@@ -26,9 +24,8 @@ import {usePhoneUtcOffsets} from 'src/hooks/usePhoneUtcOffsets';
 import {useSettingsForm} from 'src/hooks/useSettingsForm';
 import {useSites} from 'src/hooks/useSites';
 import type {RootScreenProps} from 'src/routes/types';
-import {SPACING} from 'src/theme';
 
-import {getPresetPeriod, listSubjectOptions, PRESET_LABELS, REPORT_CONTENTS} from './viewModel';
+import {getPresetPeriod, listSubjectOptions, PRESET_OPTIONS, REPORT_CONTENTS} from './viewModel';
 
 const TITLE = 'New report';
 
@@ -61,21 +58,17 @@ function ReportForm({
     maximumDate: today,
   } as const;
 
-  const renderPreset = (preset: PeriodPreset): ReactElement => {
+  const selectedPreset = PERIOD_PRESETS.find(preset => {
     const {periodStart, periodEnd} = getPresetPeriod(preset, today);
-    return (
-      <Chip
-        key={preset}
-        label={PRESET_LABELS[preset]}
-        isSelected={periodStart === request.periodStart && periodEnd === request.periodEnd}
-        onPress={() => {
-          form.setValue('periodStart', periodStart);
-          form.setValue('periodEnd', periodEnd);
-          form.clearErrors();
-        }}
-      />
-    );
-  };
+    return periodStart === request.periodStart && periodEnd === request.periodEnd;
+  });
+
+  function choosePreset(preset: PeriodPreset): void {
+    const {periodStart, periodEnd} = getPresetPeriod(preset, today);
+    form.setValue('periodStart', periodStart);
+    form.setValue('periodEnd', periodEnd);
+    form.clearErrors();
+  }
 
   return (
     <Screen
@@ -83,9 +76,11 @@ function ReportForm({
       footer={<FormFooter control={form.control} label="Generate report" onSubmit={submitForm} />}>
       <SelectField control={form.control} name="siteId" label="Site" options={listSubjectOptions(sites)} />
       <FieldFrame label="Period">
-        <Row gap="none" wraps style={styles.presets}>
-          {PERIOD_PRESETS.map(renderPreset)}
-        </Row>
+        <ChipGroup
+          options={PRESET_OPTIONS}
+          value={selectedPreset}
+          onChange={preset => preset && choosePreset(preset)}
+        />
       </FieldFrame>
       <DateTimeField {...dateProps} name="periodStart" label="First day" />
       <DateTimeField {...dateProps} name="periodEnd" label="Last day" hint="Any days, up to a year." />
@@ -107,6 +102,3 @@ export function ReportCreateScreen(props: RootScreenProps<'ReportCreate'>): Reac
     </FormLoader>
   );
 }
-
-// A chip's touch target already separates the rows.
-const styles = StyleSheet.create({presets: {columnGap: SPACING.sm}});

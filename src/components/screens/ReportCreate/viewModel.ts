@@ -1,17 +1,19 @@
 import type {CommandInput} from 'domain/commands';
-import {getPresetDates, type PeriodPreset} from 'domain/reports/periods';
+import {getPresetDates, PERIOD_PRESETS, type PeriodPreset} from 'domain/reports/periods';
 import type {Site} from 'domain/sites/types';
 import type {IsoDate} from 'domain/time';
 import type {Option} from 'src/components/common';
 import {listSiteOptions} from 'src/components/monitoring/siteOptions';
 
-export const PRESET_LABELS: Record<PeriodPreset, string> = {
+const PRESET_LABELS: Record<PeriodPreset, string> = {
   last_month: 'Last month',
   last_30_days: 'Last 30 days',
   last_quarter: 'Last quarter',
   year_to_date: 'Year so far',
   last_year: 'Last year',
 };
+
+export const PRESET_OPTIONS = PERIOD_PRESETS.map(value => ({value, label: PRESET_LABELS[value]}));
 
 export const REPORT_CONTENTS = {
   site: 'Energy against expected, revenue, CO₂ and availability on page one. Then each day and asset, losses, alerts and visits.',

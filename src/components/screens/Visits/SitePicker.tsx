@@ -3,11 +3,19 @@ import type {ReactElement} from 'react';
 
 import {DataBoundary, EmptyState, OptionSheet} from 'src/components/common';
 import {listSiteOptions} from 'src/components/monitoring/siteOptions';
+import {useIsManager} from 'src/hooks/useIsManager';
 import {useSites} from 'src/hooks/useSites';
 
 export function SitePicker({onClose}: {onClose(): void}): ReactElement {
   const navigation = useNavigation();
   const source = useSites();
+  const isManager = useIsManager();
+
+  function addSite(): void {
+    onClose();
+    navigation.navigate('SiteEdit');
+  }
+
   return (
     <OptionSheet
       isVisible
@@ -19,7 +27,8 @@ export function SitePicker({onClose}: {onClose(): void}): ReactElement {
             <EmptyState
               icon="place"
               title="No sites yet"
-              message="A manager adds sites in Portfolio."
+              message={isManager ? 'Every visit is to a site.' : 'A manager adds sites in Portfolio.'}
+              action={isManager ? {label: 'Add a site', icon: 'add', onPress: addSite} : undefined}
               isCompact
             />
           )}

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {formatDuration, formatTime} from 'domain/format/dates';
 import type {EpochMs, UtcOffsets} from 'domain/time';
 import {OVERDUE_DELAY_MS} from 'domain/visits/limits';
-import {ChipRow, FieldFrame, PickerInput, Stack} from 'src/components/common';
+import {ChipGroup, FieldFrame, PickerInput, Stack} from 'src/components/common';
 import {useDevice} from 'src/device';
 import {usePhoneUtcOffsets} from 'src/hooks/usePhoneUtcOffsets';
 import {SPACING} from 'src/theme';
@@ -35,7 +35,7 @@ export function PlannedEndField({utcOffsets, now, value, onChange}: PlannedEndFi
           icon="schedule"
           onPress={() => setIsPicking(true)}
         />
-        <ChipRow options={DURATION_OPTIONS} value={value} onChange={onChange} />
+        <ChipGroup options={DURATION_OPTIONS} value={value} onChange={onChange} />
       </Stack>
       {isPicking && (
         <DateTimePicker
