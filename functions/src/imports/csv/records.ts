@@ -85,13 +85,30 @@ function hasLongLine(text: string): boolean {
   return false;
 }
 
-/** Returns the text, with every line break as `\n`, of a UTF-8 file with no quotation mark and no long line. */
-function decodePlainText(bytes: Buffer): string | null {
-  if (bytes[0] === UTF16_FIRST_BYTE || bytes.includes('"')) {
+/** Tells whether quotation marks only enclose whole cells that have no delimiter, line break or mark in them. */
+function isQuotingRedundant(text: string, delimiter: string): boolean {
+  const boundary = `\\n${delimiter}`;
+  const quotedCell = new RegExp(`(?<![^${boundary}])"[^"${boundary}]*"(?![^${boundary}])`, 'y');
+  for (let index = text.indexOf('"'); index >= 0; index = text.indexOf('"', quotedCell.lastIndex)) {
+    quotedCell.lastIndex = index;
+    if (!quotedCell.test(text)) {
+      return false;
+    }
+  }
+  return true;
+}
+
+/** Returns the text, with every line break as `\n`, or null unless it is UTF-8 and splitting can read it. */
+function decodePlainText(bytes: Buffer, delimiter: string): string | null {
+  if (bytes[0] === UTF16_FIRST_BYTE) {
     return null;
   }
-  const text = bytes.toString().replace(/\r\n?/g, '\n');
-  return hasLongLine(text) ? null : text;
+  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  return isQuotingRedundant(text, delimiter) && !hasLongLine(text) ? text : null;
+}
+
+function removeQuotes(cell: string): string {
+  return cell.startsWith('"') ? cell.slice(1, -1) : cell;
 }
 
 function splitRecords(text: string, delimiter: string, fromLine: number, visitRecord: RecordVisitor): void {
@@ -99,7 +116,7 @@ function splitRecords(text: string, delimiter: string, fromLine: number, visitRe
     const lineEnd = text.indexOf('\n', start);
     const end = lineEnd < 0 ? text.length : lineEnd;
     if (line >= fromLine) {
-      visitRecord({line, cells: text.slice(start, end).split(delimiter)});
+      visitRecord({line, cells: text.slice(start, end).split(delimiter).map(removeQuotes)});
     }
     start = end + 1;
   }
@@ -118,11 +135,11 @@ export function visitRecords(
       visitRecord({line: record.line, cells});
     }
   };
-  const text = range.maxCount === undefined ? decodePlainText(bytes) : null;
+  const text = range.maxCount === undefined ? decodePlainText(bytes, delimiter) : null;
   if (text === null) {
     parseRecords(bytes, delimiter, range, visitTrimmedRecord);
   } else {
-    // Without quoting a line is a record, and splitting it takes a fraction of csv-parse's time.
+    // Here a line is a record, and splitting it takes a fraction of csv-parse's time.
     splitRecords(text, delimiter, range.fromLine ?? 1, visitTrimmedRecord);
   }
 }
