@@ -50,7 +50,7 @@ export async function createPage(
   page.on('pageerror', error => consoleProblems.push(error.stack ?? error.message));
   page.on('console', message => {
     if (['warning', 'error'].includes(message.type()) && !message.text().includes(EXPECTED_WARNING)) {
-      consoleProblems.push(message.text());
+      consoleProblems.push(`${message.text()} (${message.location().url})`);
     }
   });
   return {page, consoleProblems};

@@ -158,7 +158,7 @@ export const scenarios: Scenario[] = [
     login: DEMO_VIEWER,
     async run({page, capture, setOnline}) {
       await openSite(page, 'Ashcombe School');
-      await openAsset(page, 'Battery');
+      await openAsset(page, 'Grid meter');
       await openTab(page, 'Alerts', 'No alerts');
       await capture('asset-alerts--empty');
       await pressButton(page, 'Alert rules');

@@ -75,6 +75,7 @@ export const scenarios: Scenario[] = [
       await pressButton(page, 'Send invitation');
       await page.getByText('Invitation sent to').waitFor();
       await capture('members--toast');
+      await page.getByText('Invitation sent to').waitFor({state: 'detached'});
       await pressButton(page, 'Back');
 
       await openTab(page, 'Reports');

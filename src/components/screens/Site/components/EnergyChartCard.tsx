@@ -82,7 +82,7 @@ export function EnergyChartCard({
           />
         )}
       </View>
-      <Row wraps style={styles.legend}>
+      <Row wraps style={{rowGap: 0}}>
         {series.map(({key, label, tone}) => (
           <StatusLine
             key={key}
@@ -100,5 +100,4 @@ const styles = StyleSheet.create({
   card: {gap: 0},
   // The margins cancel chart-kit's padding, so that the chart lines up with the text of the card.
   canvas: {height: CHART_HEIGHT, marginLeft: -SPACING.sm, marginRight: -SPACING.md},
-  legend: {rowGap: 0},
 });
