@@ -16,16 +16,14 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   icon?: IconName;
-  /** `checkbox` where several chips can be selected together. */
-  role?: 'radio' | 'checkbox';
 }
 
-export function Chip({label, isSelected, onPress, icon, role = 'radio'}: ChipProps): ReactElement {
+function Chip({label, isSelected, onPress, icon}: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'primary';
   return (
     <PressableScale
-      role={role}
+      role="radio"
       aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
