@@ -1,11 +1,15 @@
+import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
 import {getOrigin, PROJECT_ID, type Endpoints} from './endpoints';
+import {PROJECT_ROOT} from './runner/paths';
 import {waitUntil} from './waitUntil';
 
 const DATABASE = `projects/${PROJECT_ID}/databases/(default)`;
 const EXPORT_NAME = 'firestore';
 const ERASE_TIMEOUT_MS = 10_000;
+const DENY_ALL_RULES =
+  "rules_version = '2'; service cloud.firestore { match /{path=**} { allow read: if false; } }";
 
 async function callEmulator(method: string, url: string, body?: object): Promise<void> {
   const response = await fetch(url, {
@@ -35,6 +39,20 @@ export function loadRules(endpoints: Endpoints, rulesText: string): Promise<void
   return callEmulator('PUT', `${getProjectUrl(endpoints, 'firestore')}:securityRules`, {
     rules: {files: [{name: 'firestore.rules', content: rulesText}]},
   });
+}
+
+export function readRules(): string {
+  return readFileSync(path.join(PROJECT_ROOT, 'firestore.rules'), 'utf8');
+}
+
+/**
+ * Erases the project that the app uses. The emulator keeps the listeners of a closed WebChannel and runs them at
+ * each commit, which slows all later work. It drops those that the rules deny when it reports the deletions.
+ */
+export async function resetAppProject(endpoints: Endpoints): Promise<void> {
+  await loadRules(endpoints, DENY_ALL_RULES);
+  await eraseProjectData(endpoints);
+  await loadRules(endpoints, readRules());
 }
 
 export function exportDocuments(endpoints: Endpoints, directory: string): Promise<void> {

@@ -1,12 +1,13 @@
 import {FIXED_START_TIME} from 'dev/clockState';
 import {ControlClient} from 'dev/control/client';
+import {resetAppProject} from 'dev/emulatorData';
 import {getOrigin} from 'dev/endpoints';
 import {connectDevServices} from 'dev/functions/devServices';
 import {PushLog} from 'dev/functions/pushLog';
 import {getDiskMediaStore} from 'dev/functions/diskMediaStore';
 
 import {registerCleanup} from './cleanup';
-import {clearAppProject, getTestEnvironment} from './emulators';
+import {getTestEnvironment} from './emulators';
 
 /** Erases the data, e-mails and pushes of the project that the Functions emulator serves, and fixes its clock. */
 export async function resetAppServer({startTime = FIXED_START_TIME} = {}) {
@@ -14,7 +15,7 @@ export async function resetAppServer({startTime = FIXED_START_TIME} = {}) {
   const control = new ControlClient(getOrigin(environment, 'control'));
   const services = connectDevServices(environment);
   registerCleanup(services.disconnect);
-  await clearAppProject();
+  await resetAppProject(environment);
   await control.clearMails();
   getDiskMediaStore(services.context).setFaults({});
   const pushLog = new PushLog(environment.dataDirectory);

@@ -6,7 +6,7 @@ import {FIXED_START_TIME} from 'dev/clockState';
 import {Simulation} from 'dev/control/simulation';
 import {seedDemo} from 'dev/demo/seed';
 import {TEST_LOGINS} from 'dev/demo/testLogins';
-import {eraseProjectData, exportDocuments, importDocuments} from 'dev/emulatorData';
+import {exportDocuments, importDocuments, resetAppProject} from 'dev/emulatorData';
 import type {DevEnvironment} from 'dev/environment';
 import type {DevServices} from 'dev/functions/devServices';
 import {getDiskMediaStore} from 'dev/functions/diskMediaStore';
@@ -42,7 +42,7 @@ export class DemoSnapshot {
   }
 
   async create(): Promise<void> {
-    await eraseProjectData(this.environment);
+    await resetAppProject(this.environment);
     this.services.clock.setState({fixedTime: FIXED_START_TIME});
     await seedDemo(this.services);
     await new Simulation(this.services).saveProgress(this.services.clock.now());
@@ -56,7 +56,7 @@ export class DemoSnapshot {
   }
 
   async restore(): Promise<void> {
-    await eraseProjectData(this.environment);
+    await resetAppProject(this.environment);
     cpSync(path.join(this.directory, 'data'), this.environment.dataDirectory, {recursive: true});
     getDiskMediaStore(this.services.context).setFaults({});
     await importDocuments(this.environment, this.directory);

@@ -45,8 +45,13 @@ export function calculateValueDomain(values: readonly number[], minSpan = 0): Va
   return [isStandbyDraw ? min : Math.floor(min / step) * step, Math.ceil(max / step) * step];
 }
 
-export function formatValueTick(value: number): string {
-  return Math.abs(value) >= 10_000 ? `${formatSetting(value / 1000)}k` : formatSetting(value);
+/** Every tick of `domain` has the same suffix, which its largest magnitude decides. */
+export function formatValueTick(value: number, [min, max]: ValueDomain): string {
+  const magnitude = Math.max(Math.abs(min), Math.abs(max));
+  if (value === 0 || magnitude < 10_000) {
+    return formatSetting(value);
+  }
+  return magnitude < 1_000_000 ? `${formatSetting(value / 1000)}k` : `${formatSetting(value / 1_000_000)}M`;
 }
 
 function listClockTicks({start, end}: TimeRange, utcOffsets: UtcOffsets, maxCount: number): TimeTick[] {

@@ -2,11 +2,10 @@ import {screen} from '@testing-library/react-native';
 
 import {resetAppServer} from '__tests__/support/appServer';
 import {runCommand} from '__tests__/support/commands';
-import {RULES} from '__tests__/support/emulators';
 import {createTestMember, createTestOrganisation} from '__tests__/support/organisations';
 import {renderApp} from '__tests__/support/renderApp';
 import {createTestSite} from '__tests__/support/sites';
-import {loadRules} from 'dev/emulatorData';
+import {loadRules, readRules} from 'dev/emulatorData';
 import {waitUntil} from 'dev/waitUntil';
 import {MINUTE_MS} from 'domain/time';
 import {observeMemberships} from 'src/networking/members';
@@ -25,10 +24,12 @@ async function openWithFailedListener() {
   const app = await renderApp(server, {user: openTeam.viewer});
   await screen.findByText('Mill Lane');
 
-  await app.restart(() => loadRules(environment, RULES.replace(MEMBERSHIP_RULE, 'allow list: if false;')));
+  await app.restart(() =>
+    loadRules(environment, readRules().replace(MEMBERSHIP_RULE, 'allow list: if false;')),
+  );
   // Listeners on one query share a target, so this error is also that of the app's listener.
   await new Promise(onError => observeMemberships(app.backend, userId, {onData() {}, onError}));
-  await loadRules(environment, RULES);
+  await loadRules(environment, readRules());
 
   const {storage} = app.device;
   return {

@@ -1,8 +1,17 @@
 import {DEMO_MANAGER} from 'dev/demo/testLogins';
 
 import {openSite, openTab, pressButton, waitUntilLoaded} from '../navigation';
-import type {Scenario} from '../scenario';
+import type {Scenario, ScenarioContext} from '../scenario';
 import {captureLoadStates, captureUncachedStates, LOAD_CONSOLE_PATTERN, stallFirestore} from '../states';
+
+function clearCache({runOnPhone}: ScenarioContext): Promise<unknown> {
+  return runOnPhone(({device: {storage}}) =>
+    storage
+      .getAllKeys()
+      .filter(key => key.startsWith('cache/'))
+      .forEach(key => storage.remove(key)),
+  );
+}
 
 export const scenarios: Scenario[] = [
   {
@@ -10,15 +19,10 @@ export const scenarios: Scenario[] = [
     login: DEMO_MANAGER,
     expectedConsolePattern: LOAD_CONSOLE_PATTERN,
     async run(context) {
-      const {page, runOnPhone, restartApp} = context;
+      const {page, restartApp} = context;
       await waitUntilLoaded(page, 'Generating now');
       await stallFirestore(context);
-      await runOnPhone(({device: {storage}}) =>
-        storage
-          .getAllKeys()
-          .filter(key => key.includes('lists/'))
-          .forEach(key => storage.remove(key)),
-      );
+      await clearCache(context);
       await restartApp();
       await page.getByRole('tab', {name: 'Portfolio'}).waitFor();
       await captureLoadStates(context, 'portfolio');
@@ -26,6 +30,20 @@ export const scenarios: Scenario[] = [
         await openTab(page, tabName);
         await captureLoadStates(context, tabName.toLowerCase());
       }
+    },
+  },
+  {
+    name: 'load-states-alert',
+    login: DEMO_MANAGER,
+    expectedConsolePattern: LOAD_CONSOLE_PATTERN,
+    async run(context) {
+      const {page} = context;
+      await openTab(page, 'Alerts');
+      await waitUntilLoaded(page, 'Reporting fault code');
+      await stallFirestore(context);
+      await clearCache(context);
+      await pressButton(page, 'Reporting fault code');
+      await captureLoadStates(context, 'alert');
     },
   },
   {

@@ -145,7 +145,7 @@ export function TimeSeriesChart(props: TimeSeriesChartProps): ReactElement {
             width={width}
             height={height - TIME_AXIS_HEIGHT}
             yDomain={domain}
-            formatYLabel={formatValueTick}
+            formatYLabel={value => formatValueTick(value, domain)}
             formatXLabel={String}
             labelStrategy="hide"
             decimation={false}

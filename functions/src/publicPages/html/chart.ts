@@ -127,7 +127,9 @@ export function renderChart(history: HistoryView, utcOffsets: UtcOffsets, period
   const valueTicks = [0, maxValue / 2, maxValue].map(
     value =>
       html`<line x2="100%" y1="${getY(value)}" y2="${getY(value)}" />
-        <text x="-8" y="${getY(value) + 4}" text-anchor="end">${formatValueTick(value)}</text>`,
+        <text x="-8" y="${getY(value) + 4}" text-anchor="end"
+          >${formatValueTick(value, [0, maxValue])}</text
+        >`,
   );
   const timeTicks = buckets.map(({start}, index) => {
     const label = formatLocal(utcOffsets, start, tickPattern);
