@@ -3,7 +3,7 @@ import {FixedOffsetZone} from 'luxon';
 
 import type {Asset} from 'domain/assets/types';
 import {unpackAssetFlows} from 'domain/energy/assetFlows';
-import {listContextDates} from 'domain/energy/energyToday';
+import {ENERGY_CONTEXT_MS, listContextDates} from 'domain/energy/energyToday';
 import {toIntervalSeries} from 'domain/energy/intervalSamples';
 import {restrictSteps} from 'domain/energy/steps';
 import {COUNTER_METRICS, isCounterMetric, METRICS, type Metric, type Series} from 'domain/readings/metrics';
@@ -30,8 +30,8 @@ import {CsvWriter, type CsvCell} from './csvWriter';
 import {findDirection, type ExportSource} from './exportSources';
 
 const DAYS_PER_CHUNK = 62;
-/** The packed days of this many chunks are in memory together, and the rows of only one. */
-const CONCURRENT_CHUNK_COUNT = 4;
+/** About this many packed days are read together. The rows of only one chunk are in memory. */
+const CONCURRENT_DAY_COUNT = 4 * DAYS_PER_CHUNK;
 
 interface Chunk {
   source: ExportSource;
@@ -155,7 +155,8 @@ export async function writeReadings(
   const columns = listColumns(sources);
   const writer = new CsvWriter(['timestamp', 'asset', ...columns.map(getColumnName)]);
   const chunks = await mapInBatches(sources, source => listChunks(firestore, source, range));
-  for (const batch of splitBatches(chunks.flat(), CONCURRENT_CHUNK_COUNT)) {
+  const chunkDayCount = Math.min(DAYS_PER_CHUNK, (range.end - range.start + 2 * ENERGY_CONTEXT_MS) / DAY_MS);
+  for (const batch of splitBatches(chunks.flat(), Math.floor(CONCURRENT_DAY_COUNT / chunkDayCount))) {
     for (const chunk of await Promise.all(batch.map(unread => readChunk(firestore, unread)))) {
       writer.addRows(toRows(chunk.source, calculateColumns(chunk, columns)));
     }
