@@ -33,7 +33,7 @@ async function seedCounterSite(services: DemoServices): Promise<void> {
   let ts = services.context.clock.now() - HOURLY_POWER_KW.length * HOUR_MS;
   let energyKwh = 900;
   for (const powerKw of HOURLY_POWER_KW) {
-    for (const end = ts + HOUR_MS; ts < end; ) {
+    for (const end = ts + HOUR_MS; ts < end;) {
       ts += INTERVAL_MS;
       energyKwh += (powerKw * INTERVAL_MS) / HOUR_MS;
       readings.push(

@@ -13,7 +13,8 @@ import {readAlerts, readEnergy, readRollups, readSamples} from '../storedData';
 import {countKeys, generateEnergy, generateReadings, tallyEnergy, tallySamples} from '../tally';
 
 const SENDER_COUNT = 20;
-const ASSET_COUNT = 4;
+/** More than one commit takes, so that a request can lose a conflict for only some of its assets. */
+const ASSET_COUNT = 24;
 const ROUND_COUNT = 4;
 const ROUND_MS = 20 * MINUTE_MS;
 const HISTORY_MS = 26 * HOUR_MS;

@@ -9,12 +9,14 @@ import {generateEnergy, tallyEnergy, tallySamples} from '../tally';
 
 /** More than one slice of a request, so that a kill leaves a part of it stored. */
 const HISTORY_MS = 35 * DAY_MS;
+/** More than one commit takes, for the same reason. */
+const ASSET_COUNT = 12;
 
 /** The kill can hit the request, or the rollup and the alert's delivery that follow it. */
 export function runCheck(harness: StressHarness): Promise<string> {
   const {clock, random, comparisons, inbox} = harness;
   return runKillPoints(harness, async () => {
-    const site = await createSite(harness, 1);
+    const site = await createSite(harness, ASSET_COUNT);
     await addOverheatRules(site);
     const now = clock.now();
     const intervals = generateEnergy(random, site.assetIds, {start: now - HISTORY_MS, end: now}, HOUR_MS);
