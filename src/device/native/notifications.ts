@@ -78,7 +78,7 @@ export function createNotifications(clock: Clock): LocalNotifications {
     }
   }
 
-  async function display(notification: LocalNotification): Promise<void> {
+  async function displayNotification(notification: LocalNotification): Promise<void> {
     await notifee.cancelTriggerNotification(notification.id);
     await notifee.displayNotification(await prepareNotification(notification));
   }
@@ -91,12 +91,12 @@ export function createNotifications(clock: Clock): LocalNotifications {
   }
 
   return {
-    display,
+    display: displayNotification,
     async schedule(notification, time) {
       const delayMs = time - clock.now();
       // notifee refuses a trigger time that is not in the future.
       if (delayMs < SECOND_MS) {
-        return display(notification);
+        return displayNotification(notification);
       }
       await notifee.cancelDisplayedNotification(notification.id);
       await notifee.createTriggerNotification(await prepareNotification(notification), {
