@@ -1,3 +1,5 @@
+import {memoize} from './memoize';
+
 /** Milliseconds since 1970-01-01T00:00:00Z. Every stored point in time has this type. */
 export type EpochMs = number;
 
@@ -50,12 +52,18 @@ export function floorTime(time: EpochMs, unitMs: number): EpochMs {
   return Math.floor(time / unitMs) * unitMs;
 }
 
+// Ingest converts the same few dates for every series of every asset.
+const formatDayNumber = memoize((dayNumber: number) =>
+  new Date(dayNumber * DAY_MS).toISOString().slice(0, 10),
+);
+const parseDate = memoize((date: IsoDate) => Date.parse(`${date}T00:00:00Z`));
+
 export function getUtcDate(time: EpochMs): IsoDate {
-  return new Date(time).toISOString().slice(0, 10);
+  return formatDayNumber(Math.floor(time / DAY_MS));
 }
 
 export function getUtcDayStart(date: IsoDate): EpochMs {
-  return Date.parse(`${date}T00:00:00Z`);
+  return parseDate(date);
 }
 
 export function addDays(date: IsoDate, dayCount: number): IsoDate {

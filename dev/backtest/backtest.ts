@@ -13,6 +13,7 @@ import {
   type SeriesRow,
 } from 'dev/seriesFile';
 import {GENERATOR_TYPES} from 'domain/assets/types';
+import {createSiteReadings} from 'domain/models/inputs';
 import {groupBy} from 'domain/groupBy';
 import {validateReadings} from 'domain/ingest/validateReadings';
 import type {InputAsset} from 'domain/models/inputs';
@@ -87,7 +88,7 @@ runScript(async () => {
   };
   const utcOffsets = getTimezoneOffsets(timezone, orderedRows.at(-1)?.ts ?? 0);
   const site = {lat, lng, utcOffsets, isOffGrid: false, exportLimitKw: null};
-  const readings = {assets: [asset], seriesByAssetId: {[asset.id]: toAcceptedSeries(asset, orderedRows)}};
+  const readings = createSiteReadings([asset], {[asset.id]: toAcceptedSeries(asset, orderedRows)});
   const results = replaySeries(
     asset,
     site,

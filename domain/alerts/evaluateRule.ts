@@ -95,6 +95,10 @@ function isOutputDue(model: PowerModel, sample: RuleSample, idleMs: number): boo
   );
 }
 
+function setIdlePeriod(state: RuleState, idlePeriod: RuleState['idlePeriod']): RuleState {
+  return idlePeriod === state.idlePeriod ? state : {...state, idlePeriod};
+}
+
 function evaluateOutageRule(
   {rule, model, gapLimitMs}: RuleContext,
   state: RuleState,
@@ -106,7 +110,7 @@ function evaluateOutageRule(
     return state;
   }
   if (hasOutput({powerKw: sample.value, capacityKw: model.asset.capacityKw})) {
-    return applyCondition({...state, idlePeriod: null}, {ts, isMet: false}, timing);
+    return applyCondition(setIdlePeriod(state, null), {ts, isMet: false}, timing);
   }
   const since =
     state.idlePeriod && ts - state.idlePeriod.lastSampleAt <= gapLimitMs ? state.idlePeriod.since : ts;
@@ -114,7 +118,7 @@ function evaluateOutageRule(
   // For measured solar power the sun alone decides, so the state stays unchanged through the night.
   const idlePeriod =
     model.asset.type === 'solar' && sample.precision === undefined ? null : {since, lastSampleAt: ts};
-  return applyCondition({...state, idlePeriod}, {ts, isMet}, timing);
+  return applyCondition(setIdlePeriod(state, idlePeriod), {ts, isMet}, timing);
 }
 
 function checkThreshold(

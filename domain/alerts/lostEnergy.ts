@@ -23,19 +23,20 @@ export function listLossSteps(
   previousTs: EpochMs,
   gapLimitMs: number,
 ): LossStep[] {
-  return samples.flatMap(({ts, value, expected, isCurtailed}, index) => {
+  const steps: LossStep[] = [];
+  samples.forEach(({ts, value, expected, isCurtailed}, index) => {
     const intervalMs = ts - (index === 0 ? previousTs : samples[index - 1].ts);
     if (
-      expected === null ||
-      !isPerformanceSource(expected.source) ||
-      isCurtailed ||
-      intervalMs > gapLimitMs
+      expected !== null &&
+      isPerformanceSource(expected.source) &&
+      !isCurtailed &&
+      intervalMs <= gapLimitMs
     ) {
-      return [];
+      const shortfallKw = Math.max(0, expected.expectedPowerKw - Math.max(0, value));
+      steps.push({ts, lostEnergyKwh: (shortfallKw * intervalMs) / HOUR_MS});
     }
-    const shortfallKw = Math.max(0, expected.expectedPowerKw - Math.max(0, value));
-    return {ts, lostEnergyKwh: (shortfallKw * intervalMs) / HOUR_MS};
   });
+  return steps;
 }
 
 /** Returns a function that sums the steps up to and including a time, each step in one call only. */

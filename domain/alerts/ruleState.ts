@@ -44,11 +44,11 @@ export function applyCondition(
   const since = elapsedMs <= gapLimitMs ? (previousStart ?? ts) : ts;
   const hasLasted = ts - since >= (isMet ? durationMin : CLEAR_DURATION_MIN) * MINUTE_MS;
   return {
-    ...state,
     isActive: hasLasted ? isMet : state.isActive,
     lastEvaluatedAt: ts,
     metSince: isMet ? since : null,
     clearSince: isMet ? null : since,
+    idlePeriod: state.idlePeriod,
   };
 }
 

@@ -94,10 +94,12 @@ export function calculateAssetFlows(
   const [forward, reverse] = (['forward', 'reverse'] as const).map(direction => {
     const metrics = listCounterMetrics(source, direction);
     const importedSteps = metrics
-      .flatMap(metric => series[INTERVAL_METRIC_BY_COUNTER[metric]] ?? [])
+      .map(metric => series[INTERVAL_METRIC_BY_COUNTER[metric]])
+      .filter(intervalSeries => intervalSeries !== undefined)
       .map(intervalSeries => spreadIntervalEnergy(intervalSeries, source.utcOffsets));
     const counters = metrics
-      .flatMap(metric => series[metric] ?? [])
+      .map(metric => series[metric])
+      .filter(counterSeries => counterSeries !== undefined)
       .map(counterSeries => evaluateCounter(source, counterSeries, meterReplacementTimes));
     const directedPower = mapSteps(power, kw => Math.max(0, direction === 'forward' ? kw : -kw));
     return {

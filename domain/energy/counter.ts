@@ -1,3 +1,4 @@
+import {concatArrays} from 'domain/concatArrays';
 import type {Sample} from 'domain/readings/metrics';
 import {HOUR_MS, type EpochMs} from 'domain/time';
 
@@ -109,10 +110,11 @@ export function findLifetimeRuns(
   capacityKw: number,
   replacementTimes: readonly EpochMs[],
 ): Sample[][] {
-  return [-Infinity, ...replacementTimes].flatMap((start, index) => {
-    const meterSamples = samples.filter(({ts}) => ts >= start && ts < (replacementTimes[index] ?? Infinity));
-    return findCounterRuns(removeDropouts(meterSamples), capacityKw);
+  const runsByMeter = [-Infinity, ...replacementTimes].map((start, index) => {
+    const end = replacementTimes[index] ?? Infinity;
+    return findCounterRuns(removeDropouts(samples.filter(({ts}) => ts >= start && ts < end)), capacityKw);
   });
+  return concatArrays(runsByMeter);
 }
 
 /** Spreads each rise evenly over the time between its two samples, however long that is. */

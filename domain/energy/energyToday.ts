@@ -1,6 +1,8 @@
 import type {AssetEnergyToday} from 'domain/assets/types';
+import {concatArrays} from 'domain/concatArrays';
 import {MAX_CLOCK_LEAD_MIN} from 'domain/ingest/validateReadings';
-import {unpackExpectedSamples, type ReadingDay} from 'domain/readings/readingDay';
+import type {Series, SeriesByMetric} from 'domain/readings/metrics';
+import {unpackExpectedSamples, unpackMetrics, type ReadingDay} from 'domain/readings/readingDay';
 import {
   getLocalDate,
   getLocalDayRange,
@@ -14,8 +16,9 @@ import {
   type UtcOffsets,
 } from 'domain/time';
 
-import {unpackAssetFlows, type FlowSource} from './assetFlows';
-import {calculateShortfall, getLostKwh, holdExpectedSamples, isComparable} from './losses';
+import {calculateAssetFlows, FLOW_METRICS, type FlowSource} from './assetFlows';
+import {calculateShortfall, getLostKwh, isComparable, toExpectedSeries} from './losses';
+import {holdSamples} from './sampleSteps';
 import {summariseSteps, type StepFunction} from './steps';
 
 /** Apart from counters with long gaps, the energy at a time depends only on samples this close to it. */
@@ -39,14 +42,25 @@ export function listLiveEnergyDates(utcOffsets: UtcOffsets, now: EpochMs): IsoDa
 /** Today's integrals in kWh; null is unknown. Unlike the loss, the shortfall is signed, so its parts add up. */
 export type EnergyIntegrals = Record<'forward' | 'reverse' | 'consumption' | 'shortfall', number | null>;
 
+/** All that today's energy is computed from. */
+export interface EnergySamples {
+  series: SeriesByMetric;
+  /** NaN where an expectation enters no loss. */
+  expected: Series;
+  meterReplacementTimes: EpochMs[];
+}
+
 /** `days` are ascending. */
-export function integrateToday(
-  source: FlowSource,
-  days: readonly ReadingDay[],
-  now: EpochMs,
-): EnergyIntegrals {
-  const flows = unpackAssetFlows(source, days);
-  const expected = holdExpectedSamples(unpackExpectedSamples(days), isComparable);
+export function unpackEnergySamples(days: readonly ReadingDay[]): EnergySamples {
+  return {
+    series: unpackMetrics(days, FLOW_METRICS),
+    expected: toExpectedSeries(unpackExpectedSamples(days), isComparable),
+    meterReplacementTimes: concatArrays(days.map(day => day.meterReplacementTimes)),
+  };
+}
+
+export function integrateSamples(source: FlowSource, samples: EnergySamples, now: EpochMs): EnergyIntegrals {
+  const flows = calculateAssetFlows(source, samples.series, samples.meterReplacementTimes);
   const today = getTodayRange(source.utcOffsets, now);
   const integrate = (steps: StepFunction): number | null =>
     summariseSteps(steps, [today])[0]?.integral ?? null;
@@ -54,8 +68,17 @@ export function integrateToday(
     forward: integrate(flows.forward),
     reverse: integrate(flows.reverse),
     consumption: integrate(flows.consumption),
-    shortfall: integrate(calculateShortfall(expected, flows.forward)),
+    shortfall: integrate(calculateShortfall(holdSamples(samples.expected), flows.forward)),
   };
+}
+
+/** `days` are ascending. */
+export function integrateToday(
+  source: FlowSource,
+  days: readonly ReadingDay[],
+  now: EpochMs,
+): EnergyIntegrals {
+  return integrateSamples(source, unpackEnergySamples(days), now);
 }
 
 export function toEnergyToday(

@@ -66,7 +66,13 @@ export function buildFlowTree<SiteAsset extends FlowAsset>(
 
 /** Returns `nodes` and all their descendants, parents first. */
 export function listNodes<SiteAsset>(nodes: readonly FlowNode<SiteAsset>[]): FlowNode<SiteAsset>[] {
-  return nodes.flatMap(node => [node, ...listNodes(node.children)]);
+  const listedNodes: FlowNode<SiteAsset>[] = [];
+  const visitNode = (node: FlowNode<SiteAsset>): void => {
+    listedNodes.push(node);
+    node.children.forEach(visitNode);
+  };
+  nodes.forEach(visitNode);
+  return listedNodes;
 }
 
 /**

@@ -1,4 +1,5 @@
 import {isPerformanceSource} from 'domain/models/expectedPower';
+import type {Series} from 'domain/readings/metrics';
 import type {ExpectedSample} from 'domain/readings/packing';
 
 import {holdSamples} from './sampleSteps';
@@ -7,15 +8,22 @@ import {combineSteps, type StepFunction} from './steps';
 /** A loss below this share of the generated energy is within the error of the models. */
 export const MIN_NOTABLE_LOSS_RATIO = 0.02;
 
+type SampleFilter = (sample: ExpectedSample) => boolean;
+
+/** Returns the expected power of the samples that `isIncluded` accepts, and NaN for the others. */
+export function toExpectedSeries(samples: readonly ExpectedSample[], isIncluded: SampleFilter): Series {
+  return {
+    times: samples.map(({ts}) => ts),
+    values: samples.map(sample => (isIncluded(sample) ? sample.expectedPowerKw : NaN)),
+  };
+}
+
 /** Returns the expected power over time, known only during the samples that `isIncluded` accepts. */
 export function holdExpectedSamples(
   samples: readonly ExpectedSample[],
-  isIncluded: (sample: ExpectedSample) => boolean,
+  isIncluded: SampleFilter,
 ): StepFunction {
-  return holdSamples({
-    times: samples.map(({ts}) => ts),
-    values: samples.map(sample => (isIncluded(sample) ? sample.expectedPowerKw : NaN)),
-  });
+  return holdSamples(toExpectedSeries(samples, isIncluded));
 }
 
 /** Tells whether a sample may enter a loss or a performance figure. */

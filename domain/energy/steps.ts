@@ -67,17 +67,17 @@ export function excludeSteps(steps: StepFunction, mask: StepFunction): Step[] {
   return restrictSteps(steps, gaps);
 }
 
+function fillGaps(upper: StepFunction, lower: StepFunction): StepFunction {
+  if (upper.length === 0) {
+    return lower;
+  }
+  const fillers = excludeSteps(lower, upper);
+  return fillers.length === 0 ? upper : upper.concat(fillers).sort((a, b) => a.start - b.start);
+}
+
 /** Returns, at each time, the value of the first of `layers` that is known then. */
 export function overlaySteps(...layers: StepFunction[]): StepFunction {
-  return layers
-    .filter(layer => layer.length > 0)
-    .reduce<StepFunction>(
-      (upper, lower) =>
-        upper.length === 0
-          ? lower
-          : upper.concat(excludeSteps(lower, upper)).sort((a, b) => a.start - b.start),
-      [],
-    );
+  return layers.filter(layer => layer.length > 0).reduce<StepFunction>(fillGaps, []);
 }
 
 /** What a step function amounts to over one time range. */

@@ -12,21 +12,20 @@ import {
 } from 'domain/readings/dayTail';
 import {MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
 import {ENERGY_METRICS, getCounterKind, MAX_SAMPLES_PER_DAY} from 'domain/readings/mergeSamples';
-import type {Series} from 'domain/readings/metrics';
-import {unpackSeries} from 'domain/readings/packing';
-import {
-  unpackMetric,
-  unpackMetrics,
-  type DayTail,
-  type PackedSamples,
-  type ReadingDay,
-} from 'domain/readings/readingDay';
+import type {Series, SeriesByMetric} from 'domain/readings/metrics';
+import {unpackMetrics, type DayTail, type PackedSamples, type ReadingDay} from 'domain/readings/readingDay';
 import {countTimesBefore, sliceSeriesByIndex, toSamples} from 'domain/readings/series';
-import {getUtcDayStart, type EpochMs} from 'domain/time';
+import type {EpochMs} from 'domain/time';
 
-import {FLOW_METRICS, type FlowSource} from './assetFlows';
+import type {FlowSource} from './assetFlows';
 import {isPlausibleRise, MAX_GLITCH_MS} from './counter';
-import {getTodayRange, integrateToday, type EnergyIntegrals} from './energyToday';
+import {
+  getTodayRange,
+  integrateSamples,
+  unpackEnergySamples,
+  type EnergyIntegrals,
+  type EnergySamples,
+} from './energyToday';
 import {MAX_ENERGY_INTERVAL_MS} from './sampleSteps';
 
 /** A longer tail is cut again. */
@@ -44,36 +43,43 @@ export interface TailSource extends FlowSource {
   asset: FlowSource['asset'] & Pick<Asset, 'latestSamples'>;
 }
 
-function listEnergySeries(day: ReadingDay): [name: string, series: Series][] {
-  const expected = day.expected && unpackSeries(day.expected.power, getUtcDayStart(day.id));
-  return Object.entries({...unpackMetrics([day], FLOW_METRICS), ...(expected && {expected})});
+function listEnergySeries({series, expected}: EnergySamples): [name: string, series: Series][] {
+  return [...Object.entries(series), ['expected', expected]];
 }
 
-/** Returns the series from its last sample before `start`. */
-function sliceFrom(series: Series, start: EpochMs): Series {
-  return sliceSeriesByIndex(series, Math.max(0, countTimesBefore(series.times, start) - 1));
+/** Returns the index of the last of the ascending `times` before `start`, or 0. */
+function findAnchorIndex(times: readonly EpochMs[], start: EpochMs): number {
+  return Math.max(0, countTimesBefore(times, start) - 1);
 }
 
 /** Tells whether a series covers the time from `start` with enough samples, and with nothing like a gap. */
-function isContinuous(series: Series, start: EpochMs): boolean {
-  const {times} = sliceFrom(series, start);
+function isContinuous({times}: Series, start: EpochMs): boolean {
+  const anchorIndex = findAnchorIndex(times, start);
   return (
-    times[0] <= start &&
-    times.length >= MIN_TAIL_SAMPLE_COUNT &&
-    times.every((ts, index) => index === 0 || ts - times[index - 1] <= MIN_GAP_LIMIT_MS)
+    times[anchorIndex] <= start &&
+    times.length - anchorIndex >= MIN_TAIL_SAMPLE_COUNT &&
+    times.every((ts, index) => index <= anchorIndex || ts - times[index - 1] <= MIN_GAP_LIMIT_MS)
+  );
+}
+
+function isRising(series: Series, start: EpochMs, capacityKw: number): boolean {
+  return toSamples(sliceSeriesByIndex(series, findAnchorIndex(series.times, start))).every(
+    (sample, index, samples) =>
+      index === 0 ||
+      (samples[index - 1].value > 0 && isPlausibleRise(samples[index - 1], sample, capacityKw)),
   );
 }
 
 /** Tells whether no counter has a dropout, a reset or a spike from `start` on, which later samples reinterpret. */
-function areCountersRising({asset}: TailSource, days: readonly ReadingDay[], start: EpochMs): boolean {
-  return ENERGY_METRICS.filter(metric => getCounterKind(metric, asset.counterKind) !== 'interval').every(
-    metric =>
-      toSamples(sliceFrom(unpackMetric(days, metric), start)).every(
-        (sample, index, samples) =>
-          index === 0 ||
-          (samples[index - 1].value > 0 && isPlausibleRise(samples[index - 1], sample, asset.capacityKw)),
-      ),
-  );
+function areCountersRising({asset}: TailSource, series: SeriesByMetric, start: EpochMs): boolean {
+  return ENERGY_METRICS.every(metric => {
+    const counter = series[metric];
+    return (
+      counter === undefined ||
+      getCounterKind(metric, asset.counterKind) === 'interval' ||
+      isRising(counter, start, asset.capacityKw)
+    );
+  });
 }
 
 /** The last interval of such a series may reach into the tail from an earlier document. */
@@ -85,13 +91,13 @@ function hasOpenInterval({asset}: TailSource, start: EpochMs): boolean {
   });
 }
 
-/** Returns null unless each series of `tailDay` either is steady from `start` on or has ended before it. */
-function describeBasis(source: TailSource, tailDay: ReadingDay, start: EpochMs, now: EpochMs): string | null {
-  const reportingSeries = listEnergySeries(tailDay).filter(([, {times}]) => times[times.length - 1] >= start);
+/** Returns null unless each series of `tail` either is steady from `start` on or has ended before it. */
+function describeBasis(source: TailSource, tail: EnergySamples, start: EpochMs, now: EpochMs): string | null {
+  const reportingSeries = listEnergySeries(tail).filter(([, {times}]) => times[times.length - 1] >= start);
   const isSteady =
-    tailDay.meterReplacementTimes.length === 0 &&
+    tail.meterReplacementTimes.length === 0 &&
     reportingSeries.every(([, series]) => isContinuous(series, start)) &&
-    areCountersRising(source, [tailDay], start) &&
+    areCountersRising(source, tail.series, start) &&
     !hasOpenInterval(source, start);
   const {asset, flow, utcOffsets} = source;
   const today = getTodayRange(utcOffsets, now);
@@ -112,7 +118,9 @@ function addIntegrals(a: EnergyIntegrals, b: EnergyIntegrals, bSign: 1 | -1): En
 
 /** Returns the latest time from which each series that still reports has MIN_TAIL_SAMPLE_COUNT samples. */
 function findTailStart(day: ReadingDay): EpochMs | null {
-  const timesBySeries = listEnergySeries(day).map(([, {times}]) => times);
+  const timesBySeries = listEnergySeries(unpackEnergySamples([day]))
+    .map(([, {times}]) => times)
+    .filter(times => times.length > 0);
   const lastTs = Math.max(...timesBySeries.map(times => times[times.length - 1]));
   const start = Math.min(
     ...timesBySeries
@@ -137,12 +145,15 @@ export function createTail(
     return day;
   }
   const {head, tail} = splitTail(day, start);
-  const tailDay = toTailDay(day, tail);
-  const basis = describeBasis(source, tailDay, start, now);
-  if (basis === null || !areCountersRising(source, days, start - MAX_GLITCH_MS)) {
+  const samples = unpackEnergySamples([toTailDay(day, tail)]);
+  const basis = describeBasis(source, samples, start, now);
+  if (
+    basis === null ||
+    !areCountersRising(source, unpackMetrics(days, ENERGY_METRICS), start - MAX_GLITCH_MS)
+  ) {
     return day;
   }
-  const offset = addIntegrals(integrals, integrateToday(source, [tailDay], now), -1);
+  const offset = addIntegrals(integrals, integrateSamples(source, samples, now), -1);
   return {...day, ...head, tail: {...tail, start, energyOffset: {...offset, basis}}};
 }
 
@@ -156,8 +167,9 @@ export function integrateFromTail(
   tailDay: ReadingDay,
   now: EpochMs,
 ): EnergyIntegrals | null {
-  return describeBasis(source, tailDay, start, now) === energyOffset.basis
-    ? addIntegrals(energyOffset, integrateToday(source, [tailDay], now), 1)
+  const samples = unpackEnergySamples([tailDay]);
+  return describeBasis(source, samples, start, now) === energyOffset.basis
+    ? addIntegrals(energyOffset, integrateSamples(source, samples, now), 1)
     : null;
 }
 

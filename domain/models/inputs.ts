@@ -1,7 +1,7 @@
 import {listAncestors} from 'domain/assets/tree';
 import {isGeneratorType, type Asset} from 'domain/assets/types';
 import {getGapLimitMs} from 'domain/readings/gapLimit';
-import type {Metric, Series, SeriesByMetric} from 'domain/readings/metrics';
+import {WEATHER_METRICS, type Metric, type Series, type SeriesByMetric} from 'domain/readings/metrics';
 import {countTimesBefore} from 'domain/readings/series';
 import type {EpochMs} from 'domain/time';
 
@@ -16,6 +16,8 @@ export type InputAsset = ModelAsset &
 export interface SiteReadings {
   assets: readonly InputAsset[];
   seriesByAssetId: Record<string, SeriesByMetric | undefined>;
+  /** The assets with a weather series. Each asset searches only these, and not its whole site. */
+  weatherSources: readonly InputAsset[];
 }
 
 export interface InputSample {
@@ -27,6 +29,16 @@ export interface InputSample {
 const MAX_PEER_COUNT = 12;
 /** Likewise for the sensors that stand in for a silent one. */
 const MAX_SOURCE_COUNT = 12;
+
+export function createSiteReadings(
+  assets: SiteReadings['assets'],
+  seriesByAssetId: SiteReadings['seriesByAssetId'],
+): SiteReadings {
+  const weatherSources = assets.filter(({id}) =>
+    WEATHER_METRICS.some(metric => seriesByAssetId[id]?.[metric]),
+  );
+  return {assets, seriesByAssetId, weatherSources};
+}
 
 /** Returns the latest value at or before `ts`, unless that is older than the series' gap limit. */
 type ValueReader = (ts: EpochMs) => number | undefined;
@@ -46,7 +58,10 @@ function createValueReaders(
   assets: readonly InputAsset[],
   metric: Metric,
 ): ValueReader[] {
-  return assets.flatMap(({id}) => readings.seriesByAssetId[id]?.[metric] ?? []).map(createValueReader);
+  return assets
+    .map(({id}) => readings.seriesByAssetId[id]?.[metric])
+    .filter(series => series !== undefined)
+    .map(createValueReader);
 }
 
 function readValues(readers: readonly ValueReader[], ts: EpochMs): number[] {
@@ -97,14 +112,14 @@ function getImpairmentStart({unresolvedAlerts}: InputAsset): EpochMs {
 
 /** Returns the assets that report `metric` and whose value applies to `asset`: itself, its ancestors, the rest. */
 function listInputSources(asset: InputAsset, readings: SiteReadings, metric: InputMetric): InputAsset[] {
-  const {assets, seriesByAssetId} = readings;
+  const {assets, seriesByAssetId, weatherSources} = readings;
   const isReporting = ({id}: InputAsset): boolean => seriesByAssetId[id]?.[metric] !== undefined;
   // The temperature of a component, such as an inverter, is not that of the modules.
   const array = findSolarArray(asset, assets) ?? asset;
   if (metric === 'temp_c' || metric === 'expected_power_kw') {
     return [metric === 'temp_c' ? array : asset].filter(isReporting);
   }
-  const sources = assets.filter(
+  const sources = weatherSources.filter(
     source =>
       isReporting(source) && (metric !== 'poa_irradiance_w_m2' || !hasOtherOrientation(array, source)),
   );

@@ -72,22 +72,23 @@ function selectStoredSamples(samples: Sample[], metric: Metric, counterKind: Cou
 }
 
 /**
- * Returns one day of `metric` at the stored resolution. `overflowSamples` are the members of `incoming`
- * that are not in it because of MAX_SAMPLES_PER_DAY; a stored sample never makes room for a new one.
+ * Returns the samples of `metric` at the stored resolution. `overflowSamples` are the members of `incoming`
+ * that are not in it because of `maxCount`; a stored sample never makes room for a new one.
  */
 export function mergeSamples(
   stored: readonly Sample[],
   incoming: readonly Sample[],
   metric: Metric,
   counterKind: CounterKind,
+  maxCount: number,
 ): {samples: Sample[]; overflowSamples: Sample[]} {
   const samples = selectStoredSamples(mergeByTime(stored, incoming), metric, counterKind);
-  if (samples.length <= MAX_SAMPLES_PER_DAY) {
+  if (samples.length <= maxCount) {
     return {samples, overflowSamples: []};
   }
   const storedTimes = new Set(stored.map(({ts}) => ts));
   const newTimes = samples.map(({ts}) => ts).filter(ts => !storedTimes.has(ts));
-  const overflowTimes = new Set(newTimes.slice(MAX_SAMPLES_PER_DAY - samples.length));
+  const overflowTimes = new Set(newTimes.slice(maxCount - samples.length));
   return {
     samples: samples.filter(({ts}) => !overflowTimes.has(ts)),
     overflowSamples: incoming.filter(({ts}) => overflowTimes.has(floorTime(ts, SECOND_MS))),

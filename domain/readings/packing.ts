@@ -38,12 +38,17 @@ function writeValues(view: DataView, values: readonly number[]): void {
   values.forEach((value, index) => view.setFloat64(index * VALUE_SIZE, value, IS_LITTLE_ENDIAN));
 }
 
-function readValues(view: DataView, count: number): number[] {
+function readValues(view: DataView, startIndex: number, endIndex: number): number[] {
   const values: number[] = [];
-  for (let index = 0; index < count; index++) {
+  for (let index = startIndex; index < endIndex; index++) {
     values.push(view.getFloat64(index * VALUE_SIZE, IS_LITTLE_ENDIAN));
   }
   return values;
+}
+
+/** `view` is a packed series of `count` samples. */
+function readTime(view: DataView, count: number, index: number, dayStart: EpochMs): EpochMs {
+  return dayStart + view.getUint32(count * VALUE_SIZE + index * SECOND_SIZE, IS_LITTLE_ENDIAN) * SECOND_MS;
 }
 
 export function packColumn(values: readonly number[]): Uint8Array {
@@ -53,7 +58,7 @@ export function packColumn(values: readonly number[]): Uint8Array {
 }
 
 export function unpackColumn(bytes: Uint8Array): number[] {
-  return readValues(createView(bytes), bytes.byteLength / VALUE_SIZE);
+  return readValues(createView(bytes), 0, bytes.byteLength / VALUE_SIZE);
 }
 
 /** Returns a column of Float64 values followed by a column of Uint32 seconds since `dayStart`. */
@@ -71,29 +76,56 @@ export function packSeries({times, values}: Series, dayStart: EpochMs): Uint8Arr
   return bytes;
 }
 
-export function unpackSeries(bytes: Uint8Array, dayStart: EpochMs): Series {
+/** Leaves out the samples before `startIndex`. */
+export function unpackSeries(bytes: Uint8Array, dayStart: EpochMs, startIndex = 0): Series {
   const view = createView(bytes);
   const count = countPackedSamples(bytes);
   const times: EpochMs[] = [];
-  for (let offset = count * VALUE_SIZE; offset < bytes.byteLength; offset += SECOND_SIZE) {
-    times.push(dayStart + view.getUint32(offset, IS_LITTLE_ENDIAN) * SECOND_MS);
+  for (let index = startIndex; index < count; index++) {
+    times.push(readTime(view, count, index, dayStart));
   }
-  return {times, values: readValues(view, count)};
+  return {times, values: readValues(view, startIndex, count)};
 }
 
 export function countPackedSamples(bytes: Uint8Array): number {
   return bytes.byteLength / SAMPLE_SIZE;
 }
 
-/** Returns the samples of `first` followed by those of `second`, which are later ones of the same day. */
-export function concatPackedSeries(first: Uint8Array, second: Uint8Array): Uint8Array {
-  const firstValueEnd = countPackedSamples(first) * VALUE_SIZE;
-  const secondValueEnd = countPackedSamples(second) * VALUE_SIZE;
-  const bytes = new Uint8Array(first.length + second.length);
-  bytes.set(first.subarray(0, firstValueEnd));
-  bytes.set(second.subarray(0, secondValueEnd), firstValueEnd);
-  bytes.set(first.subarray(firstValueEnd), firstValueEnd + secondValueEnd);
-  bytes.set(second.subarray(secondValueEnd), first.length + secondValueEnd);
+/** It searches from the end, where the times of new readings are. */
+export function countPackedSamplesBefore(bytes: Uint8Array, dayStart: EpochMs, ts: EpochMs): number {
+  const view = createView(bytes);
+  const count = countPackedSamples(bytes);
+  let index = count;
+  while (index > 0 && readTime(view, count, index - 1, dayStart) >= ts) {
+    index--;
+  }
+  return index;
+}
+
+export function hasPositiveValue(bytes: Uint8Array): boolean {
+  const view = createView(bytes);
+  for (let index = countPackedSamples(bytes) - 1; index >= 0; index--) {
+    if (view.getFloat64(index * VALUE_SIZE, IS_LITTLE_ENDIAN) > 0) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Returns `firstCount` samples of `first` followed by those of `second`, which are later ones of the same day. */
+export function concatPackedSeries(
+  first: Uint8Array,
+  second: Uint8Array,
+  firstCount = countPackedSamples(first),
+): Uint8Array {
+  const firstTimeStart = countPackedSamples(first) * VALUE_SIZE;
+  const secondTimeStart = countPackedSamples(second) * VALUE_SIZE;
+  const timeStart = firstCount * VALUE_SIZE + secondTimeStart;
+  const bytes = new Uint8Array(firstCount * SAMPLE_SIZE + second.length);
+  bytes.set(first.subarray(0, firstCount * VALUE_SIZE));
+  bytes.set(second.subarray(0, secondTimeStart), firstCount * VALUE_SIZE);
+  bytes.set(first.subarray(firstTimeStart, firstTimeStart + firstCount * SECOND_SIZE), timeStart);
+  bytes.set(second.subarray(secondTimeStart), timeStart + firstCount * SECOND_SIZE);
   return bytes;
 }
 

@@ -1,14 +1,26 @@
 import type {CounterKind} from 'domain/assets/types';
 import {concatArrays} from 'domain/concatArrays';
 import type {EnergyOffset} from 'domain/energy/tailEnergy';
-import {getUtcDayStart, MINUTE_MS, type EpochMs, type IsoDate} from 'domain/time';
+import {floorTime, getUtcDayStart, MINUTE_MS, type EpochMs, type IsoDate} from 'domain/time';
 
-import {ENERGY_METRICS, isLatestOfMinute, mergeByTime, mergeSamples, type EnergyMetric} from './mergeSamples';
+import {
+  ENERGY_METRICS,
+  isLatestOfMinute,
+  MAX_SAMPLES_PER_DAY,
+  mergeByTime,
+  mergeSamples,
+  type EnergyMetric,
+} from './mergeSamples';
 import {STORED_METRICS, type Metric, type Sample, type Series, type SeriesByMetric} from './metrics';
 import {
   areBytesEqual,
   assertFormatVersion,
+  concatExpectations,
+  concatPackedSeries,
+  countPackedSamples,
+  countPackedSamplesBefore,
   FORMAT_VERSION,
+  hasPositiveValue,
   packExpectation,
   packSeries,
   unpackExpectation,
@@ -22,6 +34,7 @@ import {concatSeries, toSamples, toSeries} from './series';
 export const LIVE_ROLLUP_DELAY_MS = 10 * MINUTE_MS;
 /** An older reading is a backfill, and is rolled up at once. */
 const MAX_LIVE_READING_AGE_MS = 20 * MINUTE_MS;
+const NO_SAMPLES = new Uint8Array();
 
 /** The asset that a series belongs to, or with `assetId` null the site. */
 export interface SeriesOwner {
@@ -91,13 +104,27 @@ export function createReadingDay({orgId, siteId, assetId}: SeriesOwner, date: Is
   };
 }
 
-/** `days` are ascending, here and in the other unpack functions. */
-export function unpackMetric(days: readonly ReadingDay[], metric: Metric): Series {
-  const parts = days.flatMap(day => {
+/** A time, and how many of a day's samples before it are needed as context. */
+export interface Lookback {
+  firstTs: EpochMs;
+  sampleCount: number;
+}
+
+function findLookbackIndex(bytes: Uint8Array, dayStart: EpochMs, {firstTs, sampleCount}: Lookback): number {
+  return Math.max(0, countPackedSamplesBefore(bytes, dayStart, firstTs) - sampleCount);
+}
+
+/** `days` are ascending, here and in the other unpack functions. Samples before `lookback` are left out. */
+export function unpackMetric(days: readonly ReadingDay[], metric: Metric, lookback?: Lookback): Series {
+  const parts: Series[] = [];
+  for (const day of days) {
     assertFormatVersion(day);
     const bytes = day.series[metric];
-    return bytes ? [unpackSeries(bytes, getUtcDayStart(day.id))] : [];
-  });
+    if (bytes) {
+      const dayStart = getUtcDayStart(day.id);
+      parts.push(unpackSeries(bytes, dayStart, lookback && findLookbackIndex(bytes, dayStart, lookback)));
+    }
+  }
   return parts.length === 1 ? parts[0] : concatSeries(parts);
 }
 
@@ -106,8 +133,13 @@ export function unpackMetrics(
   days: readonly ReadingDay[],
   metrics: readonly Metric[] = STORED_METRICS,
 ): SeriesByMetric {
-  const storedMetrics = metrics.filter(metric => days.some(({series}) => series[metric]));
-  return Object.fromEntries(storedMetrics.map(metric => [metric, unpackMetric(days, metric)]));
+  const seriesByMetric: SeriesByMetric = {};
+  for (const metric of metrics) {
+    if (days.some(({series}) => series[metric])) {
+      seriesByMetric[metric] = unpackMetric(days, metric);
+    }
+  }
+  return seriesByMetric;
 }
 
 export function unpackExpectedSamples(days: readonly ReadingDay[]): ExpectedSample[] {
@@ -118,31 +150,54 @@ export function unpackExpectedSamples(days: readonly ReadingDay[]): ExpectedSamp
   return concatArrays(parts);
 }
 
+/** Returns the start of the earliest minute of `samples`. They cannot replace a stored sample before it. */
+function findFirstMinute(samples: readonly {ts: EpochMs}[]): EpochMs {
+  return floorTime(
+    samples.reduce((firstTs, {ts}) => Math.min(firstTs, ts), Infinity),
+    MINUTE_MS,
+  );
+}
+
+/** Unpacks only the stored samples that `incoming` can replace, and the one before, which tells a change. */
+function mergeMetric(
+  day: ReadingDay,
+  metric: Metric,
+  incoming: readonly Sample[],
+  counterKind: CounterKind,
+): {bytes: Uint8Array; overflowSamples: Sample[]} {
+  const dayStart = getUtcDayStart(day.id);
+  const storedBytes = day.series[metric] ?? NO_SAMPLES;
+  const keptCount = findLookbackIndex(storedBytes, dayStart, {
+    firstTs: findFirstMinute(incoming),
+    sampleCount: 1,
+  });
+  const stored = toSamples(unpackSeries(storedBytes, dayStart, keptCount));
+  const maxCount = MAX_SAMPLES_PER_DAY - keptCount;
+  const {samples, overflowSamples} = mergeSamples(stored, incoming, metric, counterKind, maxCount);
+  const bytes = concatPackedSeries(storedBytes, packSeries(toSeries(samples), dayStart), keptCount);
+  return {bytes, overflowSamples};
+}
+
 /** Returns `stored` with the new samples and, if they change it, the dirty mark. */
 export function mergeReadingDay(
   stored: ReadingDay | undefined,
   {owner, date, samples, counterKind, now}: ReadingDayChange,
 ): MergedReadingDay {
   const base = stored && !stored.isDerived ? stored : createReadingDay(owner, date);
+  assertFormatVersion(base);
   const series = {...base.series};
-  const energyMetrics = new Set<Metric>(base.energyMetrics);
   let overflowSamples: Sample[] = [];
   let rollupDueAt = Infinity;
 
-  for (const metric of STORED_METRICS) {
+  for (const metric of Object.keys(samples) as Metric[]) {
     const incoming = samples[metric];
     if (!incoming?.length) {
       continue;
     }
-    const merged = mergeSamples(toSamples(unpackMetric([base], metric)), incoming, metric, counterKind);
+    const merged = mergeMetric(base, metric, incoming, counterKind);
     overflowSamples = overflowSamples.concat(merged.overflowSamples);
-    series[metric] = packSeries(toSeries(merged.samples), getUtcDayStart(date));
-    if (merged.samples.some(({value}) => value > 0)) {
-      energyMetrics.add(metric);
-    } else {
-      energyMetrics.delete(metric);
-    }
-    if (!areBytesEqual(series[metric], base.series[metric])) {
+    series[metric] = merged.bytes;
+    if (!areBytesEqual(merged.bytes, base.series[metric])) {
       const isBackfill = incoming.some(({ts}) => now - ts > MAX_LIVE_READING_AGE_MS);
       rollupDueAt = Math.min(rollupDueAt, isBackfill ? now : now + LIVE_ROLLUP_DELAY_MS);
     }
@@ -154,7 +209,11 @@ export function mergeReadingDay(
   const day = {
     ...base,
     series,
-    energyMetrics: ENERGY_METRICS.filter(metric => energyMetrics.has(metric)),
+    energyMetrics: ENERGY_METRICS.filter(metric =>
+      samples[metric]?.length
+        ? hasPositiveValue(series[metric] ?? NO_SAMPLES)
+        : base.energyMetrics.includes(metric),
+    ),
     rollupDueAt: Math.min(rollupDueAt, base.rollupDueAt ?? Infinity),
   };
   return {day, isChanged: true, overflowSamples};
@@ -165,6 +224,13 @@ export function mergeExpectedSamples(day: ReadingDay, samples: readonly Expected
   if (samples.length === 0) {
     return day;
   }
-  const merged = mergeByTime(unpackExpectedSamples([day]), samples).filter(isLatestOfMinute);
-  return {...day, expected: packExpectation(merged, getUtcDayStart(day.id))};
+  const {expected} = day;
+  const dayStart = getUtcDayStart(day.id);
+  const isAppended =
+    expected !== null &&
+    countPackedSamplesBefore(expected.power, dayStart, findFirstMinute(samples)) ===
+      countPackedSamples(expected.power);
+  const stored = isAppended ? [] : unpackExpectedSamples([day]);
+  const merged = packExpectation(mergeByTime(stored, samples).filter(isLatestOfMinute), dayStart);
+  return {...day, expected: isAppended ? concatExpectations(expected, merged) : merged};
 }

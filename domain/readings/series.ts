@@ -1,6 +1,6 @@
 import {concatArrays} from 'domain/concatArrays';
 import {groupBy} from 'domain/groupBy';
-import {DAY_MS, getUtcDate, type EpochMs, type IsoDate, type TimeRange} from 'domain/time';
+import {getUtcDate, type EpochMs, type IsoDate, type TimeRange} from 'domain/time';
 
 import type {Sample, Series} from './metrics';
 
@@ -52,9 +52,5 @@ export function sliceSeries(series: Series, {start, end}: TimeRange): Series {
 }
 
 export function groupByUtcDate<Item extends {ts: EpochMs}>(items: readonly Item[]): Map<IsoDate, Item[]> {
-  // Formatting a date costs more than all else that is done for each reading, so it is done once a day.
-  const itemsByDayNumber = groupBy(items, ({ts}) => Math.floor(ts / DAY_MS));
-  return new Map(
-    [...itemsByDayNumber].map(([dayNumber, dayItems]) => [getUtcDate(dayNumber * DAY_MS), dayItems]),
-  );
+  return groupBy(items, ({ts}) => getUtcDate(ts));
 }

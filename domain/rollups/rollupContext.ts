@@ -1,6 +1,6 @@
 import {isGeneratorType, type Asset} from 'domain/assets/types';
 import {splitRange, type StepFunction} from 'domain/energy/steps';
-import type {SiteReadings} from 'domain/models/inputs';
+import {createSiteReadings, type SiteReadings} from 'domain/models/inputs';
 import {unpackMetrics, type ReadingDay} from 'domain/readings/readingDay';
 import type {Site} from 'domain/sites/types';
 import {
@@ -66,12 +66,10 @@ export function createRollupContext(input: SiteRollupInput): RollupContext {
   const {site, assets, dates} = input;
   const start = getUtcDayStart(dates[0]);
   const intervals = splitRange(getRollupRange(site.utcOffsets, dates), DERIVED_INTERVAL_MS);
-  const readings: SiteReadings = {
+  const readings = createSiteReadings(
     assets,
-    seriesByAssetId: Object.fromEntries(
-      assets.map(({id}) => [id, unpackMetrics(listMeasuredDays(input, id))]),
-    ),
-  };
+    Object.fromEntries(assets.map(({id}) => [id, unpackMetrics(listMeasuredDays(input, id))])),
+  );
   const generatorTypes = [...new Set(assets.map(({type}) => type).filter(isGeneratorType))];
   return {
     ...input,

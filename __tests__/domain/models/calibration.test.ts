@@ -3,6 +3,7 @@ import {buildTestAsset} from '__tests__/support/sites';
 import {fitCalibration} from 'domain/models/calibration';
 import {buildCalibrationSamples} from 'domain/models/calibrationSamples';
 import {calculateExpectedPower} from 'domain/models/expectedPower';
+import {createSiteReadings} from 'domain/models/inputs';
 import {DAY_MS, HOUR_MS} from 'domain/time';
 
 const START = Date.parse('2026-06-01T00:00:00Z');
@@ -10,7 +11,7 @@ const {site} = SOLAR_MODEL;
 
 function fitRows(rows, {model = SOLAR_MODEL, alertPeriods = []} = {}) {
   const series = toSeriesByMetric(rows);
-  const readings = {assets: [model.asset], seriesByAssetId: {[model.asset.id]: series}};
+  const readings = createSiteReadings([model.asset], {[model.asset.id]: series});
   const samples = buildCalibrationSamples({...model, readings}, series.power_kw);
   return {...model, calibration: fitCalibration(model, {samples, alertPeriods, now: rows.at(-1).ts})};
 }

@@ -1,6 +1,7 @@
 import {toSeriesByMetric} from '__tests__/support/modelSeries';
 import {buildTestAsset, buildTestSite} from '__tests__/support/sites';
 import {calculateExpectedSeries} from 'domain/models/expectedSeries';
+import {createSiteReadings} from 'domain/models/inputs';
 import {MINUTE_MS} from 'domain/time';
 
 const NOON = Date.parse('2026-06-16T11:00:00Z');
@@ -15,7 +16,7 @@ function calculateExpectation(entries, siteSettings = {}) {
     asset: assets[0],
     site: buildTestSite(siteSettings),
     calibration: null,
-    readings: {assets, seriesByAssetId},
+    readings: createSiteReadings(assets, seriesByAssetId),
   };
   const [{expected, isCurtailed}] = calculateExpectedSeries(context, [NOON]);
   return {...expected, isCurtailed};

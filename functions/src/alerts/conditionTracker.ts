@@ -42,7 +42,8 @@ export class ConditionTracker {
     private readonly storedProgress: ConditionProgress,
     lossSteps: readonly LossStep[],
   ) {
-    this.key = getAlertKey({...condition.alert, assetId: change.asset.id});
+    const {kind, ruleId} = condition.alert;
+    this.key = getAlertKey({kind, ruleId, assetId: change.asset.id});
     this.readLossKwh = createLossReader(lossSteps);
     this.state = storedProgress.state;
     this.lostEnergyKwh = storedProgress.lostEnergyKwh;

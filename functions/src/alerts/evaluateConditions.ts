@@ -4,6 +4,7 @@ import type {LossStep} from 'domain/alerts/lostEnergy';
 import {ALERT_KIND_BY_OPERATOR, type MonitoredRule} from 'domain/alerts/rule';
 import {applyCondition} from 'domain/alerts/ruleState';
 import {getSpecificityRank} from 'domain/alerts/supersession';
+import {concatArrays} from 'domain/concatArrays';
 import type {Metric} from 'domain/readings/metrics';
 import type {AlertScope, AssetChange} from 'functions/src/assets/assetUpdate';
 
@@ -56,12 +57,12 @@ function createFaultCondition({asset}: AssetChange, {getNewSamples}: EvaluationI
 
 /** Applies all samples in the order of time. At the same time, the more specific condition goes first. */
 function applySamples(trackers: readonly ConditionTracker[], scope: AlertScope): void {
-  const steps = trackers
-    .flatMap(tracker => {
+  const steps = concatArrays(
+    trackers.map(tracker => {
       const rank = getSpecificityRank(tracker.condition.alert.kind);
       return tracker.condition.samples.map(sample => ({tracker, sample, rank}));
-    })
-    .sort((a, b) => a.sample.ts - b.sample.ts || a.rank - b.rank);
+    }),
+  ).sort((a, b) => a.sample.ts - b.sample.ts || a.rank - b.rank);
   for (const {tracker, sample} of steps) {
     const openedAlert = tracker.applySample(sample, scope);
     if (openedAlert !== undefined) {
@@ -85,9 +86,12 @@ export function evaluateConditions(change: AssetChange, input: EvaluationInput):
       ]),
   );
   applySamples([faultTracker, ...trackersByRule.values()], input);
-  change.asset.monitoring = {
-    ...monitoring,
-    rules: monitoring.rules.map(rule => ({...rule, ...trackersByRule.get(rule)?.finishRequest()})),
-    fault: faultTracker.finishRequest(),
-  };
+  const rules = monitoring.rules.map(rule => {
+    const progress = trackersByRule.get(rule)?.finishRequest() ?? rule;
+    return progress === rule ? rule : {...rule, ...progress};
+  });
+  const fault = faultTracker.finishRequest();
+  if (fault !== monitoring.fault || rules.some((rule, index) => rule !== monitoring.rules[index])) {
+    change.asset.monitoring = {...monitoring, rules, fault};
+  }
 }

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 
-import type {Precondition, QueryDocumentSnapshot, Timestamp} from 'firebase-admin/firestore';
+import type {DocumentData, Precondition, QueryDocumentSnapshot, Timestamp} from 'firebase-admin/firestore';
 
 import type {Alert} from 'domain/alerts/alert';
 import {buildAlert, type AlertDraft} from 'domain/alerts/buildAlert';
@@ -9,6 +9,7 @@ import {getQualifiedName} from 'domain/assets/qualifiedName';
 import type {Asset, AssetLiveState} from 'domain/assets/types';
 import type {Site} from 'domain/sites/types';
 import {openAlert, resolveAlert, type AlertOutcome} from 'functions/src/alerts/lifecycle';
+import {getChangedFields} from 'functions/src/changedFields';
 import {getAssetCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import type {DocumentWriter} from 'functions/src/documentWriter';
@@ -39,9 +40,12 @@ export function createAssetChange(asset: Asset): AssetChange {
   return {asset: {...asset}, openedAlerts: [], resolvedAlerts: []};
 }
 
+export function toAssetUpdate(storedAsset: Asset, updateTime: Timestamp): AssetUpdate {
+  return {asset: {...storedAsset}, openedAlerts: [], resolvedAlerts: [], storedAsset, updateTime};
+}
+
 export function createAssetUpdate(snapshot: QueryDocumentSnapshot<Asset>): AssetUpdate {
-  const storedAsset = snapshot.data();
-  return {...createAssetChange(storedAsset), storedAsset, updateTime: snapshot.updateTime};
+  return toAssetUpdate(snapshot.data(), snapshot.updateTime);
 }
 
 /** Opens an alert on the asset, unless its key has an unresolved one. */
@@ -83,7 +87,7 @@ export function removeAssetAlert(
 }
 
 export function hasChanges({asset, storedAsset}: AssetUpdate): boolean {
-  return !isDeepStrictEqual(asset, storedAsset);
+  return asset.lastSeenAt !== storedAsset.lastSeenAt || !isDeepStrictEqual(asset, storedAsset);
 }
 
 function getLiveState(asset: Asset): AssetLiveState {
@@ -121,16 +125,27 @@ export function writeAssetChange(context: ServerContext, writer: DocumentWriter,
   writeFieldsAndAlerts(context, writer, change, getLiveState(change.asset), {exists: true});
 }
 
-/**
- * Writes only the changed fields, because a commit's time grows with its number of values. The commit of
- * `writer` fails if the asset was changed or deleted after it was read.
- */
+/** These maps always have the same keys, and a reading changes few of them. */
+function getChangedSubfields(
+  {asset, storedAsset}: AssetUpdate,
+  name: 'expected' | 'energyToday',
+): DocumentData {
+  const [next, stored] = [asset[name], storedAsset[name]];
+  return next && stored
+    ? getChangedFields<object>(next, stored, `${name}.`)
+    : getChangedFields({[name]: next}, {[name]: stored});
+}
+
+/** Writes only what has changed. The commit of `writer` fails if the asset was changed or deleted after it was read. */
 export function writeAssetUpdate(context: ServerContext, writer: DocumentWriter, update: AssetUpdate): void {
   const {asset, storedAsset, updateTime} = update;
-  const changedEntries = Object.entries(getLiveState(asset)).filter(
-    ([field, value]) => !isDeepStrictEqual(value, storedAsset[field as keyof AssetLiveState]),
+  const {expected: _expected, energyToday: _energyToday, ...wholeFields} = getLiveState(asset);
+  const fields = Object.assign(
+    // An update needs at least one field.
+    {lastSeenAt: asset.lastSeenAt},
+    getChangedFields(wholeFields, storedAsset),
+    getChangedSubfields(update, 'expected'),
+    getChangedSubfields(update, 'energyToday'),
   );
-  // An update needs at least one field.
-  const fields = {lastSeenAt: asset.lastSeenAt, ...Object.fromEntries(changedEntries)};
   writeFieldsAndAlerts(context, writer, update, fields, {lastUpdateTime: updateTime});
 }

@@ -1,7 +1,7 @@
 import {isSilent} from 'domain/assets/offline';
 import {getAlertStatus, getGroupStatus, isMonitored} from 'domain/assets/status';
 import {isGeneratorType, type Asset} from 'domain/assets/types';
-import {buildFlowTree, listNodes} from 'domain/energy/flowTree';
+import {buildFlowTree, listNodes, type FlowNode} from 'domain/energy/flowTree';
 import {deriveParentFlows} from 'domain/energy/liveFlows';
 import type {Site} from 'domain/sites/types';
 import type {EpochMs} from 'domain/time';
@@ -27,23 +27,24 @@ function deriveFromChildren(
   };
 }
 
-/**
- * Sets, in place, the status of each of `targets`, and the live values of those without a data source.
- * `targets` are members of `siteAssets`.
- */
-export function deriveAssetStates(
+/** Sets, in place, the status of the node's asset, and its live values if it has no data source. */
+export function deriveAssetState(
   site: Site,
   siteAssets: readonly Asset[],
-  targets: ReadonlySet<Asset>,
+  {asset, children}: FlowNode,
   now: EpochMs,
 ): void {
-  const childrenFirst = listNodes(buildFlowTree(siteAssets)).reverse();
-  for (const {asset, children} of childrenFirst.filter(node => targets.has(node.asset))) {
-    if (asset.sourceId === '') {
-      const monitoredChildren = children.map(child => child.asset).filter(isMonitored);
-      Object.assign(asset, deriveFromChildren(site, siteAssets, asset, monitoredChildren, now));
-    } else {
-      asset.status = isSilent(asset, site, now) ? 'offline' : getAlertStatus(asset.unresolvedAlerts);
-    }
+  if (asset.sourceId === '') {
+    const monitoredChildren = children.map(child => child.asset).filter(isMonitored);
+    Object.assign(asset, deriveFromChildren(site, siteAssets, asset, monitoredChildren, now));
+  } else {
+    asset.status = isSilent(asset, site, now) ? 'offline' : getAlertStatus(asset.unresolvedAlerts);
+  }
+}
+
+/** Applies `deriveAssetState` to all assets of a site, children first. */
+export function deriveAssetStates(site: Site, siteAssets: readonly Asset[], now: EpochMs): void {
+  for (const node of listNodes(buildFlowTree(siteAssets)).reverse()) {
+    deriveAssetState(site, siteAssets, node, now);
   }
 }

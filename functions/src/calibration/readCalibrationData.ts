@@ -4,7 +4,12 @@ import type {Alert} from 'domain/alerts/alert';
 import type {Asset} from 'domain/assets/types';
 import {isCounterOnly, listStoredCounterWindows} from 'domain/energy/counterPower';
 import {buildCalibrationSamples, type CalibrationSample} from 'domain/models/calibrationSamples';
-import {isCurtailmentInput, listModelSources, type SiteReadings} from 'domain/models/inputs';
+import {
+  createSiteReadings,
+  isCurtailmentInput,
+  listModelSources,
+  type SiteReadings,
+} from 'domain/models/inputs';
 import {estimateMidpointPower} from 'domain/models/windowExpectation';
 import type {Series, SeriesByMetric} from 'domain/readings/metrics';
 import type {Site} from 'domain/sites/types';
@@ -59,7 +64,7 @@ export async function readCalibrationSamples(
   const emptySeries = Object.fromEntries(
     assets.map(asset => [asset.id, listReportedSeries(asset, range.start)]),
   );
-  const neededAssets = listNeededAssets(rollupSite, targets, {assets, seriesByAssetId: emptySeries});
+  const neededAssets = listNeededAssets(rollupSite, targets, createSiteReadings(assets, emptySeries));
   const sliceMs = Math.max(1, Math.floor(MAX_ASSET_DAY_COUNT / neededAssets.length)) * DAY_MS;
   const slicesByTarget = targets.map((): CalibrationSample[][] => []);
   for (let start = floorTime(range.start, DAY_MS); start < range.end; start += sliceMs) {
@@ -71,8 +76,9 @@ export async function readCalibrationSamples(
     neededAssets.forEach(
       ({id}, index) => (seriesByAssetId[id] = {...emptySeries[id], ...storedSeries[index]}),
     );
+    const readings = createSiteReadings(assets, seriesByAssetId);
     targets.forEach((asset, index) => {
-      const context = {asset, site, readings: {assets, seriesByAssetId}};
+      const context = {asset, site, readings};
       const power = getPowerSeries(context, storedSeries[neededAssets.indexOf(asset)]);
       slicesByTarget[index].push(power ? buildCalibrationSamples(context, power) : []);
     });

@@ -1,6 +1,7 @@
 import type {DocumentReference, DocumentSnapshot, Firestore, Timestamp} from 'firebase-admin/firestore';
 
 import type {Asset} from 'domain/assets/types';
+import {concatArrays} from 'domain/concatArrays';
 import {groupBy} from 'domain/groupBy';
 import {concatSamples, joinTail, toTailDay} from 'domain/readings/dayTail';
 import {ENERGY_METRICS} from 'domain/readings/mergeSamples';
@@ -27,17 +28,22 @@ const TAIL_FIELDS = [
   'rollupDueAt',
 ] as const;
 
+/** The fields of a day that a new reading can change, beside its samples. */
+type DayMarks = Pick<ReadingDay, 'energyMetrics' | 'rollupDueAt'>;
+
 export interface LoadedDay {
   day: ReadingDay;
   /** Null for a day that is not stored yet. */
   updateTime: Timestamp | null;
   isChanged: boolean;
+  /** What the document held when it was loaded, beside its samples. */
+  storedMarks: Partial<DayMarks>;
   storedTail: DayTail | null;
   /** True while `day` has only the samples of the tail. */
   isTailOnly: boolean;
 }
 
-const UNSTORED_DAY = {updateTime: null, storedTail: null, isTailOnly: false};
+const UNSTORED_DAY = {updateTime: null, storedMarks: {}, storedTail: null, isTailOnly: false};
 
 /** The day documents of one asset that a request has in hand: whole days, or only today's tail. */
 export type AssetDays = Map<IsoDate, LoadedDay>;
@@ -48,6 +54,10 @@ export interface DayRequest {
   asset: Asset;
   dates: readonly IsoDate[];
   days: AssetDays;
+}
+
+export function getDayMarks({energyMetrics, rollupDueAt}: DayMarks): DayMarks {
+  return {energyMetrics, rollupDueAt};
 }
 
 function getStoredDayRef(firestore: Firestore, asset: Asset, date: IsoDate): DocumentReference {
@@ -89,7 +99,14 @@ export async function readWholeDays(firestore: Firestore, requests: readonly Day
       id,
       tailOnly
         ? completeDay(stored, tailOnly)
-        : {day: joinTail(stored), updateTime, isChanged: false, storedTail: stored.tail, isTailOnly: false},
+        : {
+            day: joinTail(stored),
+            updateTime,
+            isChanged: false,
+            storedMarks: getDayMarks(stored),
+            storedTail: stored.tail,
+            isTailOnly: false,
+          },
     );
   });
 }
@@ -112,16 +129,26 @@ function toLoadedTail(
   tail: DayTail,
   updateTime: Timestamp,
 ): LoadedDay {
-  return {day: toTailDay(day, tail), updateTime, isChanged: false, storedTail: tail, isTailOnly: true};
+  return {
+    day: toTailDay(day, tail),
+    updateTime,
+    isChanged: false,
+    storedMarks: getDayMarks(day),
+    storedTail: tail,
+    isTailOnly: true,
+  };
 }
 
 /** Returns what `readTails` would read after the commit of `days` at `commitTime`, if that wrote a tail. */
 export function findCommittedTail(days: AssetDays, commitTime: Timestamp): LoadedDay | undefined {
-  return [...days.values()].flatMap(({day, isChanged, isTailOnly, storedTail}) => {
+  for (const {day, isChanged, isTailOnly, storedTail} of days.values()) {
     const {series, expected} = day;
     const tail = isTailOnly && storedTail ? {...storedTail, series, expected} : day.tail;
-    return isChanged && tail ? toLoadedTail(day, tail, commitTime) : [];
-  })[0];
+    if (isChanged && tail) {
+      return toLoadedTail(day, tail, commitTime);
+    }
+  }
+  return undefined;
 }
 
 /** Reads each asset's tail of `date` in one round trip. An asset without one is absent from the result. */
@@ -156,7 +183,7 @@ export function mergeReadings(
   readingsByDate: ReadonlyMap<IsoDate, readonly Reading[]>,
   now: EpochMs,
 ): Sample[] {
-  return [...readingsByDate].flatMap(([date, readings]) => {
+  const overflowByDate = [...readingsByDate].map(([date, readings]) => {
     const stored = days.get(date);
     const samples: Partial<Record<Metric, Sample[]>> = Object.fromEntries(
       groupBy(readings, ({metric}) => metric),
@@ -174,6 +201,7 @@ export function mergeReadings(
     }
     return overflowSamples;
   });
+  return concatArrays(overflowByDate);
 }
 
 export function mergeExpectations(days: AssetDays, samples: readonly ExpectedSample[]): void {

@@ -8,10 +8,9 @@ import type {
 
 import type {Asset} from 'domain/assets/types';
 import type {ParsedReading} from 'domain/ingest/types';
-import {validateReadings} from 'domain/ingest/validateReadings';
 import type {Site} from 'domain/sites/types';
 import {DAY_MS, floorTime, SECOND_MS, type EpochMs} from 'domain/time';
-import {createAssetChange, createAssetUpdate, hasChanges} from 'functions/src/assets/assetUpdate';
+import {createAssetUpdate, hasChanges, toAssetUpdate} from 'functions/src/assets/assetUpdate';
 import {getAssetCollection, getSiteCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import {getRollupStateRef} from 'functions/src/rollups/rollupState';
@@ -37,19 +36,17 @@ function listGuardedAssets(
   parsedReadings: readonly ParsedReading[],
   now: EpochMs,
 ): CachedAsset[] {
-  const assets = cachedAssets.map(({asset}) => asset);
-  const {acceptedReadings} = validateReadings(parsedReadings, assets, now);
-  const lastSeenBySourceId = new Map(assets.map(({sourceId, lastSeenAt}) => [sourceId, lastSeenAt ?? 0]));
+  const lastSeenBySourceId = new Map(cachedAssets.map(({asset}) => [asset.sourceId, asset.lastSeenAt ?? 0]));
   const extendedSourceIds = new Set<string>();
-  for (const {sourceId, ts} of acceptedReadings) {
-    if (floorTime(ts, SECOND_MS) > (lastSeenBySourceId.get(sourceId) ?? Infinity)) {
-      extendedSourceIds.add(sourceId);
+  for (const reading of parsedReadings) {
+    if ('reason' in reading || floorTime(reading.ts, DAY_MS) !== floorTime(now, DAY_MS)) {
+      return [];
+    }
+    if (floorTime(reading.ts, SECOND_MS) > (lastSeenBySourceId.get(reading.sourceId) ?? Infinity)) {
+      extendedSourceIds.add(reading.sourceId);
     }
   }
-  const isOneSlice = parsedReadings.every(
-    reading => 'reason' in reading || floorTime(reading.ts, DAY_MS) === floorTime(now, DAY_MS),
-  );
-  return isOneSlice ? cachedAssets.filter(({asset}) => extendedSourceIds.has(asset.sourceId)) : [];
+  return cachedAssets.filter(({asset}) => extendedSourceIds.has(asset.sourceId));
 }
 
 /** On a miss the assets outside the cache are read twice, so they must be few. */
@@ -93,11 +90,7 @@ export async function readCachedSiteState(
     return null;
   }
   const updates = [
-    ...guardedAssets.map(({asset, updateTime}) => ({
-      ...createAssetChange(asset),
-      storedAsset: asset,
-      updateTime,
-    })),
+    ...guardedAssets.map(({asset, updateTime}) => toAssetUpdate(asset, updateTime)),
     ...assetSnapshots.map(createAssetUpdate),
   ];
   // A rollup writes the days too. Reading them again costs less than a commit that is certain to fail.

@@ -1,11 +1,12 @@
 import type {DocumentData, Timestamp, WriteBatch} from 'firebase-admin/firestore';
 
-import type {PackedSamples, ReadingDay} from 'domain/readings/readingDay';
+import type {PackedSamples} from 'domain/readings/readingDay';
 import {hasChanges, writeAssetUpdate, type AssetUpdate} from 'functions/src/assets/assetUpdate';
+import {getChangedFields} from 'functions/src/changedFields';
 import type {ServerContext} from 'functions/src/context';
 import {getReadingDayCollection} from 'functions/src/readings/collections';
 
-import type {AssetDays, LoadedDay} from './assetDays';
+import {getDayMarks, type AssetDays, type LoadedDay} from './assetDays';
 
 /** Firestore refuses a commit of 10 MiB, and its emulator one of 4 MiB. The rest is a margin for the estimate. */
 const MAX_COMMIT_BYTES = 3_500_000;
@@ -25,11 +26,16 @@ function estimateByteCount({series, expected}: PackedSamples): number {
   return columns.reduce((sum, column) => sum + column.byteLength, originByteCount);
 }
 
-function getTailChanges({series, expected, energyMetrics, rollupDueAt}: ReadingDay): DocumentData {
-  return {'tail.series': series, 'tail.expected': expected, energyMetrics, rollupDueAt};
+function getTailChanges({day, storedMarks}: LoadedDay): DocumentData {
+  return {
+    'tail.series': day.series,
+    'tail.expected': day.expected,
+    ...getChangedFields(getDayMarks(day), storedMarks),
+  };
 }
 
-function createDayWrite({firestore}: ServerContext, {day, updateTime, isTailOnly}: LoadedDay): WriteGroup {
+function createDayWrite({firestore}: ServerContext, loadedDay: LoadedDay): WriteGroup {
+  const {day, updateTime, isTailOnly} = loadedDay;
   const ref = getReadingDayCollection(firestore, day).doc(day.id);
   return {
     byteCount:
@@ -37,7 +43,7 @@ function createDayWrite({firestore}: ServerContext, {day, updateTime, isTailOnly
     write: batch =>
       updateTime === null
         ? batch.create(ref, day)
-        : batch.update(ref, isTailOnly ? getTailChanges(day) : {...day}, {lastUpdateTime: updateTime}),
+        : batch.update(ref, isTailOnly ? getTailChanges(loadedDay) : {...day}, {lastUpdateTime: updateTime}),
   };
 }
 

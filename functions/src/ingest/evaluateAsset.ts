@@ -88,7 +88,7 @@ export function evaluateAsset(update: AssetUpdate, evaluation: SiteEvaluation): 
       ),
     });
   }
-  return expectations.flatMap(({expected, isCurtailed}) =>
-    expected ? toExpectedSample(expected, isCurtailed) : [],
-  );
+  return expectations
+    .map(({expected, isCurtailed}) => expected && toExpectedSample(expected, isCurtailed))
+    .filter(sample => sample !== null);
 }

@@ -5,9 +5,16 @@ import {MAX_APPENDED_SAMPLE_COUNT} from 'domain/energy/tailEnergy';
 import {INPUT_METRICS} from 'domain/models/types';
 import {MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
 import type {Metric, Reading} from 'domain/readings/metrics';
-import {unpackMetric} from 'domain/readings/readingDay';
-import {countTimesBefore} from 'domain/readings/series';
-import {DAY_MS, floorTime, getUtcDate, SECOND_MS, type EpochMs, type IsoDate} from 'domain/time';
+import {countPackedSamplesBefore} from 'domain/readings/packing';
+import {
+  DAY_MS,
+  floorTime,
+  getUtcDate,
+  getUtcDayStart,
+  SECOND_MS,
+  type EpochMs,
+  type IsoDate,
+} from 'domain/time';
 
 import {readTails, readWholeDays, type AssetDays, type LoadedDay, type TailsByAssetId} from './assetDays';
 import {LOOKBACK_SAMPLE_COUNT, type EvaluationWindow} from './recentSeries';
@@ -48,13 +55,15 @@ function hasLookback(
     const sample = asset.latestSamples[metric];
     return sample !== undefined && dates.includes(getUtcDate(sample.ts));
   };
+  const hasSamples = (metric: Metric): boolean => {
+    const bytes = day.series[metric];
+    return (
+      bytes !== undefined &&
+      countPackedSamplesBefore(bytes, getUtcDayStart(day.id), firstTs) >= LOOKBACK_SAMPLE_COUNT
+    );
+  };
   const metrics = new Set([...readings.map(({metric}) => metric), ...EVALUATION_METRICS.filter(isOnDates)]);
-  return (
-    firstTs > (storedTail?.start ?? Infinity) &&
-    [...metrics].every(
-      metric => countTimesBefore(unpackMetric([day], metric).times, firstTs) >= LOOKBACK_SAMPLE_COUNT,
-    )
-  );
+  return firstTs > (storedTail?.start ?? Infinity) && [...metrics].every(hasSamples);
 }
 
 interface LoadOptions {

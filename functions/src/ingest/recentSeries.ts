@@ -3,8 +3,14 @@ import {findCountedNodes, type FlowNode} from 'domain/energy/flowTree';
 import {createValueReader, isCurtailmentInput} from 'domain/models/inputs';
 import {findPeers} from 'domain/models/peers';
 import {MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
-import {WEATHER_METRICS, type Series, type SeriesByMetric} from 'domain/readings/metrics';
-import {unpackMetrics} from 'domain/readings/readingDay';
+import {
+  WEATHER_METRICS,
+  type Metric,
+  type Sample,
+  type Series,
+  type SeriesByMetric,
+} from 'domain/readings/metrics';
+import {unpackMetric} from 'domain/readings/readingDay';
 import {countTimesBefore, sliceSeriesByIndex, toSeries} from 'domain/readings/series';
 import type {Site} from 'domain/sites/types';
 import type {EpochMs} from 'domain/time';
@@ -67,11 +73,18 @@ function trimSeries(series: Series, firstTs: EpochMs): Series {
 
 /** Returns an asset's series from just before `firstTs`, or its latest samples where `days` has none. */
 export function getRecentSeries(asset: Asset, days: AssetDays | undefined, firstTs: EpochMs): SeriesByMetric {
-  const storedSeries = days ? unpackMetrics(listDays(days)) : {};
-  return Object.fromEntries([
-    ...Object.entries(asset.latestSamples).map(([metric, sample]) => [metric, toSeries([sample])]),
-    ...Object.entries(storedSeries).map(([metric, series]) => [metric, trimSeries(series, firstTs)]),
-  ]);
+  const storedDays = days ? listDays(days) : [];
+  const lookback = {firstTs, sampleCount: LOOKBACK_SAMPLE_COUNT};
+  const seriesByMetric: SeriesByMetric = {};
+  for (const day of storedDays) {
+    for (const metric of Object.keys(day.series) as Metric[]) {
+      seriesByMetric[metric] ??= trimSeries(unpackMetric(storedDays, metric, lookback), firstTs);
+    }
+  }
+  for (const [metric, sample] of Object.entries(asset.latestSamples) as [Metric, Sample][]) {
+    seriesByMetric[metric] ??= toSeries([sample]);
+  }
+  return seriesByMetric;
 }
 
 /** Returns the sum at each time of any part at which all parts are current, so that silence is no shortfall. */

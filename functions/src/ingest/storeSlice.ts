@@ -4,10 +4,11 @@ import type {Timestamp} from 'firebase-admin/firestore';
 
 import {isSilent} from 'domain/assets/offline';
 import type {Asset} from 'domain/assets/types';
+import {createSiteReadings} from 'domain/models/inputs';
 import type {Reading, Sample, SeriesByMetric} from 'domain/readings/metrics';
 import {floorTime, SECOND_MS, type EpochMs} from 'domain/time';
 import {clearOfflineAlert} from 'functions/src/alerts/offlineAlerts';
-import {deriveAssetStates} from 'functions/src/assets/deriveStates';
+import {deriveAssetState} from 'functions/src/assets/deriveStates';
 import type {ServerContext} from 'functions/src/context';
 import type {SiteState} from 'functions/src/sites/siteState';
 
@@ -73,7 +74,14 @@ function createEvaluation(
   const seriesByAssetId: Record<string, SeriesByMetric> = Object.fromEntries(
     assets.map(asset => [asset.id, getRecentSeries(asset, daysByAssetId.get(asset.id), firstTs)]),
   );
-  return {site, siteAssets: assets, readings: {assets, seriesByAssetId}, firstTs, isImport, now};
+  return {
+    site,
+    siteAssets: assets,
+    readings: createSiteReadings(assets, seriesByAssetId),
+    firstTs,
+    isImport,
+    now,
+  };
 }
 
 function evaluateTarget({update, node}: Target, days: AssetDays, evaluation: SiteEvaluation): void {
@@ -114,14 +122,13 @@ async function storeGroup(
     })),
     now,
   );
-  const targetUpdates = targets.map(({update}) => update);
-  deriveAssetStates(
-    site,
-    updates.map(({asset}) => asset),
-    new Set(targetUpdates.map(({asset}) => asset)),
-    now,
+  const assets = updates.map(({asset}) => asset);
+  targets.forEach(({node}) => deriveAssetState(site, assets, node, now));
+  return commitUpdates(
+    context,
+    targets.map(({update}) => update),
+    daysByAssetId,
   );
-  return commitUpdates(context, targetUpdates, daysByAssetId);
 }
 
 /**
@@ -143,7 +150,7 @@ async function storeGroups(
       }
     });
     commits.push(commit.catch(error => errors.push(error)));
-    await yieldToEventLoop();
+    for (let i = 0; i < 3; i++) await yieldToEventLoop();
   }
   await Promise.all(commits);
   if (errors.length > 0) {

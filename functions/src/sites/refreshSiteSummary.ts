@@ -55,7 +55,7 @@ export function refreshSiteSummary(context: ServerContext, address: SiteAddress)
     const now = context.clock.now();
     const assets = updates.map(({asset}) => asset);
     updateOfflineAlerts(updates, site, now);
-    deriveAssetStates(site, assets, new Set(assets), now);
+    deriveAssetStates(site, assets, now);
 
     const batch = context.firestore.batch();
     updates.filter(hasChanges).forEach(update => writeAssetUpdate(context, batch, update));
