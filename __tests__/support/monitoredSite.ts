@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import {DEFAULT_ASSET_SETTINGS} from 'domain/assets/schemas';
+import {addUnsavedSamples} from 'domain/readings/assetTail';
 import {unpackMetric} from 'domain/readings/readingDay';
 import {DEFAULT_SITE_SETTINGS} from 'domain/sites/schemas';
 import {MINUTE_MS} from 'domain/time';
@@ -92,9 +93,10 @@ export async function addMonitoredSite(server, assets, site = {}) {
     listAlerts: async () =>
       (await getAlertCollection(firestore, orgId).orderBy('openedAt').get()).docs.map(alert => alert.data()),
     async getStoredSeries(assetId, metric = 'power_kw') {
+      const asset = (await getAssetCollection(firestore, orgId).doc(assetId).get()).data() ?? {};
       const days = await getReadingDayCollection(firestore, {...address, assetId}).get();
       return unpackMetric(
-        days.docs.map(day => day.data()),
+        days.docs.map(day => addUnsavedSamples(day.data(), asset)),
         metric,
       );
     },

@@ -1,6 +1,7 @@
 import type {UnresolvedAlert} from 'domain/alerts/alert';
 import type {AssetMonitoring} from 'domain/alerts/rule';
 import type {Calibration} from 'domain/models/types';
+import type {AssetTail} from 'domain/readings/assetTail';
 import type {Metric, Sample} from 'domain/readings/metrics';
 import type {ExpectedSample} from 'domain/readings/packing';
 import type {EpochMs, IsoDate} from 'domain/time';
@@ -101,6 +102,8 @@ export interface AssetLiveState {
   energyToday: AssetEnergyToday | null;
   unresolvedAlerts: UnresolvedAlert[];
   monitoring: AssetMonitoring;
+  /** Only while its logger is steady. The app's copies of an asset leave it out. */
+  tail?: AssetTail | null;
 }
 
 /** `organisations/{orgId}/assets/{assetId}` */

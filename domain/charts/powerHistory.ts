@@ -23,7 +23,8 @@ export interface IdRange {
 
 /** Reads the documents of one asset that exist, ascending. */
 export interface SeriesReader {
-  readDays(ids: IdRange): Promise<ReadingDay[]>;
+  /** The last minutes of a steady logger are in its tail, which takes one more document. */
+  readDays(ids: IdRange, options?: {withTail: boolean}): Promise<ReadingDay[]>;
   readMonths(ids: IdRange): Promise<RollupDocument[]>;
   readYears(ids: IdRange): Promise<RollupDocument[]>;
 }
@@ -41,7 +42,10 @@ export async function loadPowerHistory(
 ): Promise<PowerHistory> {
   const dates = listDates(getUtcDate(range.start), getUtcDate(range.end));
   if (dates.length <= MAX_DOCUMENT_COUNT) {
-    const days = await reader.readDays({firstId: getUtcDate(range.start), lastId: getUtcDate(range.end)});
+    const days = await reader.readDays(
+      {firstId: getUtcDate(range.start), lastId: getUtcDate(range.end)},
+      {withTail: dates.length < MAX_DOCUMENT_COUNT},
+    );
     const points = listSamplePoints(source, days).filter(({ts}) => ts >= range.start);
     return {range, points, lastSampleTime: points.at(-1)?.ts ?? null};
   }
@@ -57,7 +61,9 @@ export async function loadPowerHistory(
   const today = getUtcDate(now);
   const [months, days] = await Promise.all([
     reader.readMonths(getIdRange(MONTH_LAYOUT, range)),
-    dates.includes(today) ? reader.readDays({firstId: today, lastId: today}) : [],
+    dates.includes(today)
+      ? reader.readDays({firstId: today, lastId: today}, {withTail: monthCount + 1 < MAX_DOCUMENT_COUNT})
+      : [],
   ]);
   const rows = [...unpackRows(months, MONTH_LAYOUT), ...days.flatMap(day => calculateHourRows(source, day))];
   const points = listRowPoints(rows, MONTH_LAYOUT.rowMs).filter(({ts}) => ts >= range.start);

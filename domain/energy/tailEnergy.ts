@@ -1,20 +1,15 @@
 /**
- * Today's energy from a day's tail alone. While every series is steady, a new sample changes the energy
+ * Today's energy from an asset's tail alone. While every series is steady, a new sample changes the energy
  * only near the end of the tail, so the difference between the whole days' energy and the tail's is constant.
  */
 import type {Asset} from 'domain/assets/types';
-import {
-  concatSamples,
-  countLargestSeries,
-  MIN_TAIL_SAMPLE_COUNT,
-  splitTail,
-  toTailDay,
-} from 'domain/readings/dayTail';
+import {MIN_TAIL_SAMPLE_COUNT, packTailSamples, sliceTail, type AssetTail} from 'domain/readings/assetTail';
 import {MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
 import {ENERGY_METRICS, getCounterKind, MAX_SAMPLES_PER_DAY} from 'domain/readings/mergeSamples';
 import type {Series, SeriesByMetric} from 'domain/readings/metrics';
-import {unpackMetrics, type DayTail, type PackedSamples, type ReadingDay} from 'domain/readings/readingDay';
-import {countTimesBefore, sliceSeriesByIndex, toSamples} from 'domain/readings/series';
+import {FORMAT_VERSION} from 'domain/readings/packing';
+import {countLargestSeries, unpackMetrics, type ReadingDay} from 'domain/readings/readingDay';
+import {countTimesBefore} from 'domain/readings/series';
 import type {EpochMs} from 'domain/time';
 
 import type {FlowSource} from './assetFlows';
@@ -28,11 +23,10 @@ import {
 } from './energyToday';
 import {MAX_ENERGY_INTERVAL_MS} from './sampleSteps';
 
-/** A longer tail is cut again. */
+/** Ingest saves a longer tail at once, and does not wait for the rollup. */
 export const MAX_TAIL_SAMPLE_COUNT = 120;
-/** A day with a tail takes this many samples of a metric in one request, and stays within its limit. */
+/** A tail takes this many samples of a metric in one request. */
 export const MAX_APPENDED_SAMPLE_COUNT = MAX_SAMPLES_PER_DAY / 4;
-const MAX_SPLIT_SAMPLE_COUNT = MAX_SAMPLES_PER_DAY / 2;
 
 export interface EnergyOffset extends EnergyIntegrals {
   /** The day, the settings and the reporting series for which the offset holds. */
@@ -62,12 +56,17 @@ function isContinuous({times}: Series, start: EpochMs): boolean {
   );
 }
 
-function isRising(series: Series, start: EpochMs, capacityKw: number): boolean {
-  return toSamples(sliceSeriesByIndex(series, findAnchorIndex(series.times, start))).every(
-    (sample, index, samples) =>
-      index === 0 ||
-      (samples[index - 1].value > 0 && isPlausibleRise(samples[index - 1], sample, capacityKw)),
-  );
+function isRising({times, values}: Series, start: EpochMs, capacityKw: number): boolean {
+  for (let index = findAnchorIndex(times, start) + 1; index < times.length; index++) {
+    const previous = {ts: times[index - 1], value: values[index - 1]};
+    if (
+      previous.value <= 0 ||
+      !isPlausibleRise(previous, {ts: times[index], value: values[index]}, capacityKw)
+    ) {
+      return false;
+    }
+  }
+  return true;
 }
 
 /** Tells whether no counter has a dropout, a reset or a spike from `start` on, which later samples reinterpret. */
@@ -130,31 +129,45 @@ function findTailStart(day: ReadingDay): EpochMs | null {
   return Number.isFinite(start) ? start : null;
 }
 
-/**
- * Returns the stored form of `day`, the asset's newest: with a tail, if its series are steady.
- * `integrals` are those of `days`, the ascending whole days that today's energy is computed from.
- */
+/** Tells whether `day` stays within its limit of samples, whatever a tail takes before it is saved again. */
+export function hasRoomForTail(day: ReadingDay): boolean {
+  return countLargestSeries(day) <= MAX_SAMPLES_PER_DAY / 2;
+}
+
+export interface TailInput {
+  /** Ascending: the whole days behind `integrals`, or a longer tail for which `integrateFromTail` gave them. */
+  days: readonly ReadingDay[];
+  /** Today's integrals. */
+  integrals: EnergyIntegrals;
+  unsavedFrom: EpochMs | null;
+}
+
+/** Returns the shortest tail of `day` that has its unsaved samples, or null unless its series are steady. */
 export function createTail(
   source: TailSource,
   day: ReadingDay,
-  {days, integrals}: {days: readonly ReadingDay[]; integrals: EnergyIntegrals},
+  {days, integrals, unsavedFrom}: TailInput,
   now: EpochMs,
-): ReadingDay {
-  const start = findTailStart(day);
-  if (start === null || countLargestSeries(day) > MAX_SPLIT_SAMPLE_COUNT) {
-    return day;
+): AssetTail | null {
+  const latestStart = findTailStart(day);
+  if (latestStart === null) {
+    return null;
   }
-  const {head, tail} = splitTail(day, start);
-  const samples = unpackEnergySamples([toTailDay(day, tail)]);
+  const start = Math.min(latestStart, unsavedFrom ?? Infinity);
+  const tailDay = sliceTail(day, start);
+  const samples = unpackEnergySamples([tailDay]);
   const basis = describeBasis(source, samples, start, now);
   if (
     basis === null ||
+    countLargestSeries(tailDay) > MAX_TAIL_SAMPLE_COUNT ||
     !areCountersRising(source, unpackMetrics(days, ENERGY_METRICS), start - MAX_GLITCH_MS)
   ) {
-    return day;
+    return null;
   }
   const offset = addIntegrals(integrals, integrateSamples(source, samples, now), -1);
-  return {...day, ...head, tail: {...tail, start, energyOffset: {...offset, basis}}};
+  const {layout, bytes} = packTailSamples(tailDay);
+  const energyOffset = {...offset, basis};
+  return {formatVersion: FORMAT_VERSION, date: day.id, start, energyOffset, unsavedFrom, layout, bytes};
 }
 
 /**
@@ -163,7 +176,7 @@ export function createTail(
  */
 export function integrateFromTail(
   source: TailSource,
-  {start, energyOffset}: DayTail,
+  {start, energyOffset}: AssetTail,
   tailDay: ReadingDay,
   now: EpochMs,
 ): EnergyIntegrals | null {
@@ -171,19 +184,4 @@ export function integrateFromTail(
   return describeBasis(source, samples, start, now) === energyOffset.basis
     ? addIntegrals(energyOffset, integrateSamples(source, samples, now), 1)
     : null;
-}
-
-/**
- * Returns the stored form of a day whose tail has grown too long. Only the tail's samples are unpacked:
- * `integrals` are what `integrateFromTail` gave for `tailDay`, so the earlier counters are known to rise.
- */
-export function cutTail(
-  source: TailSource,
-  {head, tailDay}: {head: PackedSamples; tailDay: ReadingDay},
-  integrals: EnergyIntegrals,
-  now: EpochMs,
-): ReadingDay {
-  const hasRoom = countLargestSeries(head) + countLargestSeries(tailDay) <= MAX_SPLIT_SAMPLE_COUNT;
-  const newest = hasRoom ? createTail(source, tailDay, {days: [tailDay], integrals}, now) : tailDay;
-  return {...newest, ...concatSamples(head, newest)};
 }

@@ -32,7 +32,7 @@ export function buildCalibrationSamples(
   {asset, site, readings}: Omit<ExpectationContext, 'calibration'>,
   power: Series,
 ): CalibrationSample[] {
-  const model = createPowerModel({...asset, calibration: null}, site, readings.assets);
+  const model = createPowerModel({asset, site, calibration: null}, readings.assets);
   const readInputs = createInputReader(asset, site, readings);
   const slots = groupBy(toSamples(power), ({ts}) => Math.floor(ts / MIN_SAMPLE_SPACING_MS));
   return [...slots.values()].flatMap(([{ts, value: actualKw}]) => {

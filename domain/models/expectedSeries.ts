@@ -21,11 +21,9 @@ export interface Expectation {
 
 /** A component of a solar array is modelled as a share of that array. */
 export function createPowerModel(
-  asset: InputAsset & Pick<PowerModel, 'calibration'>,
-  site: ModelSite,
+  {asset, site, calibration}: PowerModel & {asset: InputAsset},
   siteAssets: readonly InputAsset[],
 ): PowerModel {
-  const {calibration} = asset;
   const array = findSolarArray(asset, siteAssets);
   if (array === undefined) {
     return {asset, site, calibration};
@@ -40,7 +38,7 @@ export function calculateExpectedSeries(
   times: readonly EpochMs[],
 ): Expectation[] {
   const {asset, site, calibration, readings} = context;
-  const model = createPowerModel({...asset, calibration}, site, readings.assets);
+  const model = createPowerModel({asset, site, calibration}, readings.assets);
   const readInputs = createInputReader(asset, site, readings);
   return times.map(ts => {
     const {inputs, isCurtailed} = readInputs(ts);

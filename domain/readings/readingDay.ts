@@ -1,6 +1,5 @@
 import type {CounterKind} from 'domain/assets/types';
 import {concatArrays} from 'domain/concatArrays';
-import type {EnergyOffset} from 'domain/energy/tailEnergy';
 import {floorTime, getUtcDayStart, MINUTE_MS, type EpochMs, type IsoDate} from 'domain/time';
 
 import {
@@ -48,20 +47,12 @@ export interface PackedSamples<Bytes = Uint8Array> {
   expected: PackedExpectation<Bytes> | null;
 }
 
-/** The newest samples of a day, kept apart so that a live request reads and writes only these. */
-export interface DayTail<Bytes = Uint8Array> extends PackedSamples<Bytes> {
-  /** The tail holds every sample from this time on, and some earlier ones. */
-  start: EpochMs;
-  /** What the samples outside the tail add to today's energy. */
-  energyOffset: EnergyOffset;
-}
-
 /** `readingDays/{UTC date}` under an asset or site. */
 export interface ReadingDay<Bytes = Uint8Array> extends SeriesOwner, PackedSamples<Bytes> {
   id: IsoDate;
   formatVersion: number;
-  /** Null once `joinTail` has moved its samples to `series` and `expected`, which every reader has done. */
-  tail: DayTail<Bytes> | null;
+  /** Later samples, stored up to version 1.1.0. Every reader applies `joinTail`, which leaves null. */
+  tail: PackedSamples<Bytes> | null;
   /** The energy metrics with a value above zero, by which a query finds the samples beyond a long gap. */
   energyMetrics: EnergyMetric[];
   /** The times of a new meter's first readings. No energy is booked between the two meters. */
@@ -102,6 +93,10 @@ export function createReadingDay({orgId, siteId, assetId}: SeriesOwner, date: Is
     isDerived: false,
     rollupDueAt: null,
   };
+}
+
+export function countLargestSeries({series}: PackedSamples): number {
+  return Math.max(0, ...Object.values(series).map(countPackedSamples));
 }
 
 /** A time, and how many of a day's samples before it are needed as context. */

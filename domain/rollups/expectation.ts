@@ -81,7 +81,7 @@ export function calculateExpectation(
     return result;
   }
   const readInputs = createInputReader(asset, site, readings);
-  const model = createPowerModel(asset, site, readings.assets);
+  const model = createPowerModel({asset, site, calibration: asset.calibration}, readings.assets);
   const replaceableVersions = [getModelVersion(model), getModelVersion({...model, calibration: null})];
   const storedSamples = unpackExpectedSamples(daysByAssetId.get(asset.id) ?? []);
   const storedByTime = new Map(

@@ -9,7 +9,7 @@ import {createSeriesReader} from 'src/networking/readings';
 import {useCachedQuery, type QueryData} from './useCachedQuery';
 import {useOrganisation} from './useOrganisation';
 
-/** Reads a document for each UTC date of `range`, so keep that to a few days and round a moving end. */
+/** Reads the asset, and a document for each UTC date of `range`, so keep that to a few days and round a moving end. */
 export function useMetricChart(
   {id, siteId}: Asset,
   metric: Metric,
@@ -22,7 +22,7 @@ export function useMetricChart(
     variant: `${range.start}-${range.end}`,
     async load() {
       const ids = {firstId: getUtcDate(range.start), lastId: getUtcDate(range.end)};
-      const days = await createSeriesReader(backend, {siteId, assetId: id}).readDays(ids);
+      const days = await createSeriesReader(backend, {siteId, assetId: id}).readDays(ids, {withTail: true});
       return {range, points: listMetricPoints(sliceSeries(unpackMetric(days, metric), range))};
     },
   });

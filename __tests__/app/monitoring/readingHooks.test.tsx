@@ -117,6 +117,27 @@ it('appends a live reading without reading the history again', async () => {
   expect(result.current).toMatchObject({updatedAt, isLoading: false});
 });
 
+it("draws the samples that are still in the asset's tail", async () => {
+  const fixture = await setUp();
+  const batch = {start: '2026-03-01T12:01Z', end: '2026-03-01T12:03Z', stepMin: 1};
+  await fixture.sendLater(
+    3,
+    listReadings('inv-1', 'power_kw', batch, index => 3 + index),
+  );
+  const {result} = await renderChart(fixture);
+
+  expect(result.current.data.points.slice(-4).map(({actualKw}) => actualKw)).toEqual([2, 3, 4, 5]);
+});
+
+it("keeps the asset's tail out of the phone's copy", async () => {
+  const {asset, renderWithAsset} = await setUp();
+  const {result} = renderWithAsset(() => useAsset(asset.id));
+  const {tail, ...expectedAsset} = asset;
+
+  expect(tail).toBeTruthy();
+  await waitFor(() => expect(result.current.data).toStrictEqual(expectedAsset));
+});
+
 it('reads the history again after a batch that the listener cannot deliver', async () => {
   const fixture = await setUp();
   const {result} = await renderChart(fixture);

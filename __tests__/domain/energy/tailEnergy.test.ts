@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import {integrateToday} from 'domain/energy/energyToday';
-import {createTail, cutTail, integrateFromTail} from 'domain/energy/tailEnergy';
-import {joinTail, toTailDay} from 'domain/readings/dayTail';
+import {createTail, integrateFromTail} from 'domain/energy/tailEnergy';
+import {addUnsavedSamples, packTailSamples, unpackTail} from 'domain/readings/assetTail';
 import {mergeExpectedSamples, mergeReadingDay} from 'domain/readings/readingDay';
 import {getUtcDayStart, MINUTE_MS} from 'domain/time';
 
@@ -10,8 +10,8 @@ const DATE = '2026-06-16';
 const OWNER = {orgId: 'org', siteId: 'site', assetId: 'roof'};
 const ORIGIN = {source: 'weather', modelVersion: '1/nameplate', isCurtailed: false};
 
-/** A tail is cut after this many requests, much sooner than in ingest. */
-const CUT_INTERVAL = 7;
+/** A tail is saved after this many requests, and shortened by the next. */
+const SAVE_INTERVAL = 7;
 
 const arbitraryStep = fc.record({
   intervalMin: fc.oneof({weight: 60, arbitrary: fc.constantFrom(0.5, 1, 5, 5, 14)}, fc.constantFrom(20, 90)),
@@ -41,14 +41,14 @@ function listRequests(steps, counterKind) {
   });
 }
 
-/** Applies each request to a whole day and to a day with a tail, and returns both results of each. */
+/** Applies each request to a whole day and to a stored day with a tail, and returns both results of each. */
 function replayRequests(requests, counterKind, offsetMin) {
   const source = {
     asset: {type: 'solar', capacityKw: 5, counterKind, latestSamples: {}},
     flow: 'generation',
     utcOffsets: [{from: 0, offsetMin}],
   };
-  let wholeDay, storedDay;
+  let wholeDay, storedDay, tail;
   return requests.map(({ts: now, samples, expected}, index) => {
     const merge = day =>
       mergeExpectedSamples(
@@ -57,17 +57,22 @@ function replayRequests(requests, counterKind, offsetMin) {
       );
     wholeDay = merge(wholeDay);
     const integrals = integrateToday(source, [wholeDay], now);
-    const tail = storedDay?.tail;
-    const tailDay = tail && merge(toTailDay(storedDay, tail));
+    const tailDay = tail && merge(unpackTail(tail, OWNER));
     const tailIntegrals = tail ? integrateFromTail(source, tail, tailDay, now) : null;
-    if (!tailIntegrals) {
-      storedDay = createTail(source, wholeDay, {days: [wholeDay], integrals}, now);
-    } else if (index % CUT_INTERVAL === 0) {
-      storedDay = cutTail(source, {head: storedDay, tailDay}, tailIntegrals, now);
+    if (tailIntegrals) {
+      const unsavedFrom = tail.unsavedFrom ?? now;
+      const input = {days: [tailDay], integrals: tailIntegrals, unsavedFrom};
+      const shorterTail = tail.unsavedFrom === null ? createTail(source, tailDay, input, now) : null;
+      tail = shorterTail ?? {...tail, ...packTailSamples(tailDay), unsavedFrom};
     } else {
-      storedDay = {...storedDay, tail: {...tail, series: tailDay.series, expected: tailDay.expected}};
+      storedDay = wholeDay;
+      tail = createTail(source, wholeDay, {days: [wholeDay], integrals, unsavedFrom: null}, now);
     }
-    return {integrals, tailIntegrals, wholeDay, storedDay};
+    const joinedDay = addUnsavedSamples(storedDay, {tail, counterKind});
+    if (tail && index % SAVE_INTERVAL === 0) {
+      [storedDay, tail] = [joinedDay, {...tail, unsavedFrom: null}];
+    }
+    return {integrals, tailIntegrals, wholeDay, joinedDay};
   });
 }
 
@@ -76,7 +81,8 @@ function listCloseValues(integrals) {
 }
 
 describe.each(['lifetime', 'daily', 'interval'])('a tail with a %s counter', counterKind => {
-  it('gives the energy of the whole day whenever it gives one', () => {
+  /** Calls `assertResult` for each seeded request that its tail could take. */
+  function assertTailResults(assertResult) {
     let tailResultCount = 0;
     fc.assert(
       fc.property(
@@ -84,23 +90,28 @@ describe.each(['lifetime', 'daily', 'interval'])('a tail with a %s counter', cou
         fc.constantFrom(0, 720, -300),
         (steps, offsetMin) => {
           const results = replayRequests(listRequests(steps, counterKind), counterKind, offsetMin);
-          for (const {integrals, tailIntegrals} of results.filter(result => result.tailIntegrals !== null)) {
+          for (const result of results.filter(({tailIntegrals}) => tailIntegrals !== null)) {
             tailResultCount++;
-            expect(Object.values(tailIntegrals)).toEqual(listCloseValues(integrals));
+            assertResult(result);
           }
         },
       ),
       {seed: 1, numRuns: 6},
     );
+    return tailResultCount;
+  }
 
-    expect(tailResultCount).toBeGreaterThan(50);
+  it('gives the energy of the whole day whenever it gives one', () => {
+    const resultCount = assertTailResults(({integrals, tailIntegrals}) =>
+      expect(Object.values(tailIntegrals)).toEqual(listCloseValues(integrals)),
+    );
+
+    expect(resultCount).toBeGreaterThan(50);
   });
 
-  it('joins to the whole day', () => {
-    const steps = Array(60).fill({intervalMin: 1, powerKw: 2, event: 'none'});
-    const {storedDay, wholeDay} = replayRequests(listRequests(steps, counterKind), counterKind, 0).at(-1);
+  it('completes its stored day to the whole day', () => {
+    const resultCount = assertTailResults(({joinedDay, wholeDay}) => expect(joinedDay).toEqual(wholeDay));
 
-    expect(storedDay.tail).not.toBeNull();
-    expect(joinTail(storedDay)).toEqual(wholeDay);
+    expect(resultCount).toBeGreaterThan(50);
   });
 });

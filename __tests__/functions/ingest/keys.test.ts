@@ -1,10 +1,11 @@
 import {runCommand} from '__tests__/support/commands';
+import {findKeyHash} from '__tests__/support/ingestKeys';
 import {createMonitoredSite, SITE_ID} from '__tests__/support/monitoredSite';
 import {createTestOrganisation} from '__tests__/support/organisations';
 import {MAX_REQUESTS_PER_MINUTE} from 'domain/ingest/types';
 import {SECOND_MS} from 'domain/time';
-import {createSenderAuthenticator} from 'functions/src/ingest/authenticateSender';
-import {findKeyHash, getIngestKeyCollection, recordKeyUse} from 'functions/src/ingest/keys';
+import {SenderAuthenticator} from 'functions/src/ingest/authenticateSender';
+import {getIngestKeyCollection, recordKeyUse} from 'functions/src/ingest/keys';
 
 const KEY_INPUT = {id: 'logger', siteId: SITE_ID, name: 'Plant room logger'};
 
@@ -73,13 +74,18 @@ it('records the last use once a minute', async () => {
 
 it('refuses requests past the limit until the next minute', async () => {
   const {context, clock, key} = await createSiteWithKey();
-  const authenticateSender = createSenderAuthenticator();
+  const authenticator = new SenderAuthenticator();
   clock.advance(20 * SECOND_MS);
   for (let count = 0; count < MAX_REQUESTS_PER_MINUTE; count += 50) {
-    await Promise.all(Array.from({length: 50}, () => authenticateSender(context, key)));
+    await Promise.all(Array.from({length: 50}, () => authenticator.authenticate(context, key)));
   }
 
-  await expect(authenticateSender(context, key)).rejects.toMatchObject({status: 429, retryAfterSec: 40});
+  await expect(authenticator.authenticate(context, key)).rejects.toMatchObject({
+    status: 429,
+    retryAfterSec: 40,
+  });
   clock.advance(40 * SECOND_MS);
-  await expect(authenticateSender(context, key)).resolves.toMatchObject({keyId: KEY_INPUT.id});
+  await expect(authenticator.authenticate(context, key)).resolves.toMatchObject({
+    keyHash: {keyId: KEY_INPUT.id},
+  });
 });

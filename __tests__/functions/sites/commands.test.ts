@@ -1,11 +1,11 @@
 import {runCommand} from '__tests__/support/commands';
+import {findKeyHash} from '__tests__/support/ingestKeys';
 import {createTestOrganisation} from '__tests__/support/organisations';
 import {createTestAsset} from '__tests__/support/sites';
 import {createTestServer} from '__tests__/support/testServer';
 import {DEFAULT_SITE_SETTINGS} from 'domain/sites/schemas';
 import {DAY_MS, getUtcOffsetMin} from 'domain/time';
 import {getAssetCollection, getSiteCollection} from 'functions/src/collections';
-import {findKeyHash} from 'functions/src/ingest/keys';
 
 const YEAR_MS = 365 * DAY_MS;
 const SITE_INPUT = {

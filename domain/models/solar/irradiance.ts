@@ -1,3 +1,4 @@
+import {memoize} from 'domain/memoize';
 import {clamp} from 'domain/statistics';
 import {DAY_MS, type EpochMs} from 'domain/time';
 
@@ -34,17 +35,17 @@ export interface ArrayOrientation {
 const sinDeg = (angleDeg: number): number => Math.sin(angleDeg * RADIANS_PER_DEGREE);
 const cosDeg = (angleDeg: number): number => Math.cos(angleDeg * RADIANS_PER_DEGREE);
 
-/** Normal irradiance above the atmosphere in W/m², by day of the year from 0. Spencer (1971). */
-const EXTRATERRESTRIAL_IRRADIANCES_W_M2 = Array.from({length: 366}, (_, dayIndex) => {
-  const angleDeg = (360 * dayIndex) / 365;
+/** Normal irradiance above the atmosphere in W/m², on a day since the epoch. Spencer (1971). */
+const calculateExtraterrestrialIrradiance = memoize((dayNumber: number) => {
+  const dayOfYear = dayNumber - Date.UTC(new Date(dayNumber * DAY_MS).getUTCFullYear(), 0, 1) / DAY_MS;
+  const angleDeg = (360 * dayOfYear) / 365;
   const firstHarmonic = 0.034221 * cosDeg(angleDeg) + 0.00128 * sinDeg(angleDeg);
   const secondHarmonic = 0.000719 * cosDeg(2 * angleDeg) + 0.000077 * sinDeg(2 * angleDeg);
   return SOLAR_CONSTANT_W_M2 * (1.00011 + firstHarmonic + secondHarmonic);
 });
 
 function getExtraterrestrialIrradiance(ts: EpochMs): number {
-  const dayIndex = Math.floor((ts - Date.UTC(new Date(ts).getUTCFullYear(), 0, 1)) / DAY_MS);
-  return EXTRATERRESTRIAL_IRRADIANCES_W_M2[dayIndex];
+  return calculateExtraterrestrialIrradiance(Math.floor(ts / DAY_MS));
 }
 
 /** Kasten and Young (1989). */

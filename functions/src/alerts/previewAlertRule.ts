@@ -4,6 +4,7 @@ import {previewRule, RULE_PREVIEW_DAY_COUNT, type RulePreview} from 'domain/aler
 import type {CommandInput} from 'domain/commands';
 import {CommandError} from 'domain/commands/commandError';
 import {isCounterOnly, listStoredCounterWindows} from 'domain/energy/counterPower';
+import {addUnsavedSamples} from 'domain/readings/assetTail';
 import {getGapLimitMs} from 'domain/readings/gapLimit';
 import type {Series} from 'domain/readings/metrics';
 import type {ExpectedSample} from 'domain/readings/packing';
@@ -42,7 +43,7 @@ export async function previewAlertRule(
     getUtcDate(start),
     getUtcDate(now),
   ).get();
-  const days = snapshots.docs.map(snapshot => snapshot.data());
+  const days = snapshots.docs.map(snapshot => addUnsavedSamples(snapshot.data(), asset));
   const {site, assets: siteAssets} = stored;
   const usesCounter = rule.metric === 'power_kw' && isCounterOnly(asset);
   const series = unpackMetric(days, usesCounter ? 'energy_kwh' : rule.metric);

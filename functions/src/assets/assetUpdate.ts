@@ -9,10 +9,21 @@ import {getQualifiedName} from 'domain/assets/qualifiedName';
 import type {Asset, AssetLiveState} from 'domain/assets/types';
 import type {Site} from 'domain/sites/types';
 import {openAlert, resolveAlert, type AlertOutcome} from 'functions/src/alerts/lifecycle';
-import {getChangedFields} from 'functions/src/changedFields';
 import {getAssetCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import type {DocumentWriter} from 'functions/src/documentWriter';
+
+const LIVE_FIELDS: readonly (keyof AssetLiveState)[] = [
+  'status',
+  'lastSeenAt',
+  'latestSamples',
+  'counterPower',
+  'expected',
+  'energyToday',
+  'unresolvedAlerts',
+  'monitoring',
+  'tail',
+];
 
 /** An asset's next state and the alerts that change with it. They are committed together or not at all. */
 export interface AssetChange {
@@ -90,26 +101,11 @@ export function hasChanges({asset, storedAsset}: AssetUpdate): boolean {
   return asset.lastSeenAt !== storedAsset.lastSeenAt || !isDeepStrictEqual(asset, storedAsset);
 }
 
-function getLiveState(asset: Asset): AssetLiveState {
-  const {status, lastSeenAt, latestSamples, expected, energyToday, unresolvedAlerts, monitoring} = asset;
-  const {counterPower} = asset;
-  return {
-    status,
-    lastSeenAt,
-    latestSamples,
-    expected,
-    energyToday,
-    unresolvedAlerts,
-    monitoring,
-    ...(counterPower && {counterPower}),
-  };
-}
-
 function writeFieldsAndAlerts(
   context: ServerContext,
   writer: DocumentWriter,
   {asset, openedAlerts, resolvedAlerts}: AssetChange,
-  fields: Partial<AssetLiveState>,
+  fields: DocumentData,
   precondition: Precondition,
 ): void {
   writer.update(getAssetCollection(context.firestore, asset.orgId).doc(asset.id), fields, precondition);
@@ -122,30 +118,36 @@ function writeFieldsAndAlerts(
 }
 
 export function writeAssetChange(context: ServerContext, writer: DocumentWriter, change: AssetChange): void {
-  writeFieldsAndAlerts(context, writer, change, getLiveState(change.asset), {exists: true});
-}
-
-/** These maps always have the same keys, and a reading changes few of them. */
-function getChangedSubfields(
-  {asset, storedAsset}: AssetUpdate,
-  name: 'expected' | 'energyToday',
-): DocumentData {
-  const [next, stored] = [asset[name], storedAsset[name]];
-  return next && stored
-    ? getChangedFields<object>(next, stored, `${name}.`)
-    : getChangedFields({[name]: next}, {[name]: stored});
-}
-
-/** Writes only what has changed. The commit of `writer` fails if the asset was changed or deleted after it was read. */
-export function writeAssetUpdate(context: ServerContext, writer: DocumentWriter, update: AssetUpdate): void {
-  const {asset, storedAsset, updateTime} = update;
-  const {expected: _expected, energyToday: _energyToday, ...wholeFields} = getLiveState(asset);
-  const fields = Object.assign(
-    // An update needs at least one field.
-    {lastSeenAt: asset.lastSeenAt},
-    getChangedFields(wholeFields, storedAsset),
-    getChangedSubfields(update, 'expected'),
-    getChangedSubfields(update, 'energyToday'),
+  const entries = LIVE_FIELDS.map(name => [name, change.asset[name]]).filter(
+    ([, value]) => value !== undefined,
   );
-  writeFieldsAndAlerts(context, writer, update, fields, {lastUpdateTime: updateTime});
+  writeFieldsAndAlerts(context, writer, change, Object.fromEntries(entries), {exists: true});
+}
+
+/** Maps that always have the same keys, of which a reading changes few. */
+const FIXED_MAP_FIELDS: readonly string[] = ['expected', 'energyToday', 'tail'];
+
+/** Returns the replaced values by field path, because the time of a commit grows with its number of values. */
+function getReplacedFields({asset, storedAsset}: AssetUpdate): DocumentData {
+  // An update needs at least one field.
+  const fields: DocumentData = {lastSeenAt: asset.lastSeenAt};
+  for (const name of LIVE_FIELDS) {
+    const value = (asset as DocumentData)[name];
+    const storedValue = (storedAsset as DocumentData)[name];
+    if (value && storedValue && FIXED_MAP_FIELDS.includes(name)) {
+      for (const key of Object.keys(value).filter(subfield => value[subfield] !== storedValue[subfield])) {
+        fields[`${name}.${key}`] = value[key];
+      }
+    } else if (value !== storedValue) {
+      fields[name] = value;
+    }
+  }
+  return fields;
+}
+
+/** The commit of `writer` fails if the asset was changed or deleted after it was read. */
+export function writeAssetUpdate(context: ServerContext, writer: DocumentWriter, update: AssetUpdate): void {
+  writeFieldsAndAlerts(context, writer, update, getReplacedFields(update), {
+    lastUpdateTime: update.updateTime,
+  });
 }

@@ -87,11 +87,14 @@ export const calibrateAssetsJob: JobDefinition<SiteAddress & {assetIds: string[]
     const samplesByTarget = await readCalibrationSamples(context.firestore, stored, targets, range);
 
     for (const [index, asset] of targets.entries()) {
-      const calibration = fitCalibration(createPowerModel(asset, site, assets), {
-        samples: samplesByTarget[index].filter(({ts}) => ts >= (asset.calibrationResetAt ?? range.start)),
-        alertPeriods: listAlertPeriods(asset, assets, alerts),
-        now,
-      });
+      const calibration = fitCalibration(
+        createPowerModel({asset, site, calibration: asset.calibration}, assets),
+        {
+          samples: samplesByTarget[index].filter(({ts}) => ts >= (asset.calibrationResetAt ?? range.start)),
+          alertPeriods: listAlertPeriods(asset, assets, alerts),
+          now,
+        },
+      );
       if (calibration !== null && calibration !== asset.calibration) {
         await saveCalibration(context, asset, calibration);
       }

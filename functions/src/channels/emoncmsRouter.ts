@@ -1,6 +1,8 @@
 import {Router, type Request, type RequestHandler, type Response} from 'express';
 
-import {parseEmoncmsBulk, parseEmoncmsPost} from 'domain/channels/emoncms';
+import {parseEmoncmsBulk, parseEmoncmsPost, type ParsedBulk} from 'domain/channels/emoncms';
+import type {ParsedSamples} from 'domain/channels/types';
+import type {ServerContext} from 'functions/src/context';
 import {HttpError} from 'functions/src/ingest/httpError';
 import {
   assertJsonContainerCount,
@@ -54,10 +56,11 @@ export function createEmoncmsRouter(serveSender: SenderServer): Router {
       csv: parameters.get('csv'),
       data: parameters.get('data'),
     };
-    await serveSender(getKey(request, parameters), sender => {
+    const parseRequest = ({clock}: ServerContext): ParsedSamples => {
       assertJsonContainerCount(inputs.fulljson ?? '');
-      return ingestSamples(sender, parseEmoncmsPost(inputs, sender.context.clock.now()));
-    });
+      return parseEmoncmsPost(inputs, clock.now());
+    };
+    await serveSender(getKey(request, parameters), parseRequest, ingestSamples);
     if (inputs.fulljson === null) {
       sendOk(response);
     } else {
@@ -70,10 +73,12 @@ export function createEmoncmsRouter(serveSender: SenderServer): Router {
     const body = await readRequestBytes(request, response);
     const isCompressed = query.get('cb') === '1';
     const parameters = isCompressed ? query : parseParameters(query, body);
-    await serveSender(getKey(request, parameters), async sender => {
+    const parseRequest = async (): Promise<ParsedBulk> => {
       const data = isCompressed ? (await inflateBytes(body)).toString() : (parameters.get('data') ?? '');
       assertJsonContainerCount(data);
-      const bulk = parseEmoncmsBulk(data);
+      return parseEmoncmsBulk(data);
+    };
+    await serveSender(getKey(request, parameters), parseRequest, async (sender, bulk) => {
       const reference = await resolveBulkReference(sender, parameters, bulk);
       const samples = bulk.samples.map(({channel, ts, value}) => ({channel, ts: reference + ts, value}));
       await ingestSamples(sender, {samples, errors: bulk.errors});

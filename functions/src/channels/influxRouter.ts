@@ -1,6 +1,8 @@
 import {Router, type Request} from 'express';
 
 import {parseLineProtocol, TIMESTAMP_CONVERTERS} from 'domain/channels/lineProtocol';
+import type {ParsedSamples} from 'domain/channels/types';
+import type {ServerContext} from 'functions/src/context';
 import {HttpError} from 'functions/src/ingest/httpError';
 import {findCredentials, getQueryParameters, readRequestBytes} from 'functions/src/ingest/requestBody';
 import type {SenderServer} from 'functions/src/ingest/serveSender';
@@ -28,14 +30,15 @@ export function createInfluxRouter(serveSender: SenderServer): Router {
     })
     .post(['/api/v2/write', '/write'], async (request, response) => {
       const query = getQueryParameters(request);
-      await serveSender(getKey(request, query), async sender => {
+      const parseRequest = async ({clock}: ServerContext): Promise<ParsedSamples> => {
         const convertTimestamp = TIMESTAMP_CONVERTERS.get(query.get('precision') || 'ns');
         if (convertTimestamp === undefined) {
           throw new HttpError(400, 'The precision must be ns, us, ms, s, m or h.');
         }
         const text = (await readRequestBytes(request, response)).toString();
-        await ingestSamples(sender, parseLineProtocol(text, convertTimestamp, sender.context.clock.now()));
-      });
+        return parseLineProtocol(text, convertTimestamp, clock.now());
+      };
+      await serveSender(getKey(request, query), parseRequest, ingestSamples);
       response.status(204).end();
     });
 }

@@ -6,6 +6,7 @@ import {unpackAssetFlows} from 'domain/energy/assetFlows';
 import {ENERGY_CONTEXT_MS, listContextDates} from 'domain/energy/energyToday';
 import {toIntervalSeries} from 'domain/energy/intervalSamples';
 import {restrictSteps} from 'domain/energy/steps';
+import {addUnsavedSamples} from 'domain/readings/assetTail';
 import {COUNTER_METRICS, isCounterMetric, METRICS, type Metric, type Series} from 'domain/readings/metrics';
 import {unpackMetric, type ReadingDay} from 'domain/readings/readingDay';
 import {sliceSeries} from 'domain/readings/series';
@@ -80,7 +81,8 @@ interface StoredChunk extends Chunk {
 async function readChunk(firestore: Firestore, chunk: Chunk): Promise<StoredChunk> {
   const {source, range} = chunk;
   const dates = listContextDates(range, Infinity);
-  const days = await readByIds(getReadingDayCollection(firestore, getAssetOwner(source.asset)), dates);
+  const storedDays = await readByIds(getReadingDayCollection(firestore, getAssetOwner(source.asset)), dates);
+  const days = storedDays.map(day => addUnsavedSamples(day, source.asset));
   return {
     ...chunk,
     days,

@@ -1,31 +1,57 @@
 import {MAX_REQUESTS_PER_MINUTE} from 'domain/ingest/types';
-import {MINUTE_MS, SECOND_MS} from 'domain/time';
+import {MINUTE_MS, SECOND_MS, type EpochMs} from 'domain/time';
 import type {ServerContext} from 'functions/src/context';
+import type {SiteAddress} from 'functions/src/sites/siteAddress';
 
+import {listSiteRefs, toSiteSnapshots, type SiteSnapshots} from './cachedSiteState';
 import {HttpError} from './httpError';
-import {findKeyHash, type KeyHash} from './keys';
+import {getKeyHashCollection, hashKey, type KeyHash} from './keys';
 
-/** Resolves with the record of `key`, or rejects with status 401 or 429. */
-export type SenderAuthenticator = (context: ServerContext, key: string) => Promise<KeyHash>;
+export interface Authentication {
+  keyHash: KeyHash;
+  /** Read with the key, if its site is cached. */
+  siteSnapshots: SiteSnapshots | undefined;
+}
 
-/** The authenticator counts each key's requests per clock minute, in the memory of this instance. */
-export function createSenderAuthenticator(): SenderAuthenticator {
-  const requestCountByHash = new Map<string, number>();
-  let windowStart = 0;
+/** Checks keys, and counts each one's requests per clock minute in the memory of this instance. */
+export class SenderAuthenticator {
+  /** The keys whose last request was accepted. A key never changes its site. */
+  private readonly addressByHash = new Map<string, SiteAddress>();
+  private readonly requestCountByHash = new Map<string, number>();
+  private windowStart = 0;
 
-  return async (context, key) => {
-    const keyHash = await findKeyHash(context, key);
-    if (keyHash === null) {
+  wasAccepted(key: string): boolean {
+    return this.addressByHash.has(hashKey(key));
+  }
+
+  /** Rejects with status 401 or 429. */
+  async authenticate({firestore, clock, siteCache}: ServerContext, key: string): Promise<Authentication> {
+    const hash = hashKey(key);
+    const address = this.addressByHash.get(hash);
+    // Only an accepted request restores the entry, so refused ones cost no further reads.
+    this.addressByHash.delete(hash);
+    const siteRefs = address && siteCache.has(address) ? listSiteRefs(firestore, address) : [];
+    const [keySnapshot, ...snapshots] = await firestore.getAll(
+      getKeyHashCollection(firestore).doc(hash),
+      ...siteRefs,
+    );
+    const keyHash = keySnapshot.data() as KeyHash | undefined;
+    if (keyHash === undefined) {
       throw new HttpError(401, 'The key is unknown or has been revoked.');
     }
-    const now = context.clock.now();
+    this.countRequest(hash, clock.now());
+    this.addressByHash.set(hash, {orgId: keyHash.orgId, siteId: keyHash.siteId});
+    return {keyHash, siteSnapshots: snapshots.length > 0 ? toSiteSnapshots(snapshots) : undefined};
+  }
+
+  private countRequest(hash: string, now: EpochMs): void {
     const elapsedMs = now % MINUTE_MS;
-    if (now - elapsedMs !== windowStart) {
-      windowStart = now - elapsedMs;
-      requestCountByHash.clear();
+    if (now - elapsedMs !== this.windowStart) {
+      this.windowStart = now - elapsedMs;
+      this.requestCountByHash.clear();
     }
-    const requestCount = (requestCountByHash.get(keyHash.id) ?? 0) + 1;
-    requestCountByHash.set(keyHash.id, requestCount);
+    const requestCount = (this.requestCountByHash.get(hash) ?? 0) + 1;
+    this.requestCountByHash.set(hash, requestCount);
     if (requestCount > MAX_REQUESTS_PER_MINUTE) {
       throw new HttpError(
         429,
@@ -33,6 +59,5 @@ export function createSenderAuthenticator(): SenderAuthenticator {
         Math.ceil((MINUTE_MS - elapsedMs) / SECOND_MS),
       );
     }
-    return keyHash;
-  };
+  }
 }

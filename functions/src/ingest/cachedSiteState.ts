@@ -17,7 +17,6 @@ import {getRollupStateRef} from 'functions/src/rollups/rollupState';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 import type {SiteState} from 'functions/src/sites/siteState';
 
-import {findCommittedTail, type LoadedDay, type TailsByAssetId} from './assetDays';
 import type {CachedAsset} from './siteCache';
 import type {StoredSlice} from './storeSlice';
 
@@ -54,12 +53,15 @@ function isMajority(cachedAssets: readonly CachedAsset[], assetIds: readonly str
   return cachedAssets.length * 2 > assetIds.length;
 }
 
-export async function readSiteSnapshots(firestore: Firestore, address: SiteAddress): Promise<SiteSnapshots> {
-  const refs: DocumentReference[] = [
+export function listSiteRefs(firestore: Firestore, address: SiteAddress): DocumentReference[] {
+  return [
     getSiteCollection(firestore, address.orgId).doc(address.siteId),
     getRollupStateRef(firestore, address),
   ];
-  const [siteSnapshot, rollupSnapshot] = await firestore.getAll(...refs);
+}
+
+/** Takes the snapshots of `listSiteRefs`. */
+export function toSiteSnapshots([siteSnapshot, rollupSnapshot]: DocumentSnapshot[]): SiteSnapshots {
   return {siteSnapshot: siteSnapshot as DocumentSnapshot<Site>, rolledUpAt: rollupSnapshot.updateTime};
 }
 
@@ -69,20 +71,23 @@ export async function readCachedSiteState(
   address: SiteAddress,
   parsedReadings: readonly ParsedReading[],
   siteSnapshots: SiteSnapshots | undefined,
-): Promise<{state: SiteState; tails: TailsByAssetId} | null> {
+): Promise<SiteState | null> {
   const cached = siteCache.take(address);
   const guardedAssets = cached ? listGuardedAssets(cached.writtenAssets, parsedReadings, clock.now()) : [];
   if (cached === undefined || !isMajority(guardedAssets, cached.assetIds)) {
     return null;
   }
-  const {siteSnapshot, rolledUpAt} = siteSnapshots ?? (await readSiteSnapshots(firestore, address));
+  const {siteSnapshot, rolledUpAt} =
+    siteSnapshots ?? toSiteSnapshots(await firestore.getAll(...listSiteRefs(firestore, address)));
   const site = siteSnapshot.data();
   if (!site || !siteSnapshot.updateTime?.isEqual(cached.siteUpdateTime)) {
     return null;
   }
-  const guardedIds = new Set(guardedAssets.map(({asset}) => asset.id));
+  // A rollup saves the assets' tails. Reading them again costs less than a commit that is certain to fail.
+  const currentAssets = guardedAssets.filter(({updateTime}) => !rolledUpAt || rolledUpAt < updateTime);
+  const currentIds = new Set(currentAssets.map(({asset}) => asset.id));
   const assets = getAssetCollection(firestore, address.orgId);
-  const refs = cached.assetIds.filter(id => !guardedIds.has(id)).map(id => assets.doc(id));
+  const refs = cached.assetIds.filter(id => !currentIds.has(id)).map(id => assets.doc(id));
   const assetSnapshots = (
     refs.length > 0 ? await firestore.getAll(...refs) : []
   ) as QueryDocumentSnapshot<Asset>[];
@@ -90,33 +95,22 @@ export async function readCachedSiteState(
     return null;
   }
   const updates = [
-    ...guardedAssets.map(({asset, updateTime}) => toAssetUpdate(asset, updateTime)),
+    ...currentAssets.map(({asset, updateTime}) => toAssetUpdate(asset, updateTime)),
     ...assetSnapshots.map(createAssetUpdate),
   ];
-  // A rollup writes the days too. Reading them again costs less than a commit that is certain to fail.
-  const tails = new Map<string, LoadedDay>();
-  for (const {asset, updateTime, tail} of guardedAssets) {
-    if (tail !== undefined && (rolledUpAt === undefined || rolledUpAt < updateTime)) {
-      tails.set(asset.id, tail);
-    }
-  }
-  return {
-    state: {site, siteSnapshot, updates: updates.sort((a, b) => (a.asset.id < b.asset.id ? -1 : 1))},
-    tails,
-  };
+  return {site, siteSnapshot, updates: updates.sort((a, b) => (a.asset.id < b.asset.id ? -1 : 1))};
 }
 
 /** `slice` is the one that made the changes in `state`. */
 export function cacheSiteState(
   {siteCache}: ServerContext,
   {site, updates}: SiteState,
-  {commitTimesByAssetId, daysByAssetId}: StoredSlice,
+  {commitTimesByAssetId}: StoredSlice,
   siteUpdateTime: Timestamp,
 ): void {
   const writtenAssets = updates.filter(hasChanges).flatMap(({asset}) => {
     const updateTime = commitTimesByAssetId.get(asset.id);
-    const days = daysByAssetId.get(asset.id);
-    return updateTime ? {asset, updateTime, tail: days && findCommittedTail(days, updateTime)} : [];
+    return updateTime ? {asset, updateTime} : [];
   });
   const assetIds = updates.map(({asset}) => asset.id);
   if (isMajority(writtenAssets, assetIds)) {

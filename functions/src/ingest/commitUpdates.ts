@@ -1,12 +1,11 @@
-import type {DocumentData, Timestamp, WriteBatch} from 'firebase-admin/firestore';
+import type {Timestamp, WriteBatch} from 'firebase-admin/firestore';
 
-import type {PackedSamples} from 'domain/readings/readingDay';
+import type {PackedSamples, ReadingDay} from 'domain/readings/readingDay';
 import {hasChanges, writeAssetUpdate, type AssetUpdate} from 'functions/src/assets/assetUpdate';
-import {getChangedFields} from 'functions/src/changedFields';
 import type {ServerContext} from 'functions/src/context';
 import {getReadingDayCollection} from 'functions/src/readings/collections';
 
-import {getDayMarks, type AssetDays, type LoadedDay} from './assetDays';
+import type {AssetDays, LoadedDay} from './assetDays';
 
 /** Firestore refuses a commit of 10 MiB, and its emulator one of 4 MiB. The rest is a margin for the estimate. */
 const MAX_COMMIT_BYTES = 3_500_000;
@@ -18,6 +17,8 @@ const EXPECTATION_ORIGIN_BYTES = 120;
 interface WriteGroup {
   byteCount: number;
   write(batch: WriteBatch): void;
+  /** A tail that is no longer saved. One dirty mark in its commit has the rollup save all tails of the site. */
+  unscheduledTail?: ReadingDay;
 }
 
 function estimateByteCount({series, expected}: PackedSamples): number {
@@ -26,24 +27,14 @@ function estimateByteCount({series, expected}: PackedSamples): number {
   return columns.reduce((sum, column) => sum + column.byteLength, originByteCount);
 }
 
-function getTailChanges({day, storedMarks}: LoadedDay): DocumentData {
-  return {
-    'tail.series': day.series,
-    'tail.expected': day.expected,
-    ...getChangedFields(getDayMarks(day), storedMarks),
-  };
-}
-
-function createDayWrite({firestore}: ServerContext, loadedDay: LoadedDay): WriteGroup {
-  const {day, updateTime, isTailOnly} = loadedDay;
+function createDayWrite({firestore}: ServerContext, {day, updateTime}: LoadedDay): WriteGroup {
   const ref = getReadingDayCollection(firestore, day).doc(day.id);
   return {
-    byteCount:
-      DOCUMENT_OVERHEAD_BYTES + estimateByteCount(day) + (day.tail ? estimateByteCount(day.tail) : 0),
+    byteCount: DOCUMENT_OVERHEAD_BYTES + estimateByteCount(day),
     write: batch =>
       updateTime === null
         ? batch.create(ref, day)
-        : batch.update(ref, isTailOnly ? getTailChanges(loadedDay) : {...day}, {lastUpdateTime: updateTime}),
+        : batch.update(ref, {...day}, {lastUpdateTime: updateTime}),
   };
 }
 
@@ -62,6 +53,7 @@ function packGroups(groups: readonly WriteGroup[]): WriteGroup[] {
   return packs.map(pack => ({
     byteCount: pack.byteCount,
     write: batch => pack.groups.forEach(group => group.write(batch)),
+    unscheduledTail: pack.groups.find(group => group.unscheduledTail)?.unscheduledTail,
   }));
 }
 
@@ -71,8 +63,10 @@ function listAssetWrites(
   update: AssetUpdate,
   days: AssetDays | undefined,
 ): WriteGroup[] {
-  const dayWrites = [...(days?.values() ?? [])]
-    .filter(({isChanged}) => isChanged)
+  const {asset, storedAsset, openedAlerts} = update;
+  const changedDays = [...(days?.values() ?? [])].filter(({isChanged}) => isChanged);
+  const dayWrites = changedDays
+    .filter(({isTailOnly}) => !isTailOnly)
     .sort((a, b) => (a.day.id < b.day.id ? -1 : 1))
     .map(day => createDayWrite(context, day));
   if (dayWrites.length === 0 && !hasChanges(update)) {
@@ -80,8 +74,12 @@ function listAssetWrites(
   }
   // Also when unchanged, the asset's precondition keeps a day from being stored under a deleted asset.
   const assetWrite: WriteGroup = {
-    byteCount: DOCUMENT_OVERHEAD_BYTES * (1 + update.openedAlerts.length),
+    byteCount: DOCUMENT_OVERHEAD_BYTES * (1 + openedAlerts.length) + (asset.tail?.bytes.length ?? 0),
     write: batch => writeAssetUpdate(context, batch, update),
+    unscheduledTail:
+      storedAsset.tail?.unsavedFrom === null
+        ? changedDays.find(({isTailOnly}) => isTailOnly)?.day
+        : undefined,
   };
   return packGroups([...dayWrites, assetWrite]);
 }
@@ -99,9 +97,13 @@ export async function commitUpdates(
     listAssetWrites(context, update, daysByAssetId.get(update.asset.id)),
   );
   const commitTimes: Timestamp[] = [];
-  for (const {write} of packGroups(assetWrites)) {
+  for (const {write, unscheduledTail} of packGroups(assetWrites)) {
     const batch = context.firestore.batch();
     write(batch);
+    if (unscheduledTail) {
+      const {id, rollupDueAt} = unscheduledTail;
+      batch.update(getReadingDayCollection(context.firestore, unscheduledTail).doc(id), {rollupDueAt});
+    }
     // A write that changes nothing reports the document's earlier time.
     const writeTimes = (await batch.commit()).map(({writeTime}) => writeTime);
     commitTimes.push(writeTimes.reduce((latest, time) => (time > latest ? time : latest)));

@@ -33,7 +33,7 @@ export function createIngestApp(getContext: () => ServerContext): Express {
   const app = express().disable('x-powered-by').disable('etag');
 
   app.use(
-    createReadingsRouter(getContext, serveSender),
+    createReadingsRouter(serveSender),
     createInfluxRouter(serveSender),
     createEmoncmsRouter(serveSender),
   );

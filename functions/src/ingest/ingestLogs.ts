@@ -65,6 +65,9 @@ export function createIngestLogWriter<Item>(
   const pendingItemsByPath = new Map<string, Item[]>();
 
   return async ({firestore, clock}, address, newItems, snapshot) => {
+    if (newItems.length === 0 && pendingItemsByPath.size === 0) {
+      return;
+    }
     const ref = getIngestLogRef<Item>(firestore, address, name);
     const now = clock.now();
     const items = mergeItems(pendingItemsByPath.get(ref.path) ?? [], newItems, now);

@@ -17,7 +17,7 @@ const OVERFLOW_REASON = `The limit is ${MAX_SAMPLES_PER_DAY} readings of one met
 export interface IngestOptions {
   /** Readings from a file are history: they open and clear no alert of a rule or a fault code. */
   isImport: boolean;
-  /** The site as the caller has just read it, which saves reading it again. */
+  /** The site as the caller has just read it, which saves reading it again. It is not cached. */
   initialState?: SiteState;
   /** What the caller has read during this request, which saves a round trip when the site is cached. */
   siteSnapshots?: SiteSnapshots;
@@ -44,7 +44,7 @@ export async function ingestReadings(
   const cachedState = initialState
     ? null
     : await readCachedSiteState(context, address, parsedReadings, siteSnapshots);
-  let state = initialState ?? cachedState?.state ?? (await requireSiteState(context, address));
+  let state = initialState ?? cachedState ?? (await requireSiteState(context, address));
   const assets = state.updates.map(({asset}) => asset);
   const {acceptedReadings, rejectedReadings} = validateReadings(parsedReadings, assets, context.clock.now());
   if (cachedState !== null && rejectedReadings.length > 0) {
@@ -56,16 +56,15 @@ export async function ingestReadings(
   let isStateUsed = false;
   let lastSlice: StoredSlice | undefined;
   for (const slice of splitReadings(acceptedReadings)) {
-    lastSlice = await retryOnConflict(async () => {
-      const cachedTails = isStateUsed ? undefined : cachedState?.tails;
+    lastSlice = await retryOnConflict(async isRetry => {
       state = isStateUsed ? await requireSiteState(context, address) : state;
       isStateUsed = true;
-      return storeSlice(context, state, slice, {isImport, cachedTails});
+      return storeSlice(context, state, slice, {isImport, isRetry});
     });
     lastSlice.overflowSamples.forEach(reading => overflowReadings.add(reading));
   }
   const siteUpdateTime = acceptedReadings.length > 0 ? await updateSummaryAfterIngest(context, state) : null;
-  if (lastSlice !== undefined && siteUpdateTime !== null && rejectedReadings.length === 0) {
+  if (!initialState && lastSlice !== undefined && siteUpdateTime !== null && rejectedReadings.length === 0) {
     cacheSiteState(context, state, lastSlice, siteUpdateTime);
   }
 

@@ -47,11 +47,6 @@ export function hashKey(key: string): string {
   return hashText(key);
 }
 
-/** Returns null for a key that is unknown or revoked. */
-export async function findKeyHash({firestore}: ServerContext, key: string): Promise<KeyHash | null> {
-  return (await getKeyHashCollection(firestore).doc(hashKey(key)).get()).data() ?? null;
-}
-
 /** Stores the time of use, at most once a minute. */
 export async function recordKeyUse({firestore, clock}: ServerContext, keyHash: KeyHash): Promise<void> {
   const lastUsedAt = clock.now();

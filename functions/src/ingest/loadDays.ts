@@ -3,9 +3,11 @@ import type {Firestore} from 'firebase-admin/firestore';
 import type {Asset} from 'domain/assets/types';
 import {MAX_APPENDED_SAMPLE_COUNT} from 'domain/energy/tailEnergy';
 import {INPUT_METRICS} from 'domain/models/types';
+import {unpackTail} from 'domain/readings/assetTail';
 import {MIN_GAP_LIMIT_MS} from 'domain/readings/gapLimit';
 import type {Metric, Reading} from 'domain/readings/metrics';
 import {countPackedSamplesBefore} from 'domain/readings/packing';
+import type {ReadingDay} from 'domain/readings/readingDay';
 import {
   DAY_MS,
   floorTime,
@@ -15,8 +17,9 @@ import {
   type EpochMs,
   type IsoDate,
 } from 'domain/time';
+import {getAssetOwner} from 'functions/src/readings/readDays';
 
-import {readTails, readWholeDays, type AssetDays, type LoadedDay, type TailsByAssetId} from './assetDays';
+import {readWholeDays, type AssetDays, type DayRequest} from './assetDays';
 import {LOOKBACK_SAMPLE_COUNT, type EvaluationWindow} from './recentSeries';
 
 /** What the evaluation reads of an asset, whether or not the request has readings of it. */
@@ -26,7 +29,7 @@ export interface DayNeed {
   asset: Asset;
   /** Empty for an asset that is only an input to the models of others. */
   readings: readonly Reading[];
-  /** What is read unless today's tail is enough. */
+  /** What is read unless the tail is enough. */
   dates: readonly IsoDate[];
 }
 
@@ -46,11 +49,7 @@ function isExtension({asset, readings}: DayNeed, {firstTs, lastTs}: EvaluationWi
 }
 
 /** Tells whether the tail holds every sample that the evaluation would take from the whole `dates`. */
-function hasLookback(
-  {asset, readings, dates}: DayNeed,
-  {day, storedTail}: LoadedDay,
-  firstTs: EpochMs,
-): boolean {
+function hasLookback({asset, readings, dates}: DayNeed, day: ReadingDay, firstTs: EpochMs): boolean {
   const isOnDates = (metric: Metric): boolean => {
     const sample = asset.latestSamples[metric];
     return sample !== undefined && dates.includes(getUtcDate(sample.ts));
@@ -63,40 +62,38 @@ function hasLookback(
     );
   };
   const metrics = new Set([...readings.map(({metric}) => metric), ...EVALUATION_METRICS.filter(isOnDates)]);
-  return firstTs > (storedTail?.start ?? Infinity) && [...metrics].every(hasSamples);
+  return [...metrics].every(hasSamples);
 }
 
-interface LoadOptions {
-  window: EvaluationWindow | null;
-  now: EpochMs;
-  /** Only of assets whose series the request extends, so that its commit fails if one is out of date. */
-  cachedTails?: TailsByAssetId;
+/** Returns the asset's tail if that is all that the request needs of it, as for a steady logger. */
+function findTailDay(need: DayNeed, window: EvaluationWindow, now: EpochMs): ReadingDay | undefined {
+  const {tail} = need.asset;
+  if (tail?.date !== getUtcDate(now) || window.firstTs <= tail.start || !isExtension(need, window, now)) {
+    return undefined;
+  }
+  const day = unpackTail(tail, getAssetOwner(need.asset));
+  return hasLookback(need, day, window.firstTs) ? day : undefined;
 }
 
-/** Takes today's tail where that is enough, as it is for a steady logger, and reads whole days elsewhere. */
+/** Takes an asset's tail where that is enough for `tailWindow`, and reads whole days elsewhere. */
 export async function loadDays(
   firestore: Firestore,
   needs: readonly DayNeed[],
-  {window, now, cachedTails}: LoadOptions,
+  tailWindow: EvaluationWindow | null,
+  now: EpochMs,
 ): Promise<Map<string, AssetDays>> {
-  const requests = needs.map(need => ({...need, days: new Map<IsoDate, LoadedDay>()}));
-  if (window !== null) {
-    const date = getUtcDate(now);
-    const extensions = requests.filter(request => isExtension(request, window, now));
-    const uncachedAssets = extensions
-      .map(({asset}) => asset)
-      .filter(({id}) => cachedTails?.get(id)?.day.id !== date);
-    const storedTails = await readTails(firestore, uncachedAssets, date);
-    for (const request of extensions) {
-      const tail = storedTails.get(request.asset.id) ?? cachedTails?.get(request.asset.id);
-      if (tail?.day.id === date && hasLookback(request, tail, window.firstTs)) {
-        request.days.set(date, tail);
-      }
+  const daysByAssetId = new Map<string, AssetDays>();
+  const requests: DayRequest[] = [];
+  for (const need of needs) {
+    const days: AssetDays = new Map();
+    const day = tailWindow && findTailDay(need, tailWindow, now);
+    if (day) {
+      days.set(day.id, {day, updateTime: null, isChanged: false, isTailOnly: true});
+    } else {
+      requests.push({asset: need.asset, dates: need.dates, days});
     }
+    daysByAssetId.set(need.asset.id, days);
   }
-  await readWholeDays(
-    firestore,
-    requests.filter(({days}) => days.size === 0),
-  );
-  return new Map(requests.map(({asset, days}) => [asset.id, days]));
+  await readWholeDays(firestore, requests);
+  return daysByAssetId;
 }

@@ -2,13 +2,9 @@ import {Router} from 'express';
 
 import {parseJsonReading} from 'domain/ingest/parseJsonReading';
 import {MAX_READINGS_PER_REQUEST, type IngestResult, type ParsedReading} from 'domain/ingest/types';
-import type {ServerContext} from 'functions/src/context';
-import type {SiteAddress} from 'functions/src/sites/siteAddress';
 
-import {readSiteSnapshots, type SiteSnapshots} from './cachedSiteState';
 import {HttpError} from './httpError';
 import {ingestReadings} from './ingestReadings';
-import {hashKey} from './keys';
 import {
   assertJsonContainerCount,
   createReadingCountError,
@@ -38,9 +34,8 @@ export function parseReadingsBody(text: string): ParsedReading[] {
 }
 
 async function storeReadings(
-  {context, keyHash, rejectionCauses}: Sender,
+  {context, keyHash, siteSnapshots, rejectionCauses}: Sender,
   readings: readonly ParsedReading[],
-  siteSnapshots: SiteSnapshots | undefined,
 ): Promise<IngestResult> {
   const result = await ingestReadings(context, keyHash, readings, {isImport: false, siteSnapshots});
   for (const {index, reason} of result.rejectedReadings) {
@@ -54,28 +49,14 @@ async function storeReadings(
 }
 
 /** Fieldwatt's own JSON format. */
-export function createReadingsRouter(getContext: () => ServerContext, serveSender: SenderServer): Router {
-  // A key never changes its site, so the site of a key that has been accepted is read while the key is checked.
-  const addressByKeyHash = new Map<string, SiteAddress>();
-
+export function createReadingsRouter(serveSender: SenderServer): Router {
   return Router().post('/v1/readings', async (request, response) => {
     const key = findCredentials(request, 'bearer');
     if (key === undefined) {
       throw new HttpError(401, 'Send the site’s key in the header "Authorization: Bearer <key>".');
     }
-    const {firestore, siteCache} = getContext();
-    const address = addressByKeyHash.get(hashKey(key));
-    // Only an accepted request restores the entry, so refused ones cost no further reads.
-    addressByKeyHash.delete(hashKey(key));
-    const siteSnapshots =
-      address && siteCache.has(address) ? readSiteSnapshots(firestore, address) : undefined;
-    const result = serveSender(key, async sender => {
-      const {id, orgId, siteId} = sender.keyHash;
-      addressByKeyHash.set(id, {orgId, siteId});
-      const readings = parseReadingsBody((await readRequestBytes(request, response)).toString());
-      return storeReadings(sender, readings, await siteSnapshots);
-    });
-    const [reply] = await Promise.all([result, siteSnapshots]);
-    response.json(reply);
+    const parseRequest = async (): Promise<ParsedReading[]> =>
+      parseReadingsBody((await readRequestBytes(request, response)).toString());
+    response.json(await serveSender(key, parseRequest, storeReadings));
   });
 }

@@ -2,39 +2,49 @@ import {mergeChannels} from 'domain/channels/mergeChannels';
 import type {Channel} from 'domain/channels/types';
 import {createRejection, mergeRejections, type RejectionCause} from 'domain/ingest/rejections';
 import type {ServerContext} from 'functions/src/context';
+import {yieldToNetwork} from 'functions/src/yieldToNetwork';
 
-import {createSenderAuthenticator} from './authenticateSender';
+import {SenderAuthenticator, type Authentication} from './authenticateSender';
 import {HttpError} from './httpError';
 import {createIngestLogWriter, type IngestLogWriter} from './ingestLogs';
-import {recordKeyUse, type KeyHash} from './keys';
+import {recordKeyUse} from './keys';
 
 /** An authenticated request. */
-export interface Sender {
+export interface Sender extends Authentication {
   context: ServerContext;
-  keyHash: KeyHash;
   /** What the request adds here is shown to the site's managers. */
   rejectionCauses: RejectionCause[];
   recordChannels: IngestLogWriter<Channel>;
 }
 
-/** Authenticates `key`, runs `handleRequest`, and records the key's use and what was rejected. */
-export type SenderServer = <Result>(
+/**
+ * Authenticates `key`, parses and handles the request, and records the key's use and what was rejected.
+ * If the key's last request was accepted, `parseRequest` runs while the key is read, so it must store nothing.
+ */
+export type SenderServer = <Parsed, Result>(
   key: string,
-  handleRequest: (sender: Sender) => Promise<Result>,
+  parseRequest: (context: ServerContext) => Promise<Parsed> | Parsed,
+  handleRequest: (sender: Sender, parsed: Parsed) => Promise<Result>,
 ) => Promise<Result>;
 
 export function createSenderServer(getContext: () => ServerContext): SenderServer {
-  const authenticateSender = createSenderAuthenticator();
+  const authenticator = new SenderAuthenticator();
   const recordChannels = createIngestLogWriter('channels', mergeChannels);
   const recordRejections = createIngestLogWriter('rejections', mergeRejections);
 
-  return async (key, handleRequest) => {
+  return async (key, parseRequest, handleRequest) => {
     const context = getContext();
-    const keyHash = await authenticateSender(context, key);
+    const wasAccepted = authenticator.wasAccepted(key);
+    const authentication = authenticator.authenticate(context, key);
+    const parsing = (wasAccepted ? yieldToNetwork() : authentication).then(() => parseRequest(context));
+    // The refusal of a key comes before any error in its request.
+    await Promise.allSettled([authentication, parsing]);
+    const {keyHash, siteSnapshots} = await authentication;
     const rejectionCauses: RejectionCause[] = [];
+    const sender = {context, keyHash, siteSnapshots, rejectionCauses, recordChannels};
     try {
       const [result] = await Promise.all([
-        handleRequest({context, keyHash, rejectionCauses, recordChannels}),
+        parsing.then(parsed => handleRequest(sender, parsed)),
         recordKeyUse(context, keyHash),
       ]);
       return result;

@@ -3,16 +3,12 @@ import type {Timestamp} from 'firebase-admin/firestore';
 import type {Asset} from 'domain/assets/types';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 
-import type {LoadedDay} from './assetDays';
-
 /** An asset with its tail takes up to about 15 kB. */
 const MAX_ASSET_COUNT = 10_000;
 
 export interface CachedAsset {
   asset: Asset;
   updateTime: Timestamp;
-  /** The tail of its newest day, if the same commit wrote one. */
-  tail: LoadedDay | undefined;
 }
 
 export interface CachedSite {

@@ -1,5 +1,3 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
-
 import type {Timestamp} from 'firebase-admin/firestore';
 
 import {isSilent} from 'domain/assets/offline';
@@ -11,8 +9,9 @@ import {clearOfflineAlert} from 'functions/src/alerts/offlineAlerts';
 import {deriveAssetState} from 'functions/src/assets/deriveStates';
 import type {ServerContext} from 'functions/src/context';
 import type {SiteState} from 'functions/src/sites/siteState';
+import {yieldToNetwork} from 'functions/src/yieldToNetwork';
 
-import {mergeExpectations, mergeReadings, type AssetDays, type TailsByAssetId} from './assetDays';
+import {mergeExpectations, mergeReadings, type AssetDays} from './assetDays';
 import {commitUpdates} from './commitUpdates';
 import {evaluateAsset, type SiteEvaluation} from './evaluateAsset';
 import {loadDays} from './loadDays';
@@ -25,7 +24,6 @@ export interface StoredSlice {
   overflowSamples: Sample[];
   /** Of the assets whose group took exactly one commit. */
   commitTimesByAssetId: ReadonlyMap<string, Timestamp>;
-  daysByAssetId: ReadonlyMap<string, AssetDays>;
 }
 
 /** A slice whose readings are merged into their days. */
@@ -118,6 +116,7 @@ async function storeGroup(
       asset: sender.node.asset,
       flow: sender.node.flow,
       utcOffsets,
+      readings: sender.readings,
       days: getDays(sender),
     })),
     now,
@@ -150,7 +149,7 @@ async function storeGroups(
       }
     });
     commits.push(commit.catch(error => errors.push(error)));
-    for (let i = 0; i < 3; i++) await yieldToEventLoop();
+    await yieldToNetwork();
   }
   await Promise.all(commits);
   if (errors.length > 0) {
@@ -167,14 +166,16 @@ export async function storeSlice(
   context: ServerContext,
   state: SiteState,
   readings: readonly Reading[],
-  {isImport, cachedTails}: {isImport: boolean; cachedTails?: TailsByAssetId},
+  {isImport, isRetry}: {isImport: boolean; isRetry: boolean},
 ): Promise<StoredSlice> {
   const now = context.clock.now();
   const groups = listTargetGroups(state, readings);
   const targets = groups.flat();
   const window = findEvaluationWindow(targets, now);
   const needs = listDayNeeds(state, targets, window, now);
-  const daysByAssetId = await loadDays(context.firestore, needs, {window, now, cachedTails});
+  // A tail knows nothing of a change to its day, such as a new meter or a deletion that failed the last attempt.
+  const tailWindow = isImport || isRetry ? null : window;
+  const daysByAssetId = await loadDays(context.firestore, needs, tailWindow, now);
   const overflowSamples = targets.flatMap(target => {
     const days = daysByAssetId.get(target.update.asset.id);
     return days && target.readings.length > 0 ? mergeTarget(target, days, now) : [];
@@ -182,5 +183,5 @@ export async function storeSlice(
   const evaluation =
     window && createEvaluation(state, daysByAssetId, {firstTs: window.firstTs, isImport, now});
   const slice = {state, daysByAssetId, evaluation, isImport, now};
-  return {overflowSamples, commitTimesByAssetId: await storeGroups(context, slice, groups), daysByAssetId};
+  return {overflowSamples, commitTimesByAssetId: await storeGroups(context, slice, groups)};
 }

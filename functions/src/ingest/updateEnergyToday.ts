@@ -8,96 +8,134 @@ import {
   toEnergyToday,
   type EnergyIntegrals,
 } from 'domain/energy/energyToday';
-import {createTail, cutTail, integrateFromTail, MAX_TAIL_SAMPLE_COUNT} from 'domain/energy/tailEnergy';
-import {countLargestSeries} from 'domain/readings/dayTail';
-import {getUtcDate, type EpochMs} from 'domain/time';
+import {
+  createTail,
+  hasRoomForTail,
+  integrateFromTail,
+  MAX_TAIL_SAMPLE_COUNT,
+  type TailInput,
+} from 'domain/energy/tailEnergy';
+import {packTailSamples, type AssetTail} from 'domain/readings/assetTail';
+import type {Reading} from 'domain/readings/metrics';
+import {countLargestSeries, type ReadingDay} from 'domain/readings/readingDay';
+import {floorTime, getUtcDate, SECOND_MS, type EpochMs, type IsoDate} from 'domain/time';
 import {readLiveEnergyDays} from 'functions/src/readings/liveEnergy';
 
-import {listDays, readHeads, readWholeDays, type AssetDays, type LoadedDay} from './assetDays';
+import {listDays, readWholeDays, type AssetDays, type DayRequest} from './assetDays';
 
-/** An asset with its new `latestSamples`, and its days with the request's readings merged. */
+/** An asset with its new `latestSamples`, and its days with the request's `readings` merged. */
 export interface EnergyTarget extends FlowSource {
   asset: Asset;
+  readings: readonly Reading[];
   days: AssetDays;
 }
 
-/** An asset whose energy today follows from its tail. */
-interface TailResult {
+/** A tail that has grown too long, and the integrals that it gave. */
+interface LongTail {
   target: EnergyTarget;
-  today: LoadedDay;
+  tailDay: ReadingDay;
   integrals: EnergyIntegrals;
 }
 
-/** Returns null when the tail does not suffice. */
-function integrateTail(target: EnergyTarget, now: EpochMs): TailResult | null {
-  const today = target.days.get(getUtcDate(now));
-  if (!today?.isTailOnly || today.storedTail === null) {
-    return null;
-  }
-  const integrals = integrateFromTail(target, today.storedTail, today.day, now);
-  return integrals && {target, today, integrals};
+/** Stores `tailDay` in the asset's tail. It returns today's integrals, or null when they need the whole days. */
+function extendTail(
+  target: EnergyTarget,
+  tail: AssetTail,
+  tailDay: ReadingDay,
+  now: EpochMs,
+): EnergyIntegrals | null {
+  const firstTs = target.readings.reduce(
+    (earliestTs, {ts}) => Math.min(earliestTs, ts),
+    tail.unsavedFrom ?? Infinity,
+  );
+  const unsavedFrom = floorTime(firstTs, SECOND_MS);
+  const integrals = integrateFromTail(target, tail, tailDay, now);
+  const wasSaved = tail.unsavedFrom === null;
+  const shorterTail =
+    integrals && wasSaved
+      ? createTail(target, tailDay, {days: [tailDay], integrals, unsavedFrom}, now)
+      : null;
+  target.asset.tail = shorterTail ?? Object.assign({}, tail, packTailSamples(tailDay), {unsavedFrom});
+  return integrals;
 }
 
-/** Each day keeps the update time of its tail, so that a head that has changed since fails the commit. */
-async function cutLongTails(
+/** Loads whole days in place of extended tails. Each day of `date` takes over the dirty mark of its tail. */
+async function moveTailsToDays(
   firestore: Firestore,
-  results: readonly TailResult[],
-  now: EpochMs,
+  requests: readonly DayRequest[],
+  date: IsoDate,
 ): Promise<void> {
-  const date = getUtcDate(now);
-  const longResults = results.filter(({today}) => countLargestSeries(today.day) > MAX_TAIL_SAMPLE_COUNT);
-  const heads = await readHeads(
-    firestore,
-    longResults.map(({target}) => target.asset),
-    date,
-  );
-  longResults.forEach(({target, today, integrals}, index) => {
-    const day = cutTail(target, {head: heads[index], tailDay: today.day}, integrals, now);
-    target.days.set(date, {...today, day, isTailOnly: false});
+  const dueTimes = requests.map(({days}) => days.get(date)?.day.rollupDueAt ?? null);
+  await readWholeDays(firestore, requests);
+  requests.forEach(({days}, index) => {
+    const today = days.get(date);
+    if (today) {
+      today.day.rollupDueAt ??= dueTimes[index];
+    }
   });
 }
 
-async function updateFromWholeDays(firestore: Firestore, target: EnergyTarget, now: EpochMs): Promise<void> {
-  const {asset, utcOffsets} = target;
-  const days = await readLiveEnergyDays(firestore, {...target, days: listDays(target.days), now});
-  const integrals = integrateToday(target, days, now);
-  asset.energyToday = toEnergyToday(integrals, utcOffsets, now);
-
+/** Gives a new tail, or none, to an asset whose changed days are about to be written whole. */
+function replaceTail(
+  target: EnergyTarget,
+  {days, integrals}: Omit<TailInput, 'unsavedFrom'>,
+  now: EpochMs,
+): void {
+  const {asset} = target;
   const date = getUtcDate(now);
   const today = target.days.get(date);
-  // A change to any day may move the offset of a stored tail, which is therefore cut again.
-  const isWritten =
-    today?.isChanged || (today?.storedTail && [...target.days.values()].some(({isChanged}) => isChanged));
-  if (isWritten) {
-    const isNewest = getUtcDate(asset.lastSeenAt ?? now) === date;
-    const day = isNewest ? createTail(target, today.day, {days, integrals}, now) : today.day;
-    target.days.set(date, {...today, day, isChanged: true});
+  const day = days.find(({id}) => id === date);
+  const lastSeenAt = asset.lastSeenAt ?? now;
+  if (today && day && getUtcDate(lastSeenAt) === date && hasRoomForTail(today.day)) {
+    // The rollup that this commit schedules also saves the samples that follow.
+    const unsavedFrom = today.isChanged && today.day.rollupDueAt !== null ? lastSeenAt + SECOND_MS : null;
+    asset.tail = createTail(target, day, {days, integrals, unsavedFrom}, now);
+  } else if (asset.tail) {
+    asset.tail = null;
   }
 }
 
-/** Sets each asset's `energyToday`, and leaves today's document in the form in which it is stored. */
+async function updateFromWholeDays(firestore: Firestore, target: EnergyTarget, now: EpochMs): Promise<void> {
+  const days = await readLiveEnergyDays(firestore, {...target, days: listDays(target.days), now});
+  const integrals = integrateToday(target, days, now);
+  target.asset.energyToday = toEnergyToday(integrals, target.utcOffsets, now);
+  // A change to any day may move the offset of a stored tail.
+  if ([...target.days.values()].some(({isChanged}) => isChanged)) {
+    replaceTail(target, {days, integrals}, now);
+  }
+}
+
+/** Sets each asset's `energyToday` and `tail`. Where the tail cannot keep the new samples, it loads whole days. */
 export async function updateEnergyToday(
   firestore: Firestore,
   targets: readonly EnergyTarget[],
   now: EpochMs,
 ): Promise<void> {
-  const tailResults: TailResult[] = [];
+  const longTails: LongTail[] = [];
   const remainingTargets: EnergyTarget[] = [];
   for (const target of targets) {
-    const result = integrateTail(target, now);
-    if (result === null) {
+    const {asset, days, utcOffsets} = target;
+    const today = days.get(getUtcDate(now));
+    const integrals = today?.isTailOnly && asset.tail ? extendTail(target, asset.tail, today.day, now) : null;
+    if (today === undefined || integrals === null) {
       remainingTargets.push(target);
-    } else {
-      target.asset.energyToday = toEnergyToday(result.integrals, target.utcOffsets, now);
-      tailResults.push(result);
+      continue;
+    }
+    asset.energyToday = toEnergyToday(integrals, utcOffsets, now);
+    if (countLargestSeries(today.day) > MAX_TAIL_SAMPLE_COUNT) {
+      longTails.push({target, tailDay: today.day, integrals});
     }
   }
-  await cutLongTails(firestore, tailResults, now);
-  await readWholeDays(
+  await moveTailsToDays(
     firestore,
-    remainingTargets
-      .filter(({days}) => days.get(getUtcDate(now))?.isTailOnly)
-      .map(target => ({...target, dates: listLiveEnergyDates(target.utcOffsets, now)})),
+    [
+      ...longTails.map(({target}) => ({...target, dates: []})),
+      ...remainingTargets
+        .filter(({days}) => days.get(getUtcDate(now))?.isTailOnly)
+        .map(target => ({...target, dates: listLiveEnergyDates(target.utcOffsets, now)})),
+    ],
+    getUtcDate(now),
   );
+  longTails.forEach(({target, tailDay, integrals}) => replaceTail(target, {days: [tailDay], integrals}, now));
   await Promise.all(remainingTargets.map(target => updateFromWholeDays(firestore, target, now)));
 }

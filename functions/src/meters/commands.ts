@@ -5,6 +5,7 @@ import {CommandError} from 'domain/commands/commandError';
 import type {meterCommands} from 'domain/commands/meters';
 import {EARLIEST_READING_TIME, MAX_CLOCK_LEAD_MIN} from 'domain/ingest/validateReadings';
 import {findMeterValueError, MIN_METER_VALUE_KWH, type RegisterHistory} from 'domain/meters/meterReadings';
+import {addUnsavedSamples} from 'domain/readings/assetTail';
 import {COUNTER_METRICS, type CounterMetric, type Reading} from 'domain/readings/metrics';
 import {createReadingDay, unpackMetric} from 'domain/readings/readingDay';
 import {toSamples} from 'domain/readings/series';
@@ -44,7 +45,7 @@ async function readHistory(
     transaction.get(counterDays.where('id', '<=', date).orderBy('id', 'desc')),
     transaction.get(counterDays.where('id', '>=', date).orderBy('id')),
   ]);
-  const days = sortDays(snapshots.flatMap(({docs}) => docs.map(day => day.data())));
+  const days = sortDays(snapshots.flatMap(({docs}) => docs.map(day => addUnsavedSamples(day.data(), asset))));
   return {
     samples: toSamples(unpackMetric(days, metric)),
     replacementTimes: days.flatMap(day => day.meterReplacementTimes),

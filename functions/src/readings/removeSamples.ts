@@ -10,6 +10,7 @@ import {createAssetUpdate, hasChanges, writeAssetUpdate} from 'functions/src/ass
 import {scheduleCalibration} from 'functions/src/calibration/schedule';
 import {getAssetCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
+import {removeTail} from 'functions/src/ingest/saveTails';
 import {retryOnConflict} from 'functions/src/retryOnConflict';
 import {requestSiteRollup} from 'functions/src/rollups/rollupState';
 import {markSiteStale} from 'functions/src/sites/staleSites';
@@ -168,9 +169,12 @@ export async function removeSamples(
   asset: AssetAddress,
   removal: SampleRemoval,
 ): Promise<void> {
+  await removeTail(context, asset);
   for (let date: IsoDate | null = getUtcDate(removal.range.start); date !== null;) {
     const firstDate: IsoDate = date;
     date = await retryOnConflict(() => removePage(context, asset, firstDate, removal));
   }
+  // A request may have made a new tail from a day that still had the samples.
+  await removeTail(context, asset);
   await retryOnConflict(() => restoreLatestSamples(context, asset, removal.range));
 }

@@ -2,6 +2,7 @@ import type {DocumentData, QueryDocumentSnapshot} from 'firebase-admin/firestore
 
 import {calculateEnergyToday, isSameEnergy} from 'domain/energy/energyToday';
 import {getFlowKind, indexAssets} from 'domain/energy/flowTree';
+import {findUnsavedDate} from 'domain/readings/assetTail';
 import {areExpectationsEqual} from 'domain/readings/packing';
 import type {OwnerRollup} from 'domain/rollups/rollupContext';
 import {getLocalDate, type EpochMs, type IsoDate} from 'domain/time';
@@ -17,33 +18,28 @@ interface Correction {
   fields: DocumentData;
 }
 
-/**
- * Returns the days whose expected values change. The tail of an asset with any correction is joined, because
- * its energy offset may be wrong too; the next live request then computes from whole days.
- */
+/** Returns the days whose expected values change. */
 export function listDayCorrections(
   rollups: readonly OwnerRollup[],
   {snapshotsByOwner}: RollupDays,
-  energyCorrections: readonly Correction[],
 ): Correction[] {
-  const correctedAssetIds = new Set<string | null>(energyCorrections.map(({snapshot}) => snapshot.id));
-  return rollups.flatMap(({assetId, readingDays}) => {
-    const days = (snapshotsByOwner.get(assetId) ?? []).map(snapshot => {
+  return rollups.flatMap(({assetId, readingDays}) =>
+    (snapshotsByOwner.get(assetId) ?? []).flatMap(snapshot => {
       const stored = snapshot.data();
       const {expected} = readingDays.find(({id, isDerived}) => id === stored.id && !isDerived) ?? stored;
-      return {snapshot, stored, expected, isChanged: !areExpectationsEqual(stored.expected, expected)};
-    });
-    const isCorrected = correctedAssetIds.has(assetId) || days.some(({isChanged}) => isChanged);
-    return days.flatMap(({snapshot, stored, expected, isChanged}) => {
-      if (isCorrected && snapshot.get('tail')) {
-        return {snapshot, fields: {expected, series: stored.series, tail: null}};
-      }
-      return isChanged ? {snapshot, fields: {expected}} : [];
-    });
-  });
+      // `expected` replaces the expected values of a stored `tail` too, which must therefore be joined.
+      const joinedFields = snapshot.get('tail') ? {series: stored.series, tail: null} : {};
+      return areExpectationsEqual(stored.expected, expected)
+        ? []
+        : {snapshot, fields: {expected, ...joinedFields}};
+    }),
+  );
 }
 
-/** Today's energy changes without a reading when a setting does, or when a model's input arrives late. */
+/**
+ * Today's energy changes without a reading when a setting does, or when a model's input arrives late. The
+ * asset's tail then has a wrong energy offset, and is removed. One with unsaved samples waits for their rollup.
+ */
 export function listEnergyCorrections(
   {site: {utcOffsets}, assets, assetSnapshots}: RollupSite,
   rollups: readonly OwnerRollup[],
@@ -57,7 +53,7 @@ export function listEnergyCorrections(
   const assetsById = indexAssets(assets);
   const rollupsByAssetId = new Map(rollups.map(rollup => [rollup.assetId, rollup]));
   return assets.flatMap((asset, index) => {
-    if (asset.sourceId === '') {
+    if (asset.sourceId === '' || findUnsavedDate(asset) !== undefined) {
       return [];
     }
     const days = sortDays([
@@ -71,7 +67,7 @@ export function listEnergyCorrections(
     );
     const isRelevant = energyToday.forwardKwh !== null || asset.energyToday?.date === energyToday.date;
     return isRelevant && !isSameEnergy(energyToday, asset.energyToday)
-      ? {snapshot: assetSnapshots[index], fields: {energyToday}}
+      ? {snapshot: assetSnapshots[index], fields: {energyToday, tail: null}}
       : [];
   });
 }

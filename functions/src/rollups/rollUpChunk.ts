@@ -4,6 +4,7 @@ import {listCounterReach, listUtcDates, listWrittenDates, selectChunk} from 'dom
 import {calculateSiteRollup} from 'domain/rollups/siteRollup';
 import {addDays, getUtcDate, type EpochMs, type IsoDate} from 'domain/time';
 import type {ServerContext} from 'functions/src/context';
+import {saveTails} from 'functions/src/ingest/saveTails';
 import {markOutdatedReports} from 'functions/src/reports/outdatedReports';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 import {markSiteStale} from 'functions/src/sites/staleSites';
@@ -87,10 +88,7 @@ async function rollUpDates(
   const rollups = owners.map(rollup => ({...rollup, ...address}));
 
   const energyCorrections = listEnergyCorrections(rollupSite, rollups, stored, dates, now);
-  await applyCorrections(context, [
-    ...listDayCorrections(rollups, stored, energyCorrections),
-    ...energyCorrections,
-  ]);
+  await applyCorrections(context, [...listDayCorrections(rollups, stored), ...energyCorrections]);
   if (energyCorrections.length > 0) {
     const batch = firestore.batch();
     markSiteStale(context, batch, address);
@@ -122,6 +120,13 @@ async function rollUpDates(
   return {writes, remainingWork};
 }
 
+/** Returns the site once its days hold the samples of its assets' tails, or null for a deleted site. */
+async function readSavedSite(context: ServerContext, address: SiteAddress): Promise<RollupSite | null> {
+  const rollupSite = await readRollupSite(context, address);
+  const hasChanged = await saveTails(context, rollupSite?.assetSnapshots ?? []);
+  return hasChanged ? readRollupSite(context, address) : rollupSite;
+}
+
 /**
  * Does the next bounded piece of a site's pending work, and tells whether more is left. It reads the state
  * before anything else, so that a commit that succeeds is based on the newest readings and settings.
@@ -133,7 +138,7 @@ export async function rollUpChunk(context: ServerContext, address: SiteAddress):
   if (state === undefined || state.retryAt === null) {
     return false;
   }
-  const rollupSite = await readRollupSite(context, address);
+  const rollupSite = await readSavedSite(context, address);
   if (rollupSite === null) {
     await stateSnapshot.ref.delete();
     return false;

@@ -1,6 +1,7 @@
 import {getDocsFromServer, limit, orderBy, query, where} from 'firebase/firestore';
 
 import type {Note, Snapshot} from 'domain/notebooks/types';
+import {getAssetCollection} from 'src/networking/assets';
 import {observeQuery, type Observer} from 'src/networking/observe';
 import {getOrganisationCollection, type OrganisationBackend} from 'src/networking/paths';
 import type {Unsubscribe} from 'src/types/common';
@@ -39,8 +40,8 @@ export async function fetchFieldData(
   collection: (typeof FIELD_DATA_COLLECTIONS)[number],
   siteIds: string[],
 ): Promise<{id: string; siteId: string}[]> {
-  const {docs} = await getDocsFromServer(
-    query(getOrganisationCollection(backend, collection), where('siteId', 'in', siteIds)),
-  );
+  const documents =
+    collection === 'assets' ? getAssetCollection(backend) : getOrganisationCollection(backend, collection);
+  const {docs} = await getDocsFromServer(query(documents, where('siteId', 'in', siteIds)));
   return docs.map(doc => doc.data() as {id: string; siteId: string});
 }

@@ -1,7 +1,18 @@
-import {getDocsFromServer, limit, orderBy, query, where, type Bytes, type Query} from 'firebase/firestore';
+import {
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  where,
+  type Bytes,
+  type Query,
+} from 'firebase/firestore';
 
 import type {IdRange, SeriesReader} from 'domain/charts/powerHistory';
 import {listMeterReadings, type MeterReading} from 'domain/meters/meterReadings';
+import {addUnsavedSamples, type TailOwner} from 'domain/readings/assetTail';
 import {joinTail} from 'domain/readings/dayTail';
 import {COUNTER_METRICS} from 'domain/readings/metrics';
 import type {PackedSamples, ReadingDay, SeriesOwner} from 'domain/readings/readingDay';
@@ -39,11 +50,21 @@ function convertSamples({series, expected}: PackedSamples<Bytes>): PackedSamples
 }
 
 function convertDay({tail, ...day}: ReadingDay<Bytes>): ReadingDay {
-  return joinTail({...day, ...convertSamples(day), tail: tail && {...tail, ...convertSamples(tail)}});
+  return joinTail({...day, ...convertSamples(day), tail: tail && convertSamples(tail)});
 }
 
 async function fetchDays(days: Query, ids: IdRange): Promise<ReadingDay[]> {
   return (await fetchDocuments<ReadingDay<Bytes>>(days, ids)).map(convertDay);
+}
+
+async function fetchTailOwner(backend: OrganisationBackend, assetId: string): Promise<TailOwner | undefined> {
+  try {
+    const snapshot = await getDocFromServer(doc(getOrganisationCollection(backend, 'assets'), assetId));
+    const asset = snapshot.data() as TailOwner<Bytes> | undefined;
+    return asset && {...asset, tail: asset.tail && {...asset.tail, bytes: asset.tail.bytes.toUint8Array()}};
+  } catch (error) {
+    throw toAppError(error);
+  }
 }
 
 async function fetchRollups(rollups: Query, ids: IdRange): Promise<RollupDocument[]> {
@@ -59,7 +80,11 @@ export function createSeriesReader(
 ): SeriesReader {
   const ownerPath = assetId === null ? `sites/${siteId}` : `assets/${assetId}`;
   return {
-    readDays: ids => fetchDays(getOrganisationCollection(backend, ownerPath, 'readingDays'), ids),
+    async readDays(ids, {withTail} = {withTail: false}) {
+      const asset = withTail && assetId !== null ? await fetchTailOwner(backend, assetId) : undefined;
+      const days = await fetchDays(getOrganisationCollection(backend, ownerPath, 'readingDays'), ids);
+      return asset ? days.map(day => addUnsavedSamples(day, asset)) : days;
+    },
     readMonths: ids => fetchRollups(getOrganisationCollection(backend, ownerPath, 'readingMonths'), ids),
     readYears: ids => fetchRollups(getOrganisationCollection(backend, ownerPath, 'readingYears'), ids),
   };
