@@ -10,7 +10,7 @@ import {generateEnergy, tallyEnergy, tallySamples} from '../tally';
 /** More than one slice of a request, so that a kill leaves a part of it stored. */
 const HISTORY_MS = 35 * DAY_MS;
 /** More than one commit takes, for the same reason. */
-const ASSET_COUNT = 12;
+const ASSET_COUNT = 16;
 
 /** The kill can hit the request, or the rollup and the alert's delivery that follow it. */
 export function runCheck(harness: StressHarness): Promise<string> {

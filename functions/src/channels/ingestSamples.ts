@@ -15,7 +15,7 @@ const NO_SOURCE_ID_REASON = 'Its asset has no data source ID, and so takes no re
  * that is refused as malformed, so it is refused only when it holds no sample at all.
  */
 export async function ingestSamples(sender: Sender, parsed: ParsedSamples): Promise<void> {
-  const {context, keyHash, rejectionCauses, recordChannels} = sender;
+  const {context, keyHash, rejectionCauses, recordChannels, recordUse} = sender;
   const {samples, errors} = parsed;
   if (exceedsReadingLimit(parsed)) {
     throw createReadingCountError();
@@ -37,7 +37,7 @@ export async function ingestSamples(sender: Sender, parsed: ParsedSamples): Prom
   const assets = state.updates.map(({asset}) => asset);
   const readings = mapSamples({samples, channels: channelLog.data()?.items ?? [], assets, keyId, now});
   const [{rejectedReadings}] = await Promise.all([
-    ingestReadings(context, keyHash, readings, {isImport: false, initialState: state}),
+    ingestReadings(context, keyHash, readings, {isImport: false, initialState: state, onCommitsSent: recordUse}),
     recordChannels(context, keyHash, listSeenChannels(samples, keyId, now), channelLog),
   ]);
   for (const {index, reason} of rejectedReadings) {

@@ -21,6 +21,8 @@ export interface IngestOptions {
   initialState?: SiteState;
   /** What the caller has read during this request, which saves a round trip when the site is cached. */
   siteSnapshots?: SiteSnapshots;
+  /** Called whenever the request begins to wait for its commits, so that other work can use that time. */
+  onCommitsSent?(): void;
 }
 
 export async function requireSiteState(context: ServerContext, address: SiteAddress): Promise<SiteState> {
@@ -39,7 +41,7 @@ export async function ingestReadings(
   context: ServerContext,
   address: SiteAddress,
   parsedReadings: readonly ParsedReading[],
-  {isImport, initialState, siteSnapshots}: IngestOptions,
+  {isImport, initialState, siteSnapshots, onCommitsSent}: IngestOptions,
 ): Promise<IngestResult> {
   const cachedState = initialState
     ? null
@@ -49,7 +51,7 @@ export async function ingestReadings(
   const {acceptedReadings, rejectedReadings} = validateReadings(parsedReadings, assets, context.clock.now());
   if (cachedState !== null && rejectedReadings.length > 0) {
     // No reading is refused on settings that may be out of date. The entry has left the cache.
-    return ingestReadings(context, address, parsedReadings, {isImport});
+    return ingestReadings(context, address, parsedReadings, {isImport, onCommitsSent});
   }
 
   const overflowReadings = new Set<unknown>();
@@ -59,7 +61,7 @@ export async function ingestReadings(
     lastSlice = await retryOnConflict(async isRetry => {
       state = isStateUsed ? await requireSiteState(context, address) : state;
       isStateUsed = true;
-      return storeSlice(context, state, slice, {isImport, isRetry});
+      return storeSlice(context, state, slice, {isImport, isRetry, onCommitsSent});
     });
     lastSlice.overflowSamples.forEach(reading => overflowReadings.add(reading));
   }

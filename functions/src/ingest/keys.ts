@@ -1,6 +1,7 @@
 import {randomBytes} from 'node:crypto';
 
 import type {CollectionReference, Firestore} from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 
 import type {IngestKey} from 'domain/ingest/types';
 import {MINUTE_MS, type EpochMs} from 'domain/time';
@@ -47,7 +48,7 @@ export function hashKey(key: string): string {
   return hashText(key);
 }
 
-/** Stores the time of use, at most once a minute. */
+/** Stores the time of use, at most once a minute. It never rejects: the readings matter more. */
 export async function recordKeyUse({firestore, clock}: ServerContext, keyHash: KeyHash): Promise<void> {
   const lastUsedAt = clock.now();
   if (keyHash.lastUsedAt !== null && lastUsedAt - keyHash.lastUsedAt < MINUTE_MS) {
@@ -60,9 +61,9 @@ export async function recordKeyUse({firestore, clock}: ServerContext, keyHash: K
       .update(getIngestKeyCollection(firestore, keyHash.orgId).doc(keyHash.keyId), {lastUsedAt})
       .commit();
   } catch (error) {
-    // The key was revoked during the request.
+    // With a conflict, the key was revoked during the request.
     if (!isWriteConflict(error)) {
-      throw error;
+      logger.error(`Recording the use of key ${keyHash.keyId} failed`, error);
     }
   }
 }

@@ -34,10 +34,10 @@ export function parseReadingsBody(text: string): ParsedReading[] {
 }
 
 async function storeReadings(
-  {context, keyHash, siteSnapshots, rejectionCauses}: Sender,
+  {context, keyHash, siteSnapshots, rejectionCauses, recordUse}: Sender,
   readings: readonly ParsedReading[],
 ): Promise<IngestResult> {
-  const result = await ingestReadings(context, keyHash, readings, {isImport: false, siteSnapshots});
+  const result = await ingestReadings(context, keyHash, readings, {isImport: false, siteSnapshots, onCommitsSent: recordUse});
   for (const {index, reason} of result.rejectedReadings) {
     const reading = readings[index];
     rejectionCauses.push({

@@ -15,6 +15,8 @@ export interface Sender extends Authentication {
   /** What the request adds here is shown to the site's managers. */
   rejectionCauses: RejectionCause[];
   recordChannels: IngestLogWriter<Channel>;
+  /** Starts to store the key's time of use, which is otherwise done after the request is handled. */
+  recordUse(): void;
 }
 
 /**
@@ -41,13 +43,11 @@ export function createSenderServer(getContext: () => ServerContext): SenderServe
     await Promise.allSettled([authentication, parsing]);
     const {keyHash, siteSnapshots} = await authentication;
     const rejectionCauses: RejectionCause[] = [];
-    const sender = {context, keyHash, siteSnapshots, rejectionCauses, recordChannels};
+    let keyUseWrite: Promise<void> | undefined;
+    const recordUse = (): Promise<void> => (keyUseWrite ??= recordKeyUse(context, keyHash));
+    const sender = {context, keyHash, siteSnapshots, rejectionCauses, recordChannels, recordUse};
     try {
-      const [result] = await Promise.all([
-        parsing.then(parsed => handleRequest(sender, parsed)),
-        recordKeyUse(context, keyHash),
-      ]);
-      return result;
+      return await handleRequest(sender, await parsing);
     } catch (error) {
       // With 401 the site is gone, and its log must not be created again.
       if (error instanceof HttpError && error.status !== 401 && rejectionCauses.length === 0) {
@@ -57,7 +57,7 @@ export function createSenderServer(getContext: () => ServerContext): SenderServe
     } finally {
       const now = context.clock.now();
       const rejections = rejectionCauses.map(cause => createRejection(cause, keyHash.keyId, now));
-      await recordRejections(context, keyHash, rejections);
+      await Promise.all([recordUse(), recordRejections(context, keyHash, rejections)]);
     }
   };
 }

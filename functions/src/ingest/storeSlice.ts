@@ -19,6 +19,12 @@ import {getRecentSeries, listPowerParts, sumSeries} from './recentSeries';
 import {findEvaluationWindow, listDayNeeds, listTargetGroups, type Target} from './targets';
 import {updateEnergyToday} from './updateEnergyToday';
 
+interface SliceOptions {
+  isImport: boolean;
+  isRetry: boolean;
+  onCommitsSent?(): void;
+}
+
 export interface StoredSlice {
   /** The readings that did not fit their day. */
   overflowSamples: Sample[];
@@ -138,6 +144,7 @@ async function storeGroups(
   context: ServerContext,
   slice: MergedSlice,
   groups: readonly Target[][],
+  onCommitsSent: SliceOptions['onCommitsSent'],
 ): Promise<Map<string, Timestamp>> {
   const commitTimesByAssetId = new Map<string, Timestamp>();
   const errors: unknown[] = [];
@@ -151,6 +158,7 @@ async function storeGroups(
     commits.push(commit.catch(error => errors.push(error)));
     await yieldToNetwork();
   }
+  onCommitsSent?.();
   await Promise.all(commits);
   if (errors.length > 0) {
     throw errors[0];
@@ -166,7 +174,7 @@ export async function storeSlice(
   context: ServerContext,
   state: SiteState,
   readings: readonly Reading[],
-  {isImport, isRetry}: {isImport: boolean; isRetry: boolean},
+  {isImport, isRetry, onCommitsSent}: SliceOptions,
 ): Promise<StoredSlice> {
   const now = context.clock.now();
   const groups = listTargetGroups(state, readings);
@@ -183,5 +191,5 @@ export async function storeSlice(
   const evaluation =
     window && createEvaluation(state, daysByAssetId, {firstTs: window.firstTs, isImport, now});
   const slice = {state, daysByAssetId, evaluation, isImport, now};
-  return {overflowSamples, commitTimesByAssetId: await storeGroups(context, slice, groups)};
+  return {overflowSamples, commitTimesByAssetId: await storeGroups(context, slice, groups, onCommitsSent)};
 }

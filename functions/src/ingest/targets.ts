@@ -16,7 +16,7 @@ import {listInputsToLoad, type EvaluationWindow} from './recentSeries';
 const INPUT_LOOKBACK_MS = 3 * HOUR_MS;
 
 /** A commit of fewer assets costs more in its round trip than it gains by starting early. */
-const MIN_GROUP_SIZE = 25;
+const MIN_GROUP_SIZE = 15;
 
 /** An asset that a slice changes: one with readings, or a parent that takes its values from one. */
 export interface Target {
