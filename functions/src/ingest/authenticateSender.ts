@@ -3,14 +3,24 @@ import {MINUTE_MS, SECOND_MS, type EpochMs} from 'domain/time';
 import type {ServerContext} from 'functions/src/context';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 
-import {listSiteRefs, toSiteSnapshots, type SiteSnapshots} from './cachedSiteState';
+import {listCacheCheckRefs, toCacheCheck, type CacheCheck} from './cachedSiteState';
 import {HttpError} from './httpError';
 import {getKeyHashCollection, hashKey, type KeyHash} from './keys';
+
+/** Of the other documents that are read with a key, only the update times are needed. */
+const KEY_HASH_FIELDS = Object.keys({
+  id: true,
+  orgId: true,
+  siteId: true,
+  keyId: true,
+  lastUsedAt: true,
+  lastBulk: true,
+} satisfies Record<keyof KeyHash, true>);
 
 export interface Authentication {
   keyHash: KeyHash;
   /** Read with the key, if its site is cached. */
-  siteSnapshots: SiteSnapshots | undefined;
+  cacheCheck: CacheCheck | undefined;
 }
 
 /** Checks keys, and counts each one's requests per clock minute in the memory of this instance. */
@@ -30,10 +40,11 @@ export class SenderAuthenticator {
     const address = this.addressByHash.get(hash);
     // Only an accepted request restores the entry, so refused ones cost no further reads.
     this.addressByHash.delete(hash);
-    const siteRefs = address && siteCache.has(address) ? listSiteRefs(firestore, address) : [];
+    const siteRefs = address && siteCache.has(address) ? listCacheCheckRefs(firestore, address) : [];
     const [keySnapshot, ...snapshots] = await firestore.getAll(
       getKeyHashCollection(firestore).doc(hash),
       ...siteRefs,
+      {fieldMask: KEY_HASH_FIELDS},
     );
     const keyHash = keySnapshot.data() as KeyHash | undefined;
     if (keyHash === undefined) {
@@ -41,7 +52,7 @@ export class SenderAuthenticator {
     }
     this.countRequest(hash, clock.now());
     this.addressByHash.set(hash, {orgId: keyHash.orgId, siteId: keyHash.siteId});
-    return {keyHash, siteSnapshots: snapshots.length > 0 ? toSiteSnapshots(snapshots) : undefined};
+    return {keyHash, cacheCheck: snapshots.length > 0 ? toCacheCheck(snapshots) : undefined};
   }
 
   private countRequest(hash: string, now: EpochMs): void {

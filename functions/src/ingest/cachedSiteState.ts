@@ -8,21 +8,20 @@ import type {
 
 import type {Asset} from 'domain/assets/types';
 import type {ParsedReading} from 'domain/ingest/types';
-import type {Site} from 'domain/sites/types';
 import {DAY_MS, floorTime, SECOND_MS, type EpochMs} from 'domain/time';
 import {createAssetUpdate, hasChanges, toAssetUpdate} from 'functions/src/assets/assetUpdate';
 import {getAssetCollection, getSiteCollection} from 'functions/src/collections';
 import type {ServerContext} from 'functions/src/context';
 import {getRollupStateRef} from 'functions/src/rollups/rollupState';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
-import type {SiteState} from 'functions/src/sites/siteState';
+import type {SiteState, SiteVersion} from 'functions/src/sites/siteState';
 
 import type {CachedAsset} from './siteCache';
-import type {StoredSlice} from './storeSlice';
+import type {StoredGroup} from './storeSlice';
 
-/** What tells whether a site's cache entry is current. */
-export interface SiteSnapshots {
-  siteSnapshot: DocumentSnapshot<Site>;
+/** The update times that tell whether a site's cache entry is current. */
+export interface CacheCheck {
+  siteUpdateTime: Timestamp | undefined;
   rolledUpAt: Timestamp | undefined;
 }
 
@@ -53,34 +52,33 @@ function isMajority(cachedAssets: readonly CachedAsset[], assetIds: readonly str
   return cachedAssets.length * 2 > assetIds.length;
 }
 
-export function listSiteRefs(firestore: Firestore, address: SiteAddress): DocumentReference[] {
+export function listCacheCheckRefs(firestore: Firestore, address: SiteAddress): DocumentReference[] {
   return [
     getSiteCollection(firestore, address.orgId).doc(address.siteId),
     getRollupStateRef(firestore, address),
   ];
 }
 
-/** Takes the snapshots of `listSiteRefs`. */
-export function toSiteSnapshots([siteSnapshot, rollupSnapshot]: DocumentSnapshot[]): SiteSnapshots {
-  return {siteSnapshot: siteSnapshot as DocumentSnapshot<Site>, rolledUpAt: rollupSnapshot.updateTime};
+/** Takes the snapshots of `listCacheCheckRefs`. */
+export function toCacheCheck([site, rollupState]: readonly DocumentSnapshot[]): CacheCheck {
+  return {siteUpdateTime: site.updateTime, rolledUpAt: rollupState.updateTime};
 }
 
-/** Reads the site and only those assets that the commit does not guard. Returns null on a cache miss. */
+/** Reads only those assets that the request's commit does not guard. Returns null on a cache miss. */
 export async function readCachedSiteState(
   {firestore, clock, siteCache}: ServerContext,
   address: SiteAddress,
   parsedReadings: readonly ParsedReading[],
-  siteSnapshots: SiteSnapshots | undefined,
+  cacheCheck: CacheCheck | undefined,
 ): Promise<SiteState | null> {
   const cached = siteCache.take(address);
   const guardedAssets = cached ? listGuardedAssets(cached.writtenAssets, parsedReadings, clock.now()) : [];
   if (cached === undefined || !isMajority(guardedAssets, cached.assetIds)) {
     return null;
   }
-  const {siteSnapshot, rolledUpAt} =
-    siteSnapshots ?? toSiteSnapshots(await firestore.getAll(...listSiteRefs(firestore, address)));
-  const site = siteSnapshot.data();
-  if (!site || !siteSnapshot.updateTime?.isEqual(cached.siteUpdateTime)) {
+  const {siteUpdateTime, rolledUpAt} =
+    cacheCheck ?? toCacheCheck(await firestore.getAll(...listCacheCheckRefs(firestore, address)));
+  if (!siteUpdateTime?.isEqual(cached.siteUpdateTime)) {
     return null;
   }
   // A rollup saves the assets' tails. Reading them again costs less than a commit that is certain to fail.
@@ -88,32 +86,38 @@ export async function readCachedSiteState(
   const currentIds = new Set(currentAssets.map(({asset}) => asset.id));
   const assets = getAssetCollection(firestore, address.orgId);
   const refs = cached.assetIds.filter(id => !currentIds.has(id)).map(id => assets.doc(id));
-  const assetSnapshots = (
+  const snapshots = (
     refs.length > 0 ? await firestore.getAll(...refs) : []
   ) as QueryDocumentSnapshot<Asset>[];
-  if (assetSnapshots.some(({exists}) => !exists)) {
+  if (snapshots.some(({exists}) => !exists)) {
     return null;
   }
   const updates = [
     ...currentAssets.map(({asset, updateTime}) => toAssetUpdate(asset, updateTime)),
-    ...assetSnapshots.map(createAssetUpdate),
+    ...snapshots.map(createAssetUpdate),
   ];
-  return {site, siteSnapshot, updates: updates.sort((a, b) => (a.asset.id < b.asset.id ? -1 : 1))};
+  return {
+    site: cached.site,
+    siteUpdateTime,
+    updates: updates.sort((a, b) => (a.asset.id < b.asset.id ? -1 : 1)),
+  };
 }
 
-/** `slice` is the one that made the changes in `state`. */
+/** `groups` are those that made the changes in `state`. A site of unknown `version` is not cached. */
 export function cacheSiteState(
   {siteCache}: ServerContext,
-  {site, updates}: SiteState,
-  {commitTimesByAssetId}: StoredSlice,
-  siteUpdateTime: Timestamp,
+  {updates}: SiteState,
+  groups: readonly StoredGroup[],
+  version: SiteVersion | null,
 ): void {
-  const writtenAssets = updates.filter(hasChanges).flatMap(({asset}) => {
-    const updateTime = commitTimesByAssetId.get(asset.id);
-    return updateTime ? {asset, updateTime} : [];
-  });
+  const writtenAssets = groups.flatMap(group =>
+    group.updates
+      .filter(hasChanges)
+      .flatMap(({asset}) => (group.commitTime ? {asset, updateTime: group.commitTime} : [])),
+  );
   const assetIds = updates.map(({asset}) => asset.id);
-  if (isMajority(writtenAssets, assetIds)) {
-    siteCache.put({orgId: site.orgId, siteId: site.id}, {siteUpdateTime, assetIds, writtenAssets});
+  if (version !== null && isMajority(writtenAssets, assetIds)) {
+    const {site, siteUpdateTime} = version;
+    siteCache.put({orgId: site.orgId, siteId: site.id}, {site, siteUpdateTime, assetIds, writtenAssets});
   }
 }

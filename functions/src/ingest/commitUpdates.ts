@@ -86,23 +86,28 @@ function listAssetWrites(
 
 /**
  * Commits in as few batches as Firestore allows. It rejects with a write conflict if a document has changed,
- * and resolves with the commit time if there was exactly one batch.
+ * and resolves with the commit time if there was exactly one batch. Only such a batch gets `addFinalWrites`.
  */
 export async function commitUpdates(
   context: ServerContext,
   updates: readonly AssetUpdate[],
   daysByAssetId: ReadonlyMap<string, AssetDays>,
+  addFinalWrites?: (batch: WriteBatch) => void,
 ): Promise<Timestamp | null> {
   const assetWrites = updates.flatMap(update =>
     listAssetWrites(context, update, daysByAssetId.get(update.asset.id)),
   );
   const commitTimes: Timestamp[] = [];
-  for (const {write, unscheduledTail} of packGroups(assetWrites)) {
+  const packs = packGroups(assetWrites);
+  for (const {write, unscheduledTail} of packs) {
     const batch = context.firestore.batch();
     write(batch);
     if (unscheduledTail) {
       const {id, rollupDueAt} = unscheduledTail;
       batch.update(getReadingDayCollection(context.firestore, unscheduledTail).doc(id), {rollupDueAt});
+    }
+    if (packs.length === 1) {
+      addFinalWrites?.(batch);
     }
     // A write that changes nothing reports the document's earlier time.
     const writeTimes = (await batch.commit()).map(({writeTime}) => writeTime);

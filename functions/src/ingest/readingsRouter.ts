@@ -34,10 +34,14 @@ export function parseReadingsBody(text: string): ParsedReading[] {
 }
 
 async function storeReadings(
-  {context, keyHash, siteSnapshots, rejectionCauses, recordUse}: Sender,
+  {context, keyHash, cacheCheck, rejectionCauses, recordUse}: Sender,
   readings: readonly ParsedReading[],
 ): Promise<IngestResult> {
-  const result = await ingestReadings(context, keyHash, readings, {isImport: false, siteSnapshots, onCommitsSent: recordUse});
+  const result = await ingestReadings(context, keyHash, readings, {
+    isImport: false,
+    cacheCheck,
+    onCommitsSent: recordUse,
+  });
   for (const {index, reason} of result.rejectedReadings) {
     const reading = readings[index];
     rejectionCauses.push({

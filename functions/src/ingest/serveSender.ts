@@ -41,11 +41,11 @@ export function createSenderServer(getContext: () => ServerContext): SenderServe
     const parsing = (wasAccepted ? yieldToNetwork() : authentication).then(() => parseRequest(context));
     // The refusal of a key comes before any error in its request.
     await Promise.allSettled([authentication, parsing]);
-    const {keyHash, siteSnapshots} = await authentication;
+    const {keyHash, cacheCheck} = await authentication;
     const rejectionCauses: RejectionCause[] = [];
     let keyUseWrite: Promise<void> | undefined;
     const recordUse = (): Promise<void> => (keyUseWrite ??= recordKeyUse(context, keyHash));
-    const sender = {context, keyHash, siteSnapshots, rejectionCauses, recordChannels, recordUse};
+    const sender = {context, keyHash, cacheCheck, rejectionCauses, recordChannels, recordUse};
     try {
       return await handleRequest(sender, await parsing);
     } catch (error) {

@@ -2,6 +2,7 @@ import type {Timestamp} from 'firebase-admin/firestore';
 
 import type {Asset} from 'domain/assets/types';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
+import type {SiteVersion} from 'functions/src/sites/siteState';
 
 /** An asset with its tail takes up to about 15 kB. */
 const MAX_ASSET_COUNT = 10_000;
@@ -11,9 +12,8 @@ export interface CachedAsset {
   updateTime: Timestamp;
 }
 
-export interface CachedSite {
-  /** Every command that adds or deletes an asset also writes the site. */
-  siteUpdateTime: Timestamp;
+/** Every command that adds or deletes an asset also writes the site, and so changes its version. */
+export interface CachedSite extends SiteVersion {
   assetIds: string[];
   /** The assets as the last request committed them. */
   writtenAssets: CachedAsset[];

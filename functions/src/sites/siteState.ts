@@ -1,4 +1,4 @@
-import type {DocumentSnapshot} from 'firebase-admin/firestore';
+import type {Timestamp} from 'firebase-admin/firestore';
 
 import type {Site} from 'domain/sites/types';
 import {createAssetUpdate, type AssetUpdate} from 'functions/src/assets/assetUpdate';
@@ -7,9 +7,12 @@ import type {ServerContext} from 'functions/src/context';
 
 import type {SiteAddress} from './siteAddress';
 
-export interface SiteState {
+export interface SiteVersion {
   site: Site;
-  siteSnapshot: DocumentSnapshot<Site>;
+  siteUpdateTime: Timestamp;
+}
+
+export interface SiteState extends SiteVersion {
   /** One for each asset of the site, with no change yet. */
   updates: AssetUpdate[];
 }
@@ -28,5 +31,5 @@ export async function readSiteState(context: ServerContext, address: SiteAddress
   }
   // A summary must never be replaced by one that is computed from older assets.
   const currentAssets = siteSnapshot.updateTime > assets.readTime ? await assetQuery.get() : assets;
-  return {site, siteSnapshot, updates: currentAssets.docs.map(createAssetUpdate)};
+  return {site, siteUpdateTime: siteSnapshot.updateTime, updates: currentAssets.docs.map(createAssetUpdate)};
 }
