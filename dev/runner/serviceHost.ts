@@ -38,7 +38,8 @@ runScript(async () => {
     functions: hasFunctions ? DEV_FUNCTIONS : null,
     // The optimising compiler costs a short-lived JVM more time than it saves.
     // The emulator keeps erased documents in its heap, and a benchmark writes about 300,000.
-    javaOptions: '-Xmx4g -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
+    // With fixed sizes its pauses are short and frequent, and so fall on each contender by what that allocates.
+    javaOptions: '-Xms4g -Xmx4g -Xmn128m -XX:+UseSerialGC -XX:TieredStopAtLevel=1',
   });
   const startError = emulators.ready.then(
     () => null,

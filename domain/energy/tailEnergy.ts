@@ -25,6 +25,8 @@ import {MAX_ENERGY_INTERVAL_MS} from './sampleSteps';
 
 /** Ingest saves a longer tail at once, and does not wait for the rollup. */
 export const MAX_TAIL_SAMPLE_COUNT = 120;
+/** A saved tail is shortened above this length, and not after each rollup, because that costs a second integration. */
+export const MAX_SAVED_TAIL_SAMPLE_COUNT = 40;
 /** A tail takes this many samples of a metric in one request. */
 export const MAX_APPENDED_SAMPLE_COUNT = MAX_SAMPLES_PER_DAY / 4;
 

@@ -1,15 +1,17 @@
 import {FieldValue} from 'firebase-admin/firestore';
 
-import {buildAssetInput, SITE_ID} from '__tests__/support/monitoredSite';
+import {buildAssetInput, SITE_ID, toReadings} from '__tests__/support/monitoredSite';
 import {listReadings} from '__tests__/support/rollups';
 import {createSteadySite} from '__tests__/support/steadySite';
-import {MAX_TAIL_SAMPLE_COUNT} from 'domain/energy/tailEnergy';
+import {MAX_SAVED_TAIL_SAMPLE_COUNT, MAX_TAIL_SAMPLE_COUNT} from 'domain/energy/tailEnergy';
 import {sliceTail} from 'domain/readings/assetTail';
 import {packSeries} from 'domain/readings/packing';
 import {LIVE_ROLLUP_DELAY_MS, unpackMetric} from 'domain/readings/readingDay';
 import {sliceSeriesByIndex} from 'domain/readings/series';
 import {getUtcDayStart, MINUTE_MS} from 'domain/time';
 import {getAssetCollection} from 'functions/src/collections';
+import {ingestReadings} from 'functions/src/ingest/ingestReadings';
+import {SiteCache} from 'functions/src/ingest/siteCache';
 import {deleteReadingRange} from 'functions/src/readings/deleteReadings';
 import {refreshSiteRollups} from 'functions/src/rollups/runRollups';
 
@@ -34,7 +36,7 @@ describe('a request of a steady logger', () => {
     expect((await site.countOperations(() => site.sendMinutes())).writeCount).toBe(3);
   });
 
-  it('reads its assets again after a rollup, and commits once', async () => {
+  it('reads no asset after a rollup, and commits once', async () => {
     const site = await createSteadySite({east: {}, west: {}});
     await site.sendMinutes();
     const steady = await site.countOperations(() => site.sendMinutes());
@@ -42,7 +44,22 @@ describe('a request of a steady logger', () => {
     const afterRollup = await site.countOperations(() => site.sendMinutes());
 
     // The further write is the dirty mark that schedules the next rollup.
-    expect(afterRollup).toMatchObject({readCount: steady.readCount + 2, writeCount: steady.writeCount + 1});
+    expect(afterRollup).toMatchObject({readCount: steady.readCount, writeCount: steady.writeCount + 1});
+  });
+
+  it('keeps a change to its asset that follows a rollup', async () => {
+    const site = await createSteadySite();
+    await site.sendMinutes();
+    await refreshSiteRollups(site.context, site.address);
+    await ingestReadings(
+      {...site.context, siteCache: new SiteCache()},
+      site.address,
+      toReadings({roof: {temp_c: 40}}, site.clock.now()),
+      {isImport: false},
+    );
+    await site.sendMinutes();
+
+    expect((await site.getAsset('roof')).latestSamples.temp_c.value).toBe(40);
   });
 
   it('is stored although the day of its tail has been deleted', async () => {
@@ -80,9 +97,8 @@ describe('a tail', () => {
 
   it('is shortened by the request after a rollup', async () => {
     const site = await createSteadySite();
-    await site.sendMinutes();
     const {bytes} = (await site.getAsset('roof')).tail;
-    await site.sendMinutes(15);
+    await site.sendMinutes(MAX_SAVED_TAIL_SAMPLE_COUNT);
     await refreshSiteRollups(site.context, site.address);
     await site.sendMinutes();
 

@@ -3,11 +3,10 @@ import {MINUTE_MS, SECOND_MS, type EpochMs} from 'domain/time';
 import type {ServerContext} from 'functions/src/context';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 
-import {listCacheCheckRefs, toCacheCheck, type CacheCheck} from './cachedSiteState';
+import {CACHE_CHECK_FIELDS, listCacheCheckRefs, toCacheCheck, type CacheCheck} from './cachedSiteState';
 import {HttpError} from './httpError';
 import {getKeyHashCollection, hashKey, type KeyHash} from './keys';
 
-/** Of the other documents that are read with a key, only the update times are needed. */
 const KEY_HASH_FIELDS = Object.keys({
   id: true,
   orgId: true,
@@ -44,7 +43,7 @@ export class SenderAuthenticator {
     const [keySnapshot, ...snapshots] = await firestore.getAll(
       getKeyHashCollection(firestore).doc(hash),
       ...siteRefs,
-      {fieldMask: KEY_HASH_FIELDS},
+      {fieldMask: [...KEY_HASH_FIELDS, ...CACHE_CHECK_FIELDS]},
     );
     const keyHash = keySnapshot.data() as KeyHash | undefined;
     if (keyHash === undefined) {

@@ -16,14 +16,19 @@ import {getRollupStateRef} from 'functions/src/rollups/rollupState';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
 import type {SiteState, SiteVersion} from 'functions/src/sites/siteState';
 
+import {applySavedVersions} from './savedVersions';
 import type {CachedAsset} from './siteCache';
 import type {StoredGroup} from './storeSlice';
 
-/** The update times that tell whether a site's cache entry is current. */
+/** What tells whether a site's cache entry is current. */
 export interface CacheCheck {
   siteUpdateTime: Timestamp | undefined;
   rolledUpAt: Timestamp | undefined;
+  savedVersions: string;
 }
+
+/** What `toCacheCheck` needs beside the update times. */
+export const CACHE_CHECK_FIELDS = ['savedVersions'];
 
 /**
  * Returns the cached assets that the request's first attempt is certain to write, because it extends their
@@ -61,7 +66,24 @@ export function listCacheCheckRefs(firestore: Firestore, address: SiteAddress): 
 
 /** Takes the snapshots of `listCacheCheckRefs`. */
 export function toCacheCheck([site, rollupState]: readonly DocumentSnapshot[]): CacheCheck {
-  return {siteUpdateTime: site.updateTime, rolledUpAt: rollupState.updateTime};
+  return {
+    siteUpdateTime: site.updateTime,
+    rolledUpAt: rollupState.updateTime,
+    savedVersions: rollupState.get('savedVersions') ?? '[]',
+  };
+}
+
+/** A rollup writes assets. To read those of unknown version costs less than a commit that is certain to fail. */
+function listCurrentAssets(
+  assets: readonly CachedAsset[],
+  {rolledUpAt, savedVersions}: CacheCheck,
+): CachedAsset[] {
+  const isNewer = ({updateTime}: CachedAsset): boolean => rolledUpAt === undefined || rolledUpAt < updateTime;
+  const olderAssets = assets.filter(asset => !isNewer(asset));
+  return [
+    ...assets.filter(isNewer),
+    ...(olderAssets.length > 0 ? applySavedVersions(olderAssets, savedVersions) : []),
+  ];
 }
 
 /** Reads only those assets that the request's commit does not guard. Returns null on a cache miss. */
@@ -76,13 +98,12 @@ export async function readCachedSiteState(
   if (cached === undefined || !isMajority(guardedAssets, cached.assetIds)) {
     return null;
   }
-  const {siteUpdateTime, rolledUpAt} =
-    cacheCheck ?? toCacheCheck(await firestore.getAll(...listCacheCheckRefs(firestore, address)));
-  if (!siteUpdateTime?.isEqual(cached.siteUpdateTime)) {
+  const check = cacheCheck ?? toCacheCheck(await firestore.getAll(...listCacheCheckRefs(firestore, address)));
+  const {site, siteUpdateTime} = cached;
+  if (!check.siteUpdateTime?.isEqual(siteUpdateTime)) {
     return null;
   }
-  // A rollup saves the assets' tails. Reading them again costs less than a commit that is certain to fail.
-  const currentAssets = guardedAssets.filter(({updateTime}) => !rolledUpAt || rolledUpAt < updateTime);
+  const currentAssets = listCurrentAssets(guardedAssets, check);
   const currentIds = new Set(currentAssets.map(({asset}) => asset.id));
   const assets = getAssetCollection(firestore, address.orgId);
   const refs = cached.assetIds.filter(id => !currentIds.has(id)).map(id => assets.doc(id));
@@ -97,7 +118,7 @@ export async function readCachedSiteState(
     ...snapshots.map(createAssetUpdate),
   ];
   return {
-    site: cached.site,
+    site,
     siteUpdateTime,
     updates: updates.sort((a, b) => (a.asset.id < b.asset.id ? -1 : 1)),
   };

@@ -10,6 +10,7 @@ import {retryOnConflict} from 'functions/src/retryOnConflict';
 
 import {listDays, readWholeDays, type DayRequest} from './assetDays';
 import {commitUpdates} from './commitUpdates';
+import type {SavedVersion} from './savedVersions';
 
 /** A request of any asset in a commit fails it, so a site with many loggers needs several. */
 const ASSETS_PER_COMMIT = 10;
@@ -21,7 +22,7 @@ async function commitTails(
   context: ServerContext,
   snapshots: readonly AssetSnapshot[],
   keepsTails: boolean,
-): Promise<void> {
+): Promise<SavedVersion[]> {
   const updates = snapshots.filter(({exists}) => exists).map(createAssetUpdate);
   const requests = updates.map(({asset}): DayRequest => ({asset, dates: [], days: new Map()}));
   await readWholeDays(context.firestore, requests);
@@ -29,26 +30,30 @@ async function commitTails(
     asset.tail &&=
       keepsTails && listDays(days).every(hasRoomForTail) ? {...asset.tail, unsavedFrom: null} : null;
   }
-  await commitUpdates(context, updates, new Map(requests.map(({asset, days}) => [asset.id, days])));
+  const after = await commitUpdates(
+    context,
+    updates,
+    new Map(requests.map(({asset, days}) => [asset.id, days])),
+  );
+  return updates.flatMap(({asset, storedAsset, updateTime}) =>
+    after && asset.tail && findUnsavedDate(storedAsset) ? {assetId: asset.id, before: updateTime, after} : [],
+  );
 }
 
-/**
- * Saves the tails of the assets to their days, and tells whether there were any to save. It marks no day:
- * the rollup of each is already scheduled.
- */
+/** Saves the unsaved tails of `snapshots` to their days. It marks no day: their rollup is already scheduled. */
 export async function saveTails(
   context: ServerContext,
   snapshots: readonly AssetSnapshot[],
-): Promise<boolean> {
-  const unsaved = snapshots.filter(snapshot => findUnsavedDate(snapshot.data()) !== undefined);
-  for (let start = 0; start < unsaved.length; start += ASSETS_PER_COMMIT) {
-    const group = unsaved.slice(start, start + ASSETS_PER_COMMIT);
+): Promise<SavedVersion[]> {
+  const versions: SavedVersion[] = [];
+  for (let start = 0; start < snapshots.length; start += ASSETS_PER_COMMIT) {
+    const group = snapshots.slice(start, start + ASSETS_PER_COMMIT);
     await retryOnConflict(async isRetry => {
       const current = isRetry ? await context.firestore.getAll(...group.map(({ref}) => ref)) : group;
-      await commitTails(context, current as AssetSnapshot[], true);
+      versions.push(...(await commitTails(context, current as AssetSnapshot[], true)));
     });
   }
-  return unsaved.length > 0;
+  return versions;
 }
 
 /** Saves the asset's tail and removes it, so that its days hold all its samples and its next request reads them. */

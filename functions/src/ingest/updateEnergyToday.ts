@@ -12,6 +12,7 @@ import {
   createTail,
   hasRoomForTail,
   integrateFromTail,
+  MAX_SAVED_TAIL_SAMPLE_COUNT,
   MAX_TAIL_SAMPLE_COUNT,
   type TailInput,
 } from 'domain/energy/tailEnergy';
@@ -50,9 +51,9 @@ function extendTail(
   );
   const unsavedFrom = floorTime(firstTs, SECOND_MS);
   const integrals = integrateFromTail(target, tail, tailDay, now);
-  const wasSaved = tail.unsavedFrom === null;
+  const isShortened = tail.unsavedFrom === null && countLargestSeries(tailDay) > MAX_SAVED_TAIL_SAMPLE_COUNT;
   const shorterTail =
-    integrals && wasSaved
+    integrals && isShortened
       ? createTail(target, tailDay, {days: [tailDay], integrals, unsavedFrom}, now)
       : null;
   target.asset.tail = shorterTail ?? Object.assign({}, tail, packTailSamples(tailDay), {unsavedFrom});

@@ -1,9 +1,11 @@
 import {FieldValue, type DocumentSnapshot} from 'firebase-admin/firestore';
 
+import {findUnsavedDate} from 'domain/readings/assetTail';
 import {listCounterReach, listUtcDates, listWrittenDates, selectChunk} from 'domain/rollups/affectedDates';
 import {calculateSiteRollup} from 'domain/rollups/siteRollup';
 import {addDays, getUtcDate, type EpochMs, type IsoDate} from 'domain/time';
 import type {ServerContext} from 'functions/src/context';
+import {encodeSavedVersions, type SavedVersion} from 'functions/src/ingest/savedVersions';
 import {saveTails} from 'functions/src/ingest/saveTails';
 import {markOutdatedReports} from 'functions/src/reports/outdatedReports';
 import type {SiteAddress} from 'functions/src/sites/siteAddress';
@@ -32,7 +34,7 @@ async function commitWrites(
   {firestore, clock}: ServerContext,
   stateSnapshot: DocumentSnapshot<RollupState>,
   writes: readonly RollupWrite[],
-  remainingWork: PendingWork,
+  remainingWork: PendingWork & Pick<RollupState, 'savedVersions'>,
 ): Promise<void> {
   const batches = splitWrites(writes);
   const retryAt = hasPendingDates(remainingWork) ? clock.now() + ROLLUP_TIMEOUT_MS : null;
@@ -69,7 +71,7 @@ async function rollUpDates(
   context: ServerContext,
   rollupSite: RollupSite,
   work: PendingWork,
-): Promise<{writes: RollupWrite[]; remainingWork: PendingWork}> {
+): Promise<{writes: RollupWrite[]; remainingWork: PendingWork; correctedAssetIds: string[]}> {
   const {firestore, clock} = context;
   const {site, assets} = rollupSite;
   const address = {orgId: site.orgId, siteId: site.id};
@@ -117,14 +119,19 @@ async function rollUpDates(
     ),
     firstTimes,
   };
-  return {writes, remainingWork};
+  return {writes, remainingWork, correctedAssetIds: energyCorrections.map(({snapshot}) => snapshot.id)};
 }
 
-/** Returns the site once its days hold the samples of its assets' tails, or null for a deleted site. */
-async function readSavedSite(context: ServerContext, address: SiteAddress): Promise<RollupSite | null> {
+/** Returns the site once its days hold the samples of its assets' tails. It is null for a deleted site. */
+async function readSavedSite(
+  context: ServerContext,
+  address: SiteAddress,
+): Promise<{rollupSite: RollupSite | null; versions: SavedVersion[]}> {
   const rollupSite = await readRollupSite(context, address);
-  const hasChanged = await saveTails(context, rollupSite?.assetSnapshots ?? []);
-  return hasChanged ? readRollupSite(context, address) : rollupSite;
+  const unsaved =
+    rollupSite?.assetSnapshots.filter((_, index) => findUnsavedDate(rollupSite.assets[index])) ?? [];
+  const versions = await saveTails(context, unsaved);
+  return {rollupSite: unsaved.length > 0 ? await readRollupSite(context, address) : rollupSite, versions};
 }
 
 /**
@@ -138,7 +145,7 @@ export async function rollUpChunk(context: ServerContext, address: SiteAddress):
   if (state === undefined || state.retryAt === null) {
     return false;
   }
-  const rollupSite = await readSavedSite(context, address);
+  const {rollupSite, versions} = await readSavedSite(context, address);
   if (rollupSite === null) {
     await stateSnapshot.ref.delete();
     return false;
@@ -150,10 +157,13 @@ export async function rollUpChunk(context: ServerContext, address: SiteAddress):
     staleDates,
     firstTimes: isRebuildRequested ? {} : firstTimes,
   };
-  const {writes, remainingWork} = hasPendingDates(work)
+  const {writes, remainingWork, correctedAssetIds} = hasPendingDates(work)
     ? await rollUpDates(context, rollupSite, work)
-    : {writes: [], remainingWork: work};
-  await commitWrites(context, stateSnapshot, writes, remainingWork);
+    : {writes: [], remainingWork: work, correctedAssetIds: [] as string[]};
+  const savedVersions = encodeSavedVersions(
+    versions.filter(({assetId}) => !correctedAssetIds.includes(assetId)),
+  );
+  await commitWrites(context, stateSnapshot, writes, {...remainingWork, savedVersions});
 
   const yesterday = addDays(getUtcDate(clock.now()), -1);
   if (writes.some(({ref}) => ref.parent.id === 'readingDays' && ref.id >= yesterday)) {

@@ -20,6 +20,8 @@ export interface RollupState extends SiteAddress {
   isRebuildRequested?: boolean;
   /** When each asset's energy begins. Silence before that is not missing data. */
   firstTimes?: Record<string, EpochMs>;
+  /** From `encodeSavedVersions`. With it, ingest need not read the assets whose tails the last rollup saved. */
+  savedVersions?: string;
   /** When `processDueTasks` takes up the work; null when none is left. */
   retryAt: EpochMs | null;
   /** Firestore keeps the update time of a write that changes nothing; this makes each write a change. */
