@@ -62,6 +62,15 @@ describe('a request of a steady logger', () => {
     expect((await site.getAsset('roof')).latestSamples.temp_c.value).toBe(40);
   });
 
+  it('is stored after a backfill that changed a day and not the asset', async () => {
+    const site = await createSteadySite();
+    const ts = Date.parse('2026-06-01T12:00Z');
+    await site.ingest(toReadings({roof: {power_kw: 1}}, ts));
+    await site.ingest(toReadings({roof: {power_kw: 2}}, ts));
+
+    expect((await site.sendMinutes()).acceptedCount).toBe(2);
+  });
+
   it('is stored although the day of its tail has been deleted', async () => {
     const site = await createSteadySite();
     await site.getTodayRef('roof').delete();
@@ -186,6 +195,15 @@ describe("today's energy from a tail", () => {
   it('takes in a change of its settings at the next reading', async () => {
     const site = await createSteadySite();
     await site.run('updateAsset', buildAssetInput('roof', {capacityKw: 8}));
+    await site.sendMinutes();
+
+    expect(await site.getRollupDifferenceKwh()).toBeCloseTo(0, 9);
+  });
+
+  it('takes in a corrected expectation of the newest sample, which had no energy yet', async () => {
+    const site = await createSteadySite();
+    await site.ingest(toReadings({roof: {expected_power_kw: 5}}, site.clock.now()));
+    await refreshSiteRollups(site.context, site.address);
     await site.sendMinutes();
 
     expect(await site.getRollupDifferenceKwh()).toBeCloseTo(0, 9);

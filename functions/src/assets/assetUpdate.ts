@@ -97,8 +97,17 @@ export function removeAssetAlert(
   }
 }
 
+/** Firestore returns bytes as a `Buffer`, which is never deeply equal to a plain `Uint8Array`. */
+function toComparable(asset: Asset): Asset {
+  return asset.tail ? {...asset, tail: {...asset.tail, bytes: Buffer.from(asset.tail.bytes)}} : asset;
+}
+
+/** It must be exact: a write that changes nothing keeps the asset's update time, and the cache assumes a new one. */
 export function hasChanges({asset, storedAsset}: AssetUpdate): boolean {
-  return asset.lastSeenAt !== storedAsset.lastSeenAt || !isDeepStrictEqual(asset, storedAsset);
+  return (
+    asset.lastSeenAt !== storedAsset.lastSeenAt ||
+    !isDeepStrictEqual(toComparable(asset), toComparable(storedAsset))
+  );
 }
 
 function writeFieldsAndAlerts(

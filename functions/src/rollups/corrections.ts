@@ -37,20 +37,22 @@ export function listDayCorrections(
 }
 
 /**
- * Today's energy changes without a reading when a setting does, or when a model's input arrives late. The
- * asset's tail then has a wrong energy offset, and is removed. One with unsaved samples waits for their rollup.
+ * Today's energy changes without a reading when a setting does, or when a model's input arrives late. A
+ * tail is removed with its asset's energy or day corrected, because its offset or its expected values are
+ * wrong. An asset with unsaved samples waits for their rollup.
  */
 export function listEnergyCorrections(
   {site: {utcOffsets}, assets, assetSnapshots}: RollupSite,
   rollups: readonly OwnerRollup[],
   {daysByAssetId}: RollupDays,
-  dates: readonly IsoDate[],
+  {dates, dayCorrections}: {dates: readonly IsoDate[]; dayCorrections: readonly Correction[]},
   now: EpochMs,
 ): Correction[] {
   if (!dates.includes(getLocalDate(utcOffsets, now))) {
     return [];
   }
   const assetsById = indexAssets(assets);
+  const correctedAssetIds = new Set(dayCorrections.map(({snapshot}) => snapshot.get('assetId')));
   const rollupsByAssetId = new Map(rollups.map(rollup => [rollup.assetId, rollup]));
   return assets.flatMap((asset, index) => {
     if (asset.sourceId === '' || findUnsavedDate(asset) !== undefined) {
@@ -66,7 +68,8 @@ export function listEnergyCorrections(
       now,
     );
     const isRelevant = energyToday.forwardKwh !== null || asset.energyToday?.date === energyToday.date;
-    return isRelevant && !isSameEnergy(energyToday, asset.energyToday)
+    const hasStaleTail = Boolean(asset.tail) && correctedAssetIds.has(asset.id);
+    return isRelevant && (hasStaleTail || !isSameEnergy(energyToday, asset.energyToday))
       ? {snapshot: assetSnapshots[index], fields: {energyToday, tail: null}}
       : [];
   });

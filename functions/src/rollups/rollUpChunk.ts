@@ -89,8 +89,9 @@ async function rollUpDates(
   });
   const rollups = owners.map(rollup => ({...rollup, ...address}));
 
-  const energyCorrections = listEnergyCorrections(rollupSite, rollups, stored, dates, now);
-  await applyCorrections(context, [...listDayCorrections(rollups, stored), ...energyCorrections]);
+  const dayCorrections = listDayCorrections(rollups, stored);
+  const energyCorrections = listEnergyCorrections(rollupSite, rollups, stored, {dates, dayCorrections}, now);
+  await applyCorrections(context, [...dayCorrections, ...energyCorrections]);
   if (energyCorrections.length > 0) {
     const batch = firestore.batch();
     markSiteStale(context, batch, address);
