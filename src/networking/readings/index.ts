@@ -57,11 +57,15 @@ async function fetchDays(days: Query, ids: IdRange): Promise<ReadingDay[]> {
   return (await fetchDocuments<ReadingDay<Bytes>>(days, ids)).map(convertDay);
 }
 
+/** The whole tail counts as unsaved, because the days are read at the same time and may be the older version. */
 async function fetchTailOwner(backend: OrganisationBackend, assetId: string): Promise<TailOwner | undefined> {
   try {
     const snapshot = await getDocFromServer(doc(getOrganisationCollection(backend, 'assets'), assetId));
     const asset = snapshot.data() as TailOwner<Bytes> | undefined;
-    return asset && {...asset, tail: asset.tail && {...asset.tail, bytes: asset.tail.bytes.toUint8Array()}};
+    const {tail} = asset ?? {};
+    return (
+      asset && {...asset, tail: tail && {...tail, bytes: tail.bytes.toUint8Array(), unsavedFrom: tail.start}}
+    );
   } catch (error) {
     throw toAppError(error);
   }
@@ -81,8 +85,10 @@ export function createSeriesReader(
   const ownerPath = assetId === null ? `sites/${siteId}` : `assets/${assetId}`;
   return {
     async readDays(ids, {withTail} = {withTail: false}) {
-      const asset = withTail && assetId !== null ? await fetchTailOwner(backend, assetId) : undefined;
-      const days = await fetchDays(getOrganisationCollection(backend, ownerPath, 'readingDays'), ids);
+      const [days, asset] = await Promise.all([
+        fetchDays(getOrganisationCollection(backend, ownerPath, 'readingDays'), ids),
+        withTail && assetId !== null ? fetchTailOwner(backend, assetId) : undefined,
+      ]);
       return asset ? days.map(day => addUnsavedSamples(day, asset)) : days;
     },
     readMonths: ids => fetchRollups(getOrganisationCollection(backend, ownerPath, 'readingMonths'), ids),
