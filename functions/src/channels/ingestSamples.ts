@@ -37,7 +37,11 @@ export async function ingestSamples(sender: Sender, parsed: ParsedSamples): Prom
   const assets = state.updates.map(({asset}) => asset);
   const readings = mapSamples({samples, channels: channelLog.data()?.items ?? [], assets, keyId, now});
   const [{rejectedReadings}] = await Promise.all([
-    ingestReadings(context, keyHash, readings, {isImport: false, initialState: state, onCommitsSent: recordUse}),
+    ingestReadings(context, keyHash, readings, {
+      isImport: false,
+      initialState: state,
+      onCommitsSent: recordUse,
+    }),
     recordChannels(context, keyHash, listSeenChannels(samples, keyId, now), channelLog),
   ]);
   for (const {index, reason} of rejectedReadings) {
