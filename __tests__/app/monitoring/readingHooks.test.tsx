@@ -41,7 +41,9 @@ async function setUp() {
     ),
   );
   await refreshSiteRollups(server.context, address);
-  const asset = (await getAssetCollection(server.context.firestore, orgId).doc(assetId).get()).data();
+  const readAsset = async () =>
+    (await getAssetCollection(server.context.firestore, orgId).doc(assetId).get()).data();
+  const asset = await readAsset();
 
   const {device, backend} = await createTestClient(server, {user: viewer});
   const scope = {
@@ -71,7 +73,7 @@ async function setUp() {
     await ingest(readings);
   }
 
-  return {site, asset, device, backend: scope.backend, renderWithAsset, sendLater};
+  return {site, asset, readAsset, device, backend: scope.backend, renderWithAsset, sendLater};
 }
 
 async function renderChart({site, renderWithAsset}) {
@@ -120,19 +122,21 @@ it('appends a live reading without reading the history again', async () => {
 it("draws the samples that are still in the asset's tail", async () => {
   const fixture = await setUp();
   const batch = {start: '2026-03-01T12:01Z', end: '2026-03-01T12:03Z', stepMin: 1};
-  await fixture.sendLater(
-    3,
-    listReadings('inv-1', 'power_kw', batch, index => 3 + index),
-  );
+  for (const reading of listReadings('inv-1', 'power_kw', batch, index => 3 + index)) {
+    await fixture.sendLater(1, [reading]);
+  }
   const {result} = await renderChart(fixture);
 
   expect(result.current.data.points.slice(-4).map(({actualKw}) => actualKw)).toEqual([2, 3, 4, 5]);
 });
 
 it("keeps the asset's tail out of the phone's copy", async () => {
-  const {asset, renderWithAsset} = await setUp();
+  const {asset, readAsset, renderWithAsset, sendLater} = await setUp();
+  await sendLater(5, [
+    {sourceId: 'inv-1', metric: 'power_kw', ts: Date.parse('2026-03-01T12:05Z'), value: 2},
+  ]);
+  const {tail, ...expectedAsset} = await readAsset();
   const {result} = renderWithAsset(() => useAsset(asset.id));
-  const {tail, ...expectedAsset} = asset;
 
   expect(tail).toBeTruthy();
   await waitFor(() => expect(result.current.data).toStrictEqual(expectedAsset));
